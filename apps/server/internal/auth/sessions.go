@@ -1,0 +1,70 @@
+package auth
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"rambla/internal/database"
+)
+
+const sessionLifetime = 180 * 24 * time.Hour
+
+var tokenParser = jwt.NewParser(jwt.WithValidMethods([]string{"HS256"}), jwt.WithExpirationRequired())
+
+// Sessions issues and verifies session tokens. A token names a row in the sessions table,
+// so deleting the row revokes it.
+type Sessions struct {
+	Pool   *pgxpool.Pool
+	Secret []byte
+}
+
+// IssueToken starts a session for userID.
+func (s *Sessions) IssueToken(ctx context.Context, db database.Querier, userID uuid.UUID) (string, error) {
+	expiresAt := time.Now().Add(sessionLifetime)
+	var sessionID uuid.UUID
+	err := db.QueryRow(ctx, `INSERT INTO sessions (user_id, expires_at) VALUES ($1, $2) RETURNING id`, userID, expiresAt).Scan(&sessionID)
+	if err != nil {
+		return "", fmt.Errorf("insert session of user %s: %w", userID, err)
+	}
+	claims := jwt.RegisteredClaims{ID: sessionID.String(), Subject: userID.String(), ExpiresAt: jwt.NewNumericDate(expiresAt)}
+	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.Secret)
+}
+
+// Authenticate returns the viewer that token belongs to, or ErrUnauthenticated.
+func (s *Sessions) Authenticate(ctx context.Context, token string) (Viewer, error) {
+	var claims jwt.RegisteredClaims
+	if _, err := tokenParser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.Secret, nil }); err != nil {
+		return Viewer{}, ErrUnauthenticated
+	}
+	sessionID, err := uuid.Parse(claims.ID)
+	if err != nil {
+		return Viewer{}, ErrUnauthenticated
+	}
+	viewer := Viewer{SessionID: sessionID}
+	err = s.Pool.QueryRow(ctx, `
+		SELECT users.id, coalesce(display_name, ''), is_resident, role = 'moderator' AND NOT banned, banned,
+			ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = users.id)
+		FROM sessions JOIN users ON users.id = sessions.user_id
+		WHERE sessions.id = $1`, sessionID,
+	).Scan(&viewer.ID, &viewer.DisplayName, &viewer.IsResident, &viewer.IsModerator, &viewer.IsBanned, &viewer.BlockedIDs)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return Viewer{}, ErrUnauthenticated
+	}
+	if err != nil {
+		return Viewer{}, fmt.Errorf("load session: %w", err)
+	}
+	return viewer, nil
+}
+
+// DeleteExpired removes the sessions whose tokens have expired.
+func (s *Sessions) DeleteExpired(ctx context.Context) error {
+	_, err := s.Pool.Exec(ctx, `DELETE FROM sessions WHERE expires_at < now()`)
+	return err
+}

@@ -1,0 +1,84 @@
+// Package database connects to PostgreSQL, migrates its schema and runs transactions.
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
+)
+
+const maxTransactionAttempts = 4
+
+// Querier is a pool or a transaction.
+type Querier interface {
+	Exec(ctx context.Context, sql string, arguments ...any) (pgconn.CommandTag, error)
+	Query(ctx context.Context, sql string, arguments ...any) (pgx.Rows, error)
+	QueryRow(ctx context.Context, sql string, arguments ...any) pgx.Row
+	SendBatch(ctx context.Context, batch *pgx.Batch) pgx.BatchResults
+}
+
+// Connect opens a connection pool and checks that the database answers.
+func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	poolConfig.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+		connection.TypeMap().RegisterType(&pgtype.Type{
+			Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+		})
+		return nil
+	}
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	if err := pool.Ping(ctx); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
+	}
+	return pool, nil
+}
+
+// RunTransaction commits if body returns nil and rolls back otherwise. It calls body again when
+// PostgreSQL aborts the transaction to resolve a deadlock, so body must have no other side effects.
+func RunTransaction(ctx context.Context, pool *pgxpool.Pool, body func(tx pgx.Tx) error) error {
+	for attempt := 1; ; attempt++ {
+		err := pgx.BeginFunc(ctx, pool, body)
+		if attempt == maxTransactionAttempts || !HasErrorCode(err, pgerrcode.DeadlockDetected) {
+			return err
+		}
+	}
+}
+
+// QueryTransaction is RunTransaction for a body that returns a value.
+func QueryTransaction[T any](ctx context.Context, pool *pgxpool.Pool, body func(tx pgx.Tx) (T, error)) (T, error) {
+	var result T
+	err := RunTransaction(ctx, pool, func(tx pgx.Tx) (err error) {
+		result, err = body(tx)
+		return err
+	})
+	return result, err
+}
+
+// QueryRows runs a query and scans every row. The result is never nil on success.
+func QueryRows[T any](ctx context.Context, db Querier, scanRow pgx.RowToFunc[T], sql string, arguments ...any) ([]T, error) {
+	rows, err := db.Query(ctx, sql, arguments...)
+	if err != nil {
+		return nil, err
+	}
+	return pgx.CollectRows(rows, scanRow)
+}
+
+// HasErrorCode reports whether err is a PostgreSQL error with the given SQLSTATE code.
+func HasErrorCode(err error, code string) bool {
+	pgError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && pgError.Code == code
+}

@@ -1,0 +1,105 @@
+// Package httpserver assembles the features into the HTTP server.
+package httpserver
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/sync/errgroup"
+
+	"rambla/internal/config"
+	"rambla/internal/database"
+	"rambla/internal/jobs"
+	"rambla/internal/ratelimit"
+)
+
+const (
+	readHeaderTimeout = 10 * time.Second
+	// readTimeout covers a photo upload, which the app abandons after 60 s.
+	readTimeout     = 65 * time.Second
+	writeTimeout    = 90 * time.Second
+	idleTimeout     = 2 * time.Minute
+	shutdownTimeout = 20 * time.Second
+	maxHeaderBytes  = 16 << 10
+)
+
+// Options holds what differs between the entry points.
+type Options struct {
+	Config     config.Config
+	Logger     *slog.Logger
+	RateLimits ratelimit.Config
+	// PasswordHashCost is the bcrypt cost of new password hashes.
+	PasswordHashCost int
+	// Middlewares wrap every route, innermost first.
+	Middlewares []func(http.Handler) http.Handler
+}
+
+// ListenAndServe connects to the database, applies pending migrations and calls Serve.
+func ListenAndServe(ctx context.Context, options Options) error {
+	pool, err := database.Connect(ctx, options.Config.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+	if err := database.Migrate(pool); err != nil {
+		return err
+	}
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", options.Config.ListenAddress)
+	if err != nil {
+		return fmt.Errorf("open LISTEN_ADDRESS: %w", err)
+	}
+	return Serve(ctx, listener, pool, options)
+}
+
+// Serve runs the HTTP server, the background workers and the scheduled jobs. When ctx is cancelled
+// it lets the running requests finish and returns.
+func Serve(ctx context.Context, listener net.Listener, pool *pgxpool.Pool, options Options) error {
+	defer listener.Close()
+	limiter, err := ratelimit.NewLimiter(options.RateLimits)
+	if err != nil {
+		return err
+	}
+	defer limiter.Close()
+	app, err := assembleApplication(ctx, pool, limiter, options)
+	if err != nil {
+		return err
+	}
+	for _, wrapHandler := range options.Middlewares {
+		app.handler = wrapHandler(app.handler)
+	}
+	server := &http.Server{
+		Handler:           app.handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       readTimeout,
+		WriteTimeout:      writeTimeout,
+		IdleTimeout:       idleTimeout,
+		MaxHeaderBytes:    maxHeaderBytes,
+		ErrorLog:          slog.NewLogLogger(options.Logger.Handler(), slog.LevelError),
+	}
+
+	group, ctx := errgroup.WithContext(ctx)
+	for _, runWorker := range app.workers {
+		group.Go(func() error { return runWorker(ctx) })
+	}
+	group.Go(func() error { return jobs.RunScheduler(ctx, pool, options.Logger, app.scheduledJobs) })
+	group.Go(func() error {
+		options.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
+		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
+			return err
+		}
+		return nil
+	})
+	group.Go(func() error {
+		<-ctx.Done()
+		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+		defer cancel()
+		return server.Shutdown(shutdownCtx)
+	})
+	return group.Wait()
+}

@@ -1,0 +1,2 @@
+DROP TABLE blocks, sessions, users;
+DROP DOMAIN city;
