@@ -1,0 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+
+import { buildAccountKeyPrefix } from '@/session/accountStorage';
+import { getSession } from '@/session/store';
+
+import { isPersistable, serializeCache } from './cacheSerialization';
+import { getErrorStatus } from './errors';
+import type { Session } from './generated';
+
+const STALE_TIME_MS = 30_000;
+/** Change this when a response type changes so that a cached copy would no longer render. */
+const CACHE_VERSION = '1';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: STALE_TIME_MS,
+      // The persisted copy is bounded by size in `serializeCache`, not by age.
+      gcTime: Infinity,
+      // A request is the best test of the connection, so none is held back while offline.
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: (failureCount, error) =>
+        failureCount < 1 && onlineManager.isOnline() && (getErrorStatus(error) ?? 500) >= 500,
+    },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+let unsubscribePersister: (() => void) | undefined;
+
+export function stopCachePersistence(): void {
+  unsubscribePersister?.();
+}
+
+export function buildCacheKey(session: Session | null): string {
+  return `${buildAccountKeyPrefix(session)}queries`;
+}
+
+/** Replaces the cache's content with what is stored for `session`, and keeps that copy current. */
+export async function switchQueryCache(session: Session | null): Promise<void> {
+  stopCachePersistence();
+  void queryClient.resetQueries();
+  const key = buildCacheKey(session);
+  // A throttled write or a slow read can finish after the next account change.
+  const isCurrentAccount = (): boolean => key === buildCacheKey(getSession());
+  const persister = createAsyncStoragePersister({
+    key,
+    serialize: serializeCache,
+    storage: {
+      getItem: () => AsyncStorage.getItem(key).then((value) => (isCurrentAccount() ? value : null)),
+      setItem: (_, value) => (isCurrentAccount() ? AsyncStorage.setItem(key, value) : undefined),
+      removeItem: () => AsyncStorage.removeItem(key),
+    },
+  });
+  const options = { queryClient, persister, buster: CACHE_VERSION };
+  // A cache that cannot be read has been removed by the time this rejects.
+  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
+  if (isCurrentAccount()) {
+    stopCachePersistence();
+    unsubscribePersister = persistQueryClientSubscribe({
+      ...options,
+      dehydrateOptions: { shouldDehydrateQuery: isPersistable },
+    });
+  }
+}

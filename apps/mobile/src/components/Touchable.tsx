@@ -1,0 +1,33 @@
+import { type GetProps, styled } from '@tamagui/core';
+import type { ReactNode } from 'react';
+
+import { Column } from './Stack';
+
+const TouchableFrame = styled(Column, { opacity: '1 press:0.65' });
+
+export type TouchableProps = Omit<GetProps<typeof TouchableFrame>, 'onPress'> & {
+  /** What a screen reader says. */
+  label: string;
+  onPress(): void;
+};
+
+export interface Action {
+  label: string;
+  onPress(): void;
+}
+
+/** The base of every control: it has a role and a label, and dims while pressed. */
+export function Touchable({ label, onPress, disabled, ...props }: TouchableProps): ReactNode {
+  return (
+    <TouchableFrame
+      accessible
+      role="button"
+      aria-label={label}
+      aria-disabled={disabled}
+      onPress={() => {
+        if (!disabled) onPress();
+      }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { confirmAction } from '@/components/ActionSheet';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Footer } from '@/components/Footer';
+import { IconLabel } from '@/components/IconLabel';
+import { OfflineBar } from '@/components/OfflineBar';
+import { Screen } from '@/components/Screen';
+import { Row } from '@/components/Stack';
+import { sizes } from '@/theme/tokens';
+
+import { ErrorText } from './FieldFrame';
+import type { FormStatus } from './useApiForm';
+
+/** Room under the focused field for its hint or error. */
+const FIELD_CLEARANCE = 48;
+
+interface FormLayoutProps {
+  title: string;
+  status: FormStatus;
+  submitLabel: string;
+  /** A button beside the submit button, such as "Save draft". */
+  secondaryAction?: ReactNode;
+  children: ReactNode;
+}
+
+/** A form screen whose focused field and submit button stay clear of the keyboard. */
+export function FormLayout({
+  title,
+  status,
+  submitLabel,
+  secondaryAction,
+  children,
+}: FormLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  function confirmDiscard(): void {
+    confirmAction({
+      title: t('form.discardDraftTitle'),
+      message: t('form.discardDraftMessage'),
+      confirmLabel: t('form.discardDraft'),
+      onConfirm: status.discardDraft,
+    });
+  }
+
+  return (
+    <Screen
+      title={title}
+      backIcon="close"
+      actions={
+        status.draftState !== 'none' && (
+          <Row paddingRight={12} flexShrink={1}>
+            <IconLabel icon="check" label={t('form.draftSaved')} />
+          </Row>
+        )
+      }
+    >
+      <OfflineBar />
+      <KeyboardAwareScrollView
+        style={{ flex: 1 }}
+        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          padding: sizes.pageGutter,
+          paddingBottom: footerHeight + sizes.pageGutter,
+          gap: 18,
+        }}
+      >
+        {status.draftState === 'restored' && (
+          <Banner
+            tone="question"
+            icon="history"
+            message={t('form.draftRestored')}
+            action={{ label: t('form.discardDraft'), onPress: confirmDiscard }}
+          />
+        )}
+        {children}
+      </KeyboardAwareScrollView>
+      <Footer onHeightChange={setFooterHeight}>
+        {status.errorMessage ? <ErrorText message={status.errorMessage} /> : null}
+        <Row gap={8} flexWrap="wrap">
+          {secondaryAction}
+          <Button
+            label={submitLabel}
+            onPress={status.submit}
+            isLoading={status.isSubmitting}
+            flexGrow={1}
+          />
+        </Row>
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { createContext, use } from 'react';
+
+export interface TokenStore {
+  loadToken(): Promise<string | null>;
+  saveToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface CrashReporter {
+  reportError(error: unknown): void;
+}
+
+/** What cannot run without a device or an account. Each entry point passes in its own. */
+export interface AppServices {
+  /** The server's origin, without `/v1`. */
+  apiUrl: string;
+  tokenStore: TokenStore;
+  crashReporter: CrashReporter;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = use(ServicesContext);
+  if (!services) {
+    throw new Error('useServices was called outside ServicesContext');
+  }
+  return services;
+}

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/Screen';
+import { StateMessage, type StateMessageProps } from '@/components/StateMessage';
+
+import { openSignIn } from './requireAccount';
+import { useCurrentUser } from './store';
+
+interface AccessGateProps {
+  /** The `x-access` level of the operations that the screen calls. */
+  access: 'account' | 'member' | 'moderator';
+  children: ReactNode;
+}
+
+function useRefusal(access: AccessGateProps['access']): StateMessageProps | undefined {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  if (!user) {
+    return {
+      icon: 'account-outline',
+      title: t('states.signedOutTitle'),
+      message: t('states.signedOutMessage'),
+      action: { label: t('actions.signIn'), onPress: () => openSignIn('continue') },
+    };
+  }
+  if (access === 'account') {
+    return undefined;
+  }
+  if (user.banned) {
+    return {
+      icon: 'cancel',
+      tone: 'danger',
+      title: t('states.bannedTitle'),
+      message: t('errors.banned'),
+    };
+  }
+  if (!user.isProfileComplete) {
+    return {
+      icon: 'account-edit-outline',
+      title: t('states.profileIncompleteTitle'),
+      message: t('errors.profile_incomplete'),
+      action: {
+        label: t('actions.setUpProfile'),
+        onPress: () => router.navigate('/profile-setup'),
+      },
+    };
+  }
+  if (access === 'moderator' && user.role !== 'moderator') {
+    return {
+      icon: 'shield-outline',
+      title: t('states.moderatorsOnlyTitle'),
+      message: t('errors.forbidden'),
+    };
+  }
+  return undefined;
+}
+
+/** Wraps a route that needs an account. Its screen starts afresh when the account changes. */
+export function AccessGate({ access, children }: AccessGateProps): ReactNode {
+  const userId = useCurrentUser()?.id;
+  const refusal = useRefusal(access);
+  if (refusal) {
+    return (
+      <Screen title="">
+        <StateMessage {...refusal} />
+      </Screen>
+    );
+  }
+  return <Fragment key={userId}>{children}</Fragment>;
+}
