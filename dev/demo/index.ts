@@ -1,0 +1,22 @@
+import { createAccount } from '../server/accounts';
+import type { RunningServer } from '../server/process';
+import { type DemoAccounts, demoAccounts } from './accounts';
+import type { DemoContext } from './context';
+
+/** They run in order, so a loader can use what the ones before it created. */
+const contentLoaders: ((context: DemoContext) => Promise<void>)[] = [];
+
+/** Fills an empty database through the API. All of the content is fictional and model-written. */
+export async function loadDemoContent(server: RunningServer): Promise<DemoContext> {
+  const entries = await Promise.all(
+    Object.entries(demoAccounts).map(async ([name, definition]) => [
+      name,
+      await createAccount(server, definition),
+    ]),
+  );
+  const context = { server, accounts: Object.fromEntries(entries) as DemoAccounts };
+  for (const loadContent of contentLoaders) {
+    await loadContent(context);
+  }
+  return context;
+}

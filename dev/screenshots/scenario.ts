@@ -1,0 +1,18 @@
+import type { Page } from 'playwright-core';
+
+import type { DemoAccountName } from '../demo/accounts';
+import type { DemoContext } from '../demo/context';
+
+/** One screen in one state. Each file in `scenarios/` exports an array of them as `scenarios`. */
+export interface Scenario {
+  /** Unique in its file. */
+  name: string;
+  /** The URL path to open, or a function that finds it or sets it up through the API. */
+  path: string | ((context: DemoContext) => Promise<string>);
+  /** Signed out if absent. */
+  account?: DemoAccountName;
+  /** Runs before the page loads, for example to intercept a request. */
+  prepare?(page: Page, context: DemoContext): Promise<unknown>;
+  /** Runs after the page has loaded. It finds controls by their English labels. */
+  interact?(page: Page, context: DemoContext): Promise<unknown>;
+}

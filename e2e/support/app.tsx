@@ -1,0 +1,78 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+
+import type { Session } from '@/api/generated';
+import { queryClient, stopCachePersistence } from '@/api/queryClient';
+import { type AppServices, ServicesContext } from '@/services';
+
+import { createStandInServices } from '../../dev/services';
+import { type NetworkProxy, startNetworkProxy } from './network';
+import { server, startTestServer } from './server';
+import { resetStores } from './stores';
+
+/** The connection between the app and the running test's server. */
+export let network: NetworkProxy;
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  await startTestServer();
+  network = await startNetworkProxy(server.url);
+});
+
+afterEach(async () => {
+  await terminateApp();
+  network.stop();
+  await server.stop();
+});
+
+/** Discards what the app holds in memory and keeps what it has stored. */
+async function terminateApp() {
+  cleanup();
+  stopCachePersistence();
+  await queryClient.cancelQueries();
+  queryClient.clear();
+  resetStores();
+  onlineManager.setOnline(true);
+}
+
+interface LaunchOptions {
+  path?: string;
+  /** Starts signed in, as if from an earlier launch. */
+  account?: Session;
+  services?: Partial<AppServices>;
+}
+
+/** Starts the app with its real routes. A second call in one test is a cold restart. */
+export async function launchApp({ path = '/', account, services: overrides }: LaunchOptions = {}) {
+  await terminateApp();
+  const services = { ...createStandInServices(network.url), ...overrides };
+  if (account) {
+    await services.tokenStore.saveToken(account.token);
+    await AsyncStorage.setItem('user', JSON.stringify(account.user));
+  }
+  render(
+    <ServicesContext value={services}>
+      <ExpoRoot context={getMockContext('./apps/mobile/src/app')} location={path} />
+    </ServicesContext>,
+  );
+  await screen.findAllByRole('button');
+}
+
+export function setAirplaneMode(isOn: boolean) {
+  network.setConnected(!isOn);
+  const listener = jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0];
+  act(() => listener?.({ isConnected: !isOn }));
+}
+
+/** Waits for the control with this accessible name and presses it. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function fillField(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,3 @@
+import { buildServer } from '../../dev/server/process';
+
+export default buildServer;

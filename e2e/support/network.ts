@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+
+export type NetworkProxy = Awaited<ReturnType<typeof startNetworkProxy>>;
+
+/** A TCP proxy between the app and the server, which a test uses to break the phone's connection. */
+export async function startNetworkProxy(serverUrl: string) {
+  const sockets = new Set<Socket>();
+  let isConnected = true;
+  const proxy = createServer((downstream) => {
+    if (!isConnected) return void downstream.destroy();
+    const upstream = connect(Number(new URL(serverUrl).port), '127.0.0.1');
+    for (const [socket, peer] of [
+      [downstream, upstream],
+      [upstream, downstream],
+    ]) {
+      sockets.add(socket);
+      socket.on('close', () => sockets.delete(socket));
+      socket.on('error', () => peer.destroy());
+      socket.pipe(peer);
+    }
+  }).listen(0, '127.0.0.1');
+  await once(proxy, 'listening');
+
+  function setConnected(value: boolean) {
+    isConnected = value;
+    if (!isConnected) sockets.forEach((socket) => socket.destroy());
+  }
+
+  return {
+    url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
+    setConnected,
+    /** Stops forwarding on the open connections without closing them. New connections work. */
+    dropPackets: () => sockets.forEach((socket) => socket.unpipe()),
+    stop() {
+      setConnected(false);
+      proxy.close();
+    },
+  };
+}
