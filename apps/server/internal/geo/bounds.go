@@ -1,0 +1,50 @@
+package geo
+
+import (
+	"strconv"
+	"strings"
+
+	"rambla/internal/apierror"
+)
+
+var errInvalidBounds = apierror.NewInvalidField("bounds", "invalid",
+	"must be south,west,north,east with -90 <= south <= north <= 90 and -180 <= west <= east <= 180")
+
+// Bounds is a rectangle in degrees, edges included. It cannot cross the 180th meridian.
+type Bounds struct {
+	South, West, North, East float64
+}
+
+// ParseBounds reads the bounds query parameter.
+func ParseBounds(text string) (Bounds, error) {
+	var bounds Bounds
+	edges := []*float64{&bounds.South, &bounds.West, &bounds.North, &bounds.East}
+	parts := strings.Split(text, ",")
+	if len(parts) != len(edges) {
+		return Bounds{}, errInvalidBounds
+	}
+	for index, part := range parts {
+		var err error
+		if *edges[index], err = strconv.ParseFloat(strings.TrimSpace(part), 64); err != nil {
+			return Bounds{}, errInvalidBounds
+		}
+	}
+	if !isOrderedWithin(bounds.South, bounds.North, 90) || !isOrderedWithin(bounds.West, bounds.East, 180) {
+		return Bounds{}, errInvalidBounds
+	}
+	return bounds, nil
+}
+
+// String returns the text that ParseBounds reads back without loss of precision.
+func (b Bounds) String() string {
+	parts := make([]string, 0, 4)
+	for _, edge := range []float64{b.South, b.West, b.North, b.East} {
+		parts = append(parts, strconv.FormatFloat(edge, 'g', -1, 64))
+	}
+	return strings.Join(parts, ",")
+}
+
+// isOrderedWithin is false if low or high is NaN.
+func isOrderedWithin(low, high, limit float64) bool {
+	return -limit <= low && low <= high && high <= limit
+}

@@ -1,0 +1,96 @@
+package geo
+
+import (
+	"context"
+	"fmt"
+	"math"
+
+	"github.com/jackc/pgx/v5"
+
+	"rambla/internal/api"
+	"rambla/internal/database"
+)
+
+const (
+	maxCellsPerSide = 10
+	// minCellDegrees, about 10 cm, gives bounds of zero size a cell size.
+	minCellDegrees = 1e-6
+	// MaxMarkerCount allows for the partial cells at both ends of each side.
+	MaxMarkerCount = (maxCellsPerSide + 1) * (maxCellsPerSide + 1)
+)
+
+// MarkerSource names a typed table of posts and its columns that label a pin. Each column is optional.
+type MarkerSource struct {
+	Table          string
+	TitleColumn    string
+	PriceColumn    string
+	CurrencyColumn string
+}
+
+// LoadMarkers groups every row that matches filter into the cells of a grid over bounds, or over
+// the matches if bounds is nil. A cell with one match is a pin and a cell with more is a cluster.
+// filter must hold the visibility and area conditions, and may refer to the posts table.
+func LoadMarkers(ctx context.Context, db database.Querier, filter *database.Filter, bounds *Bounds, source MarkerSource) (api.MapMarkers, error) {
+	fromSQL := " FROM " + source.Table + " JOIN posts ON posts.id = " + source.Table + ".id" + filter.BuildWhere()
+	if bounds == nil {
+		bounds = &Bounds{}
+		err := db.QueryRow(ctx, "SELECT coalesce(min(lat), 0), coalesce(min(lng), 0), coalesce(max(lat), 0), coalesce(max(lng), 0)"+fromSQL,
+			filter.Arguments...).Scan(&bounds.South, &bounds.West, &bounds.North, &bounds.East)
+		if err != nil {
+			return api.MapMarkers{}, fmt.Errorf("load extent of %s: %w", source.Table, err)
+		}
+	}
+
+	// In a cell with one match, the minimum of a column is that match's value.
+	sql := fmt.Sprintf(`
+		SELECT count(*), avg(lat), avg(lng), min(lat), min(lng), max(lat), max(lng), min(posts.id::text COLLATE "C")::uuid,
+			min(%s::text COLLATE "C"), min(%s::numeric), min(%s::text COLLATE "C")
+		%s GROUP BY floor(lat / %[5]s), floor(lng / %[5]s) ORDER BY min(lat), min(lng)`,
+		source.qualifyColumn(source.TitleColumn), source.qualifyColumn(source.PriceColumn), source.qualifyColumn(source.CurrencyColumn),
+		fromSQL, filter.Bind(chooseCellDegrees(*bounds)))
+	cells, err := database.QueryRows(ctx, db, scanCell, sql, filter.Arguments...)
+	if err != nil {
+		return api.MapMarkers{}, fmt.Errorf("load markers of %s: %w", source.Table, err)
+	}
+	return buildMarkers(cells), nil
+}
+
+func (s MarkerSource) qualifyColumn(column string) string {
+	if column == "" {
+		return "NULL"
+	}
+	return s.Table + "." + column
+}
+
+// chooseCellDegrees returns a power of two, so that the grid stays the same while a map is panned.
+func chooseCellDegrees(bounds Bounds) float64 {
+	longerSide := max(bounds.North-bounds.South, bounds.East-bounds.West)
+	return math.Exp2(math.Ceil(math.Log2(max(longerSide/maxCellsPerSide, minCellDegrees))))
+}
+
+type cell struct {
+	count  int
+	extent Bounds
+	// pin is at the centroid of the matches. Its other fields are meaningful only if count is 1.
+	pin api.MapPin
+}
+
+func scanCell(row pgx.CollectableRow) (cell, error) {
+	var c cell
+	err := row.Scan(&c.count, &c.pin.Lat, &c.pin.Lng, &c.extent.South, &c.extent.West, &c.extent.North, &c.extent.East,
+		&c.pin.ID, &c.pin.Title, &c.pin.Price, &c.pin.Currency)
+	return c, err
+}
+
+func buildMarkers(cells []cell) api.MapMarkers {
+	markers := api.MapMarkers{Pins: []api.MapPin{}, Clusters: []api.MapCluster{}}
+	for _, c := range cells {
+		markers.Total += c.count
+		if c.count == 1 {
+			markers.Pins = append(markers.Pins, c.pin)
+		} else {
+			markers.Clusters = append(markers.Clusters, api.MapCluster{Lat: c.pin.Lat, Lng: c.pin.Lng, Count: c.count, Bounds: c.extent.String()})
+		}
+	}
+	return markers
+}

@@ -1,0 +1,1 @@
+DROP FUNCTION to_position;
