@@ -1,5 +1,6 @@
 import type { AppServices } from '@/services';
 
+import { standInFileSharing } from './fileSharing';
 import { standInTokenStore } from './tokenStore';
 
 /** The services of the browser preview and of the acceptance tests. */
@@ -7,6 +8,7 @@ export function createStandInServices(apiUrl: string): AppServices {
   return {
     apiUrl,
     tokenStore: standInTokenStore,
+    fileSharing: standInFileSharing,
     crashReporter: { reportError: (error) => console.error(error) },
   };
 }

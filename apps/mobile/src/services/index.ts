@@ -10,12 +10,26 @@ export interface CrashReporter {
   reportError(error: unknown): void;
 }
 
+export interface TextFile {
+  fileName: string;
+  mimeType: string;
+  content: string;
+}
+
+export interface FileSharing {
+  /** Opens the system's share sheet with the file. */
+  shareTextFile(file: TextFile): Promise<void>;
+  /** Removes the copies that sharing left on the device. */
+  deleteSharedFiles(): void;
+}
+
 /** What cannot run without a device or an account. Each entry point passes in its own. */
 export interface AppServices {
   /** The server's origin, without `/v1`. */
   apiUrl: string;
   tokenStore: TokenStore;
   crashReporter: CrashReporter;
+  fileSharing: FileSharing;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

@@ -1,6 +1,7 @@
 import type { AppServices } from '..';
 import { resolveApiUrl } from './apiUrl';
 import { createCrashReporter } from './crashReporter';
+import { nativeFileSharing } from './fileSharing';
 import { secureTokenStore } from './tokenStore';
 
 export function createNativeServices(): AppServices {
@@ -8,5 +9,6 @@ export function createNativeServices(): AppServices {
     crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     apiUrl: resolveApiUrl(process.env.EXPO_PUBLIC_API_URL),
     tokenStore: secureTokenStore,
+    fileSharing: nativeFileSharing,
   };
 }

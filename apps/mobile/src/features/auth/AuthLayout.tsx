@@ -1,0 +1,92 @@
+import { Image } from 'expo-image';
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { OfflineBar } from '@/components/OfflineBar';
+import { PageTitle } from '@/components/PageTitle';
+import { navigateBack } from '@/components/Screen';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { ErrorText } from '@/forms/FieldFrame';
+import type { FormStatus } from '@/forms/useApiForm';
+import { sizes } from '@/theme/tokens';
+
+/** The sky of coast.svg, which continues behind the status bar in both themes. */
+const SKY_COLOR = '#FBE3B8';
+const MIN_HERO_HEIGHT = 84;
+const MAX_HERO_HEIGHT = 220;
+/** The hero takes the height that the form leaves. */
+const FORM_HEIGHT = 620;
+/** Room under the focused field for the submit button. */
+const KEYBOARD_CLEARANCE = 132;
+
+export function AuthHeading({ title, message }: { title: string; message: string }): ReactNode {
+  return (
+    <Column gap={4}>
+      <PageTitle title={title} />
+      <Text color="textMuted">{message}</Text>
+    </Column>
+  );
+}
+
+export function SubmitButton({ label, status }: { label: string; status: FormStatus }): ReactNode {
+  return (
+    <Column gap={8}>
+      {status.errorMessage ? <ErrorText message={status.errorMessage} /> : null}
+      <Button label={label} onPress={status.submit} isLoading={status.isSubmitting} />
+    </Column>
+  );
+}
+
+interface AuthLayoutProps {
+  backIcon: 'close' | 'arrow-left';
+  children: ReactNode;
+}
+
+/** A short form under the coast illustration. */
+export function AuthLayout({ backIcon, children }: AuthLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const spareHeight = useWindowDimensions().height - insets.top - FORM_HEIGHT;
+  const heroHeight = Math.min(Math.max(spareHeight, MIN_HERO_HEIGHT), MAX_HERO_HEIGHT);
+  return (
+    <Column flex={1} backgroundColor="pageBackground">
+      {isFocused && <StatusBar style="dark" />}
+      <Column height={insets.top} backgroundColor={SKY_COLOR} />
+      <OfflineBar />
+      <KeyboardAwareScrollView
+        style={{ flex: 1 }}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+      >
+        <Column>
+          <Image
+            source={require('../../../assets/illustrations/coast.svg')}
+            alt=""
+            style={{ width: '100%', height: heroHeight }}
+          />
+          <IconButton
+            isFloating
+            icon={backIcon}
+            label={backIcon === 'close' ? t('actions.close') : t('actions.back')}
+            onPress={navigateBack}
+            position="absolute"
+            top={8}
+            left={12}
+          />
+        </Column>
+        <Column gap={14} padding={sizes.pageGutter} paddingBottom={insets.bottom + 16}>
+          {children}
+        </Column>
+      </KeyboardAwareScrollView>
+    </Column>
+  );
+}

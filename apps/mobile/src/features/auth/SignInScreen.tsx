@@ -1,0 +1,84 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { signIn } from '@/api/generated';
+import { vSignInInput } from '@/api/generated/valibot.gen';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { PasswordField } from '@/forms/TextField';
+import { useApiForm } from '@/forms/useApiForm';
+import type { SignInReason } from '@/session/requireAccount';
+
+import { AuthHeading, AuthLayout, SubmitButton } from './AuthLayout';
+import { EmailField } from './credentialFields';
+import { useAuthFlow } from './useAuthFlow';
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation('auth');
+  const { reason = 'continue' } = useLocalSearchParams<{ reason?: SignInReason }>();
+  const { continueWithSession } = useAuthFlow();
+  const passwordRef = useRef<TextInput>(null);
+  const { form, status } = useApiForm({
+    defaultValues: { email: '', password: '' },
+    schema: vSignInInput,
+    sendRequest: (body) => signIn({ body }),
+    onSuccess: ({ data }) => continueWithSession(data),
+    updatesCache: true,
+  });
+
+  function openWithEmail(pathname: '/sign-up' | '/forgot-password'): void {
+    router.push({ pathname, params: { email: form.state.values.email } });
+  }
+
+  return (
+    <AuthLayout backIcon="close">
+      <AuthHeading
+        title={t([`signIn.titles.${reason}`, 'signIn.titles.continue'])}
+        message={reason === 'expired' ? t('signIn.expiredMessage') : t('signIn.message')}
+      />
+      <form.Field name="email">
+        {(field) => (
+          <EmailField
+            field={field}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => passwordRef.current?.focus()}
+          />
+        )}
+      </form.Field>
+      <form.Field name="password">
+        {(field) => (
+          <PasswordField
+            ref={passwordRef}
+            field={field}
+            label={t('fields.password')}
+            autoComplete="current-password"
+            returnKeyType="go"
+            onSubmitEditing={status.submit}
+          />
+        )}
+      </form.Field>
+      <Button
+        isCompact
+        variant="link"
+        label={t('signIn.forgotPassword')}
+        onPress={() => openWithEmail('/forgot-password')}
+        alignSelf="flex-end"
+        marginVertical={-8}
+      />
+      <SubmitButton label={t('signIn.submit')} status={status} />
+      <Row columnGap={6} justifyContent="center" flexWrap="wrap">
+        <Text>{t('signIn.noAccount')}</Text>
+        <Button
+          isCompact
+          variant="link"
+          label={t('signIn.createAccount')}
+          onPress={() => openWithEmail('/sign-up')}
+        />
+      </Row>
+    </AuthLayout>
+  );
+}
