@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, DividedRows } from '@/components/Card';
+import { Screen } from '@/components/Screen';
+import { ScrollPage } from '@/components/ScrollPage';
+import { SearchField } from '@/components/SearchField';
+import { Column } from '@/components/Stack';
+import { StateMessage } from '@/components/StateMessage';
+import { SectionHeading, Text } from '@/components/Text';
+import { requireMember } from '@/session/requireAccount';
+import { sizes } from '@/theme/tokens';
+
+import { foldText } from './matching';
+import { glossaryTerms } from './terms';
+
+interface Entry {
+  name: string;
+  definition: string;
+}
+
+function getInitial({ name }: Entry): string {
+  return foldText(name).charAt(0);
+}
+
+function useMatchingEntries(searchText: string): Entry[] {
+  const { t } = useTranslation('glossary');
+  const searchWords = foldText(searchText).split(' ');
+  return glossaryTerms
+    .map((term) => ({ ...term, definition: t(`definitions.${term.id}`) }))
+    .filter(({ name, spellings = [], definition }) => {
+      const entryText = foldText([name, ...spellings, definition].join(' '));
+      return searchWords.every((word) => entryText.includes(word));
+    });
+}
+
+function LetterSection({ letter, entries }: { letter: string; entries: Entry[] }): ReactNode {
+  return (
+    <Column gap={8}>
+      <SectionHeading>{letter}</SectionHeading>
+      <Card>
+        <DividedRows>
+          {entries.map(({ name, definition }) => (
+            <Column key={name} accessible gap={2} paddingHorizontal={14} paddingVertical={12}>
+              <Text variant="cardTitle">{name}</Text>
+              <Text color="textMuted">{definition}</Text>
+            </Column>
+          ))}
+        </DividedRows>
+      </Card>
+    </Column>
+  );
+}
+
+export function GlossaryScreen(): ReactNode {
+  const { t } = useTranslation('glossary');
+  const [searchText, setSearchText] = useState('');
+  const entries = useMatchingEntries(searchText);
+  const letters = [...new Set(entries.map(getInitial))];
+
+  function askAboutSearchText(): void {
+    const params = { topic: 'everyday', title: t('questionTitle', { term: searchText.trim() }) };
+    requireMember('ask', () => router.push({ pathname: '/questions/new', params }));
+  }
+
+  return (
+    <Screen title={t('title')}>
+      <Column paddingHorizontal={sizes.pageGutter} paddingVertical={4}>
+        <SearchField placeholder={t('search')} value={searchText} onSearch={setSearchText} />
+      </Column>
+      <ScrollPage key={searchText}>
+        {searchText === '' && <Text color="textMuted">{t('intro')}</Text>}
+        {letters.map((letter) => (
+          <LetterSection
+            key={letter}
+            letter={letter}
+            entries={entries.filter((entry) => getInitial(entry) === letter)}
+          />
+        ))}
+        {entries.length === 0 && (
+          <StateMessage
+            icon="translate"
+            title={t('noResultsTitle')}
+            message={t('noResultsMessage')}
+            action={{ label: t('ask'), onPress: askAboutSearchText }}
+          />
+        )}
+      </ScrollPage>
+    </Screen>
+  );
+}
