@@ -367,6 +367,47 @@ components:
           type: boolean
         language:
           $ref: '#/components/schemas/Language'
+    Phone:
+      description: >-
+        Accepted in any common format; a number without a country code is Uruguayan. Returned in E.164, except that short and 0800 numbers have no country code.
+      type: string
+      nullable: true
+      maxLength: 40
+    ContactEmail:
+      type: string
+      nullable: true
+      maxLength: 254
+      pattern: '^[^\s@<>,;"()]+@[^\s@<>,;"()]+\.[^\s@<>,;"().]+$'
+    Website:
+      description: An http or https URL. Without a scheme, https is assumed.
+      type: string
+      nullable: true
+      maxLength: 300
+    PhotoKey:
+      type: string
+      maxLength: 64
+      pattern: '^[A-Za-z0-9-]+$'
+    ImageKey:
+      description: The PhotoKey of a post that has at most one photo.
+      type: string
+      nullable: true
+      maxLength: 64
+      pattern: '^[A-Za-z0-9-]+$'
+    PhotoUpload:
+      type: object
+      required: [key]
+      properties:
+        key:
+          $ref: '#/components/schemas/PhotoKey'
+    SavedIds:
+      type: object
+      required: [ids]
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
 paths:
   /auth/sign-up:
     post:
@@ -456,5 +497,135 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Error'
+  /photos:
+    post:
+      operationId: uploadPhoto
+      summary: Upload a JPEG or a PNG of at most 5 MB. It is removed after 24 hours unless a post uses its key.
+      tags: [photo]
+      x-access: member
+      x-rate-limit: upload
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        '201':
+          description: The stored photo.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoUpload'
+        default:
+          $ref: '#/components/responses/Error'
+  /photos/{key}:
+    get:
+      operationId: getPhoto
+      summary: Read a photo of a post that the caller may open, or an unattached upload of the caller's.
+      tags: [photo]
+      x-access: public
+      parameters:
+        - {name: key, in: path, required: true, schema: {$ref: '#/components/schemas/PhotoKey'}}
+        - name: width
+          in: query
+          description: Selects the smallest stored size (320, 640 or 1600) that is at least this wide, or else the largest.
+          schema: {type: integer, minimum: 1, maximum: 10000}
+      responses:
+        '200':
+          description: The photo.
+          headers:
+            Cache-Control:
+              required: true
+              schema:
+                type: string
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Error'
+  /me/posts:
+    get:
+      operationId: listMyPosts
+      summary: List the caller's posts in any status, newest first. Answers and reviews are listed only when `type` names them.
+      tags: [saved]
+      x-access: account
+      parameters:
+        - {name: type, in: query, schema: {$ref: '#/components/schemas/PostType'}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of posts.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostSummaryPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/saved:
+    get:
+      operationId: listSavedPosts
+      summary: List the saved posts that are still public, most recently saved first.
+      tags: [saved]
+      x-access: account
+      parameters:
+        - {name: type, in: query, schema: {$ref: '#/components/schemas/PostType'}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of posts.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostSummaryPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/saved/ids:
+    get:
+      operationId: listSavedIds
+      summary: List the IDs of all the posts that listSavedPosts returns.
+      tags: [saved]
+      x-access: account
+      responses:
+        '200':
+          description: The IDs, in no particular order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedIds'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/saved/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    put:
+      operationId: savePost
+      summary: Save a post. An account holds at most 2,000.
+      tags: [saved]
+      x-access: account
+      responses:
+        '204':
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: unsavePost
+      summary: Remove a post from the saved ones.
+      tags: [saved]
+      x-access: account
+      responses:
+        '204':
+          description: Not saved.
         default:
           $ref: '#/components/responses/Error'

@@ -8,17 +8,24 @@ import (
 
 	"rambla/internal/auth"
 	"rambla/internal/jobs"
+	"rambla/internal/photo"
+	"rambla/internal/post"
 	"rambla/internal/ratelimit"
+	"rambla/internal/saved"
 )
 
 // The aliases give the embedded fields of apiHandlers distinct names.
 type (
-	authHandler = auth.Handler
+	authHandler  = auth.Handler
+	photoHandler = photo.Handler
+	savedHandler = saved.Handler
 )
 
 // apiHandlers implements api.StrictServerInterface through the features' handlers.
 type apiHandlers struct {
 	*authHandler
+	*photoHandler
+	*savedHandler
 }
 
 type application struct {
@@ -31,9 +38,16 @@ type application struct {
 // assembleApplication is the one function that knows every feature.
 func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelimit.Limiter, options Options) (application, error) {
 	sessions := &auth.Sessions{Pool: pool, Secret: []byte(options.Config.JWTSecret)}
+	photos, err := photo.NewStore(pool, options.Config.PhotoDirectory)
+	if err != nil {
+		return application{}, err
+	}
+	posts := post.Registry{}
 
 	handlers := apiHandlers{
-		authHandler: &auth.Handler{Pool: pool, Sessions: sessions, Limiter: limiter, PasswordHashCost: options.PasswordHashCost},
+		authHandler:  &auth.Handler{Pool: pool, Sessions: sessions, Limiter: limiter, PasswordHashCost: options.PasswordHashCost},
+		photoHandler: &photo.Handler{Store: photos, Logger: options.Logger},
+		savedHandler: &saved.Handler{Pool: pool, Posts: posts},
 	}
 
 	mux := http.NewServeMux()
@@ -46,6 +60,7 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 		handler: mux,
 		scheduledJobs: []jobs.Job{
 			{Name: "delete_expired_sessions", Schedule: "10 6 * * *", Run: sessions.DeleteExpired},
+			{Name: "delete_orphan_photos", Schedule: "20 * * * *", Run: photos.DeleteOrphans},
 		},
 	}, nil
 }
