@@ -1,5 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
+
 const config: ExpoConfig = {
   name: 'Rambla',
   slug: 'rambla',
@@ -20,11 +23,25 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Rambla uses your location to show homes, services and events near you.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: '#0A3A57' },
     ],
   ],
+  extra: {
+    hasMapKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+  },
   experiments: { reactCompiler: true },
 };
 

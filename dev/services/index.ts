@@ -1,6 +1,8 @@
 import type { AppServices } from '@/services';
 
 import { standInFileSharing } from './fileSharing';
+import { standInLocator } from './locator';
+import { StandInMapView } from './map/StandInMapView';
 import { standInTokenStore } from './tokenStore';
 
 /** The services of the browser preview and of the acceptance tests. */
@@ -8,6 +10,8 @@ export function createStandInServices(apiUrl: string): AppServices {
   return {
     apiUrl,
     tokenStore: standInTokenStore,
+    locator: standInLocator,
+    MapView: StandInMapView,
     fileSharing: standInFileSharing,
     crashReporter: { reportError: (error) => console.error(error) },
   };

@@ -1,5 +1,8 @@
 import { createContext, use } from 'react';
 
+import type { Locator } from './locator';
+import type { MapView } from './map';
+
 export interface TokenStore {
   loadToken(): Promise<string | null>;
   saveToken(token: string): Promise<void>;
@@ -29,6 +32,9 @@ export interface AppServices {
   apiUrl: string;
   tokenStore: TokenStore;
   crashReporter: CrashReporter;
+  locator: Locator;
+  /** Null in a build with no Google Maps key. */
+  MapView: MapView | null;
   fileSharing: FileSharing;
 }
 
