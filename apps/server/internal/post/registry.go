@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
 
 	"rambla/internal/api"
 	"rambla/internal/auth"
@@ -45,6 +46,17 @@ func (r Registry) Delete(ctx context.Context, tx pgx.Tx, target Post) error {
 		return fmt.Errorf("delete %s %s: %w", target.Type, target.ID, err)
 	}
 	return r[target.Type].RefreshAggregates(ctx, tx, target)
+}
+
+// DeleteOwned deletes a post in a transaction of its own. It returns a 403 unless the viewer owns the post.
+func (r Registry) DeleteOwned(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, postType api.PostType, id uuid.UUID) error {
+	return database.RunTransaction(ctx, pool, func(tx pgx.Tx) error {
+		target, err := LockOwned(ctx, tx, viewer, postType, id)
+		if err != nil {
+			return err
+		}
+		return r.Delete(ctx, tx, target)
+	})
 }
 
 // Hide makes a locked post invisible to all but its author and moderators.
