@@ -86,7 +86,8 @@ func acquireDatabase() (string, error) {
 }
 
 func releaseDatabase(name string) error {
-	if err := executeStatement(name, deleteAllRowsSQL); err != nil {
+	// The second run deletes the rows that the first run's delete triggers insert.
+	if err := executeStatement(name, deleteAllRowsSQL+";"+deleteAllRowsSQL); err != nil {
 		return fmt.Errorf("empty database %s: %w", name, err)
 	}
 	mutex.Lock()
