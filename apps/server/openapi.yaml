@@ -279,11 +279,33 @@ components:
         bounds:
           type: string
           description: A bounds parameter value that selects this cluster's matches.
+    AccountExport:
+      type: object
+      required: [exportedAt, user, records]
+      properties:
+        exportedAt:
+          type: string
+          format: date-time
+        user:
+          $ref: '#/components/schemas/User'
+        records:
+          type: object
+          description: One entry per post type, and one per other kind of record, such as saved.
+          additionalProperties: true
     NewPassword:
       type: string
       minLength: 8
       maxLength: 72
       description: At most 72 bytes in UTF-8.
+    ExistingPassword:
+      type: string
+      minLength: 1
+      maxLength: 1000
+    EmailCode:
+      type: string
+      minLength: 1
+      maxLength: 40
+      description: Characters other than digits are ignored.
     Role:
       type: string
       enum: [member, moderator]
@@ -304,9 +326,50 @@ components:
         email:
           $ref: '#/components/schemas/Email'
         password:
+          $ref: '#/components/schemas/ExistingPassword'
+    GoogleSignInInput:
+      type: object
+      additionalProperties: false
+      required: [idToken]
+      properties:
+        idToken:
           type: string
           minLength: 1
-          maxLength: 1000
+          maxLength: 8000
+    PasswordResetInput:
+      type: object
+      additionalProperties: false
+      required: [email]
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+    PasswordResetConfirmationInput:
+      type: object
+      additionalProperties: false
+      required: [email, code, password]
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+        code:
+          $ref: '#/components/schemas/EmailCode'
+        password:
+          $ref: '#/components/schemas/NewPassword'
+    PasswordChangeInput:
+      type: object
+      additionalProperties: false
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword:
+          $ref: '#/components/schemas/ExistingPassword'
+        newPassword:
+          $ref: '#/components/schemas/NewPassword'
+    EmailConfirmationInput:
+      type: object
+      additionalProperties: false
+      required: [code]
+      properties:
+        code:
+          $ref: '#/components/schemas/EmailCode'
     Session:
       type: object
       required: [token, user]
@@ -317,13 +380,18 @@ components:
           $ref: '#/components/schemas/User'
     User:
       type: object
-      required: [id, email, displayName, phone, homeCity, arrivalMonth, isResident, language, role, banned, isProfileComplete, createdAt]
+      required: [id, email, emailConfirmed, hasPassword, displayName, phone, homeCity, arrivalMonth, isResident, language, role, banned, isProfileComplete, createdAt]
       properties:
         id:
           type: string
           format: uuid
         email:
           type: string
+        emailConfirmed:
+          type: boolean
+        hasPassword:
+          type: boolean
+          description: False if the account signs in only with Google.
         displayName:
           type: string
           nullable: true
@@ -357,6 +425,8 @@ components:
           type: string
           minLength: 2
           maxLength: 40
+        phone:
+          $ref: '#/components/schemas/Phone'
         homeCity:
           $ref: '#/components/schemas/City'
         arrivalMonth:
@@ -383,6 +453,16 @@ components:
       type: string
       nullable: true
       maxLength: 300
+    Operator:
+      type: object
+      required: [name, contactEmail]
+      properties:
+        name:
+          type: string
+          description: The OPERATOR_NAME setting.
+        contactEmail:
+          type: string
+          description: The CONTACT_EMAIL setting. Empty if it is not set.
     PhotoKey:
       type: string
       maxLength: 64
@@ -409,6 +489,72 @@ components:
             type: string
             format: uuid
 paths:
+  /me:
+    delete:
+      operationId: deleteMe
+      summary: Delete the account and its content.
+      tags: [account]
+      x-access: account
+      parameters:
+        - name: eraseAnswers
+          in: query
+          description: Delete the account's answers instead of keeping them without an author.
+          schema: {type: boolean, default: false}
+      responses:
+        '204':
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Error'
+    get:
+      operationId: getMe
+      summary: Read the signed-in user.
+      tags: [auth]
+      x-access: account
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateMe
+      summary: Set up or edit the profile.
+      tags: [auth]
+      x-access: account
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UserPatch'
+      responses:
+        '200':
+          description: The updated user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/export:
+    get:
+      operationId: exportMyData
+      summary: Read the account's profile, posts and activity.
+      tags: [account]
+      x-access: account
+      x-rate-limit: export
+      responses:
+        '200':
+          description: A consistent snapshot.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountExport'
+        default:
+          $ref: '#/components/responses/Error'
   /auth/sign-up:
     post:
       operationId: signUp
@@ -453,6 +599,28 @@ paths:
                 $ref: '#/components/schemas/Session'
         default:
           $ref: '#/components/responses/Error'
+  /auth/google:
+    post:
+      operationId: signInWithGoogle
+      summary: Sign in or sign up with a Google ID token. Calling this accepts the terms.
+      tags: [auth]
+      x-access: public
+      x-rate-limit: auth
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GoogleSignInInput'
+      responses:
+        '200':
+          description: A new session.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+        default:
+          $ref: '#/components/responses/Error'
   /auth/sign-out:
     post:
       operationId: signOut
@@ -464,32 +632,89 @@ paths:
           description: Revoked.
         default:
           $ref: '#/components/responses/Error'
-  /me:
-    get:
-      operationId: getMe
-      summary: Read the signed-in user.
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Mail a password reset code.
       tags: [auth]
-      x-access: account
-      responses:
-        '200':
-          description: The user.
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/User'
-        default:
-          $ref: '#/components/responses/Error'
-    patch:
-      operationId: updateMe
-      summary: Set up or edit the profile.
-      tags: [auth]
-      x-access: account
+      x-access: public
+      x-rate-limit: auth
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/UserPatch'
+              $ref: '#/components/schemas/PasswordResetInput'
+      responses:
+        '204':
+          description: The same response whether or not the address has an account.
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/password-reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      summary: Set a new password with a mailed code, revoking every earlier token.
+      tags: [auth]
+      x-access: public
+      x-rate-limit: auth
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetConfirmationInput'
+      responses:
+        '200':
+          description: A new session.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Change the password, revoking every other token.
+      tags: [auth]
+      x-access: account
+      x-rate-limit: auth
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeInput'
+      responses:
+        '204':
+          description: Changed.
+        default:
+          $ref: '#/components/responses/Error'
+  /me/email-confirmation:
+    post:
+      operationId: requestEmailConfirmation
+      summary: Mail a code that confirms the account's address.
+      tags: [auth]
+      x-access: account
+      x-rate-limit: auth
+      responses:
+        '204':
+          description: Queued.
+        default:
+          $ref: '#/components/responses/Error'
+  /me/email-confirmation/confirm:
+    post:
+      operationId: confirmEmail
+      summary: Confirm the account's address with a mailed code.
+      tags: [auth]
+      x-access: account
+      x-rate-limit: auth
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailConfirmationInput'
       responses:
         '200':
           description: The updated user.
@@ -497,6 +722,21 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Error'
+  /operator:
+    get:
+      operationId: getOperator
+      summary: Read who runs this server and how to contact them.
+      tags: [legal]
+      x-access: public
+      responses:
+        '200':
+          description: The operator.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Operator'
         default:
           $ref: '#/components/responses/Error'
   /photos:

@@ -3,6 +3,7 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"log/slog"
@@ -39,11 +40,14 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
+	settings.ContactEmail = cmp.Or(settings.ContactEmail, "hola@rambla.example")
 	return httpserver.ListenAndServe(ctx, httpserver.Options{
 		Config:           settings,
 		Logger:           slog.Default(),
 		RateLimits:       ratelimit.NewDefaultConfig().Scale(100),
 		PasswordHashCost: bcrypt.MinCost,
+		MailSender:       logSender{},
+		GoogleVerifier:   standInGoogleVerifier{},
 		// The browser preview is served from another port. The phone app needs no CORS.
 		Middlewares: []func(http.Handler) http.Handler{previewCORS.Handler},
 	})

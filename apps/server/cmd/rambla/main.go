@@ -15,8 +15,9 @@ import (
 )
 
 const usage = `Usage:
-  rambla serve      apply pending migrations, then serve
-  rambla migrate    apply pending migrations
+  rambla serve                      apply pending migrations, then serve
+  rambla migrate                    apply pending migrations
+  rambla grant-moderator EMAIL      make an existing account a moderator
 
 Settings are environment variables; see docs/configuration.md.`
 
@@ -39,6 +40,8 @@ func runCommand(ctx context.Context, arguments []string) error {
 		return runServer(ctx)
 	case command == "migrate" && len(operands) == 0:
 		return runOnDatabase(ctx, func(*pgxpool.Pool) error { return nil })
+	case command == "grant-moderator" && len(operands) == 1:
+		return runOnDatabase(ctx, func(pool *pgxpool.Pool) error { return grantModerator(ctx, pool, operands[0]) })
 	case command == "help" || command == "-h" || command == "--help":
 		fmt.Println(usage)
 		return nil

@@ -5,22 +5,20 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
-	"golang.org/x/crypto/bcrypt"
 
 	"rambla/internal/api"
 	"rambla/internal/apierror"
 	"rambla/internal/database"
 )
 
-// maxPasswordBytes is bcrypt's input limit. Its comparison ignores any bytes past it.
-const maxPasswordBytes = 72
-
-var errInvalidCredentials = apierror.New(http.StatusUnauthorized, "invalid_credentials", "email or password is incorrect")
+var (
+	errInvalidCredentials = apierror.New(http.StatusUnauthorized, "invalid_credentials", "email or password is incorrect")
+	errIncorrectPassword  = apierror.NewInvalidField("currentPassword", "incorrect_password", "is incorrect")
+)
 
 // SignUp implements POST /auth/sign-up.
 func (h *Handler) SignUp(ctx context.Context, request api.SignUpRequestObject) (api.SignUpResponseObject, error) {
@@ -31,7 +29,7 @@ func (h *Handler) SignUp(ctx context.Context, request api.SignUpRequestObject) (
 	session, err := database.QueryTransaction(ctx, h.Pool, func(tx pgx.Tx) (api.Session, error) {
 		var userID uuid.UUID
 		err := tx.QueryRow(ctx, `INSERT INTO users (email, password_hash, language) VALUES ($1, $2, $3) RETURNING id`,
-			strings.ToLower(request.Body.Email), passwordHash, GetViewer(ctx).Language).Scan(&userID)
+			normalizeEmail(request.Body.Email), passwordHash, GetViewer(ctx).Language).Scan(&userID)
 		if database.HasErrorCode(err, pgerrcode.UniqueViolation) {
 			return api.Session{}, apierror.NewConflict("email_taken", "an account with this email exists")
 		}
@@ -45,40 +43,48 @@ func (h *Handler) SignUp(ctx context.Context, request api.SignUpRequestObject) (
 
 // SignIn implements POST /auth/sign-in.
 func (h *Handler) SignIn(ctx context.Context, request api.SignInRequestObject) (api.SignInResponseObject, error) {
-	var userID uuid.UUID
-	var passwordHash []byte
-	err := h.Pool.QueryRow(ctx, `SELECT id, password_hash FROM users WHERE email = $1`,
-		strings.ToLower(request.Body.Email)).Scan(&userID, &passwordHash)
-	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
-		return nil, fmt.Errorf("load credentials: %w", err)
+	verified, err := h.verifyCredentials(ctx, normalizeEmail(request.Body.Email), request.Body.Password)
+	if err != nil {
+		return nil, err
 	}
-	password := []byte(request.Body.Password)
-	if len(password) > maxPasswordBytes || bcrypt.CompareHashAndPassword(passwordHash, password) != nil {
-		return nil, errInvalidCredentials
-	}
-	session, err := h.startSession(ctx, h.Pool, userID)
+	session, err := database.QueryTransaction(ctx, h.Pool, func(tx pgx.Tx) (api.Session, error) {
+		if err := lockCredentials(ctx, tx, verified); err != nil {
+			return api.Session{}, err
+		}
+		return h.startSession(ctx, tx, verified.userID)
+	})
 	return api.SignIn200JSONResponse(session), err
 }
 
-// SignOut implements POST /auth/sign-out.
-func (h *Handler) SignOut(ctx context.Context, _ api.SignOutRequestObject) (api.SignOutResponseObject, error) {
-	_, err := h.Pool.Exec(ctx, `DELETE FROM sessions WHERE id = $1`, GetViewer(ctx).SessionID)
-	return api.SignOut204Response{}, err
-}
-
-func (h *Handler) hashPassword(field, password string) (string, error) {
-	if len(password) > maxPasswordBytes {
-		return "", apierror.NewInvalidField(field, "password_too_long", "has %d bytes; the limit is %d", len(password), maxPasswordBytes)
+// ChangePassword implements PUT /me/password.
+func (h *Handler) ChangePassword(ctx context.Context, request api.ChangePasswordRequestObject) (api.ChangePasswordResponseObject, error) {
+	err := h.changePassword(ctx, GetViewer(ctx), *request.Body)
+	if errors.Is(err, errInvalidCredentials) {
+		return nil, errIncorrectPassword // A 401 would tell the client that its token is invalid.
 	}
-	hash, err := bcrypt.GenerateFromPassword([]byte(password), h.PasswordHashCost)
-	return string(hash), err
+	return api.ChangePassword204Response{}, err
 }
 
-func (h *Handler) startSession(ctx context.Context, db database.Querier, userID uuid.UUID) (api.Session, error) {
-	token, err := h.Sessions.IssueToken(ctx, db, userID)
+func (h *Handler) changePassword(ctx context.Context, viewer Viewer, input api.PasswordChangeInput) error {
+	user, err := LoadUser(ctx, h.Pool, viewer.ID)
 	if err != nil {
-		return api.Session{}, err
+		return err
 	}
-	user, err := LoadUser(ctx, db, userID)
-	return api.Session{Token: token, User: user}, err
+	verified, err := h.verifyCredentials(ctx, user.Email, input.CurrentPassword)
+	if err != nil {
+		return err
+	}
+	passwordHash, err := h.hashPassword("newPassword", input.NewPassword)
+	if err != nil {
+		return err
+	}
+	return database.RunTransaction(ctx, h.Pool, func(tx pgx.Tx) error {
+		if err := lockCredentials(ctx, tx, verified); err != nil {
+			return err
+		}
+		if _, err := tx.Exec(ctx, `UPDATE users SET password_hash = $2 WHERE id = $1`, viewer.ID, passwordHash); err != nil {
+			return fmt.Errorf("change password of user %s: %w", viewer.ID, err)
+		}
+		return revokeSessions(ctx, tx, viewer.ID, viewer.SessionID)
+	})
 }

@@ -68,3 +68,11 @@ func (s *Sessions) DeleteExpired(ctx context.Context) error {
 	_, err := s.Pool.Exec(ctx, `DELETE FROM sessions WHERE expires_at < now()`)
 	return err
 }
+
+// revokeSessions ends every session of userID but keptSessionID, which may be uuid.Nil.
+func revokeSessions(ctx context.Context, tx pgx.Tx, userID, keptSessionID uuid.UUID) error {
+	if _, err := tx.Exec(ctx, `DELETE FROM sessions WHERE user_id = $1 AND id <> $2`, userID, keptSessionID); err != nil {
+		return fmt.Errorf("revoke sessions of user %s: %w", userID, err)
+	}
+	return nil
+}

@@ -30,6 +30,8 @@ type Config struct {
 	MailFrom        string         `env:"MAIL_FROM"`
 	GoogleClientIDs []string       `env:"GOOGLE_CLIENT_IDS"`
 	TrustedProxies  []netip.Prefix `env:"TRUSTED_PROXIES"`
+	OperatorName    string         `env:"OPERATOR_NAME" envDefault:"Rambla"`
+	ContactEmail    string         `env:"CONTACT_EMAIL"`
 }
 
 // Load reads and validates Config.

@@ -6,8 +6,12 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"rambla/internal/account"
+	"rambla/internal/api"
 	"rambla/internal/auth"
 	"rambla/internal/jobs"
+	"rambla/internal/legal"
+	"rambla/internal/mail"
 	"rambla/internal/photo"
 	"rambla/internal/post"
 	"rambla/internal/ratelimit"
@@ -16,14 +20,18 @@ import (
 
 // The aliases give the embedded fields of apiHandlers distinct names.
 type (
-	authHandler  = auth.Handler
-	photoHandler = photo.Handler
-	savedHandler = saved.Handler
+	authHandler    = auth.Handler
+	accountHandler = account.Handler
+	legalHandler   = legal.Handler
+	photoHandler   = photo.Handler
+	savedHandler   = saved.Handler
 )
 
 // apiHandlers implements api.StrictServerInterface through the features' handlers.
 type apiHandlers struct {
 	*authHandler
+	*accountHandler
+	*legalHandler
 	*photoHandler
 	*savedHandler
 }
@@ -38,6 +46,8 @@ type application struct {
 // assembleApplication is the one function that knows every feature.
 func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelimit.Limiter, options Options) (application, error) {
 	sessions := &auth.Sessions{Pool: pool, Secret: []byte(options.Config.JWTSecret)}
+	codes := &auth.Codes{Pool: pool, Limiter: limiter, Secret: sessions.Secret, IsMailConfigured: options.MailSender != nil}
+	mailWorker := &mail.Worker{Pool: pool, Sender: options.MailSender, Logger: options.Logger}
 	photos, err := photo.NewStore(pool, options.Config.PhotoDirectory)
 	if err != nil {
 		return application{}, err
@@ -45,7 +55,15 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 	posts := post.Registry{}
 
 	handlers := apiHandlers{
-		authHandler:  &auth.Handler{Pool: pool, Sessions: sessions, Limiter: limiter, PasswordHashCost: options.PasswordHashCost},
+		authHandler: &auth.Handler{
+			Pool: pool, Sessions: sessions, Codes: codes, Limiter: limiter,
+			GoogleVerifier: options.GoogleVerifier, PasswordHashCost: options.PasswordHashCost,
+		},
+		accountHandler: &account.Handler{
+			Pool: pool, Posts: posts, Photos: photos, Logger: options.Logger,
+			Exporters: map[string]account.Exporter{"saved": saved.ExportRecords},
+		},
+		legalHandler: &legal.Handler{Operator: api.Operator{Name: options.Config.OperatorName, ContactEmail: options.Config.ContactEmail}},
 		photoHandler: &photo.Handler{Store: photos, Logger: options.Logger},
 		savedHandler: &saved.Handler{Pool: pool, Posts: posts},
 	}
@@ -58,8 +76,10 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 
 	return application{
 		handler: mux,
+		workers: []func(context.Context) error{mailWorker.Run},
 		scheduledJobs: []jobs.Job{
 			{Name: "delete_expired_sessions", Schedule: "10 6 * * *", Run: sessions.DeleteExpired},
+			{Name: "delete_expired_mail", Schedule: "40 * * * *", Run: mailWorker.DeleteExpired},
 			{Name: "delete_orphan_photos", Schedule: "20 * * * *", Run: photos.DeleteOrphans},
 		},
 	}, nil

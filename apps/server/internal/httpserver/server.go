@@ -13,9 +13,11 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"golang.org/x/sync/errgroup"
 
+	"rambla/internal/auth"
 	"rambla/internal/config"
 	"rambla/internal/database"
 	"rambla/internal/jobs"
+	"rambla/internal/mail"
 	"rambla/internal/ratelimit"
 )
 
@@ -36,6 +38,10 @@ type Options struct {
 	RateLimits ratelimit.Config
 	// PasswordHashCost is the bcrypt cost of new password hashes.
 	PasswordHashCost int
+	// MailSender is nil when mail is off.
+	MailSender mail.Sender
+	// GoogleVerifier is nil when Google sign-in is off.
+	GoogleVerifier auth.GoogleVerifier
 	// Middlewares wrap every route, innermost first.
 	Middlewares []func(http.Handler) http.Handler
 }

@@ -30,6 +30,10 @@ func NewDefaultConfig() Config {
 		"post":   {Count: 120, Window: time.Hour},
 		"report": {Count: 60, Window: time.Hour},
 		"upload": {Count: 300, Window: time.Hour},
+		"export": {Count: 10, Window: time.Hour},
+		// Package auth counts these per email address: wrong passwords, and mailed codes of one purpose.
+		"password": {Count: 10, Window: 15 * time.Minute},
+		"code":     {Count: 5, Window: time.Hour},
 	}
 }
 
@@ -75,6 +79,11 @@ func (l *Limiter) CountRequest(ctx context.Context, name, key string) error {
 	refusal := apierror.New(http.StatusTooManyRequests, "rate_limited", "%s limit of %d requests reached", name, count)
 	refusal.RetryAfter = time.Until(time.Unix(0, int64(resetTime)))
 	return refusal
+}
+
+// RefundRequest undoes a successful CountRequest, for a limit that counts only failures.
+func (l *Limiter) RefundRequest(ctx context.Context, name, key string) error {
+	return l.stores[name].Burst(ctx, key, 1)
 }
 
 // Close stops the goroutines that discard idle counters.

@@ -29,6 +29,8 @@ type Server struct {
 	Options httpserver.Options
 	// Visitor is a signed-out client.
 	Visitor *Client
+	// Inbox receives the mail that the server sends.
+	Inbox *Inbox
 
 	t          testing.TB
 	httpClient *http.Client
@@ -48,6 +50,7 @@ func StartOnPool(t testing.TB, pool *pgxpool.Pool, overrides ...func(*httpserver
 	require.NoError(t, err)
 	server := &Server{URL: "http://" + listener.Addr().String(), Pool: pool, t: t, httpClient: &http.Client{Transport: &http.Transport{}}}
 	server.Visitor = &Client{server: server}
+	server.Inbox = &Inbox{t: t}
 	server.Options = httpserver.Options{
 		Config: config.Config{
 			Database:       config.Database{DatabaseURL: pool.Config().ConnString()},
@@ -58,6 +61,7 @@ func StartOnPool(t testing.TB, pool *pgxpool.Pool, overrides ...func(*httpserver
 		Logger:           slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 		RateLimits:       ratelimit.NewDefaultConfig().Scale(100_000),
 		PasswordHashCost: bcrypt.MinCost,
+		MailSender:       server.Inbox,
 	}
 	for _, override := range overrides {
 		override(&server.Options)

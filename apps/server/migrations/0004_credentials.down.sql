@@ -1,0 +1,2 @@
+DROP TABLE email_codes;
+ALTER TABLE users DROP email_confirmed, DROP google_subject;
