@@ -14,17 +14,20 @@ import (
 	"rambla/internal/mail"
 	"rambla/internal/photo"
 	"rambla/internal/post"
+	"rambla/internal/question"
 	"rambla/internal/ratelimit"
+	"rambla/internal/realtime"
 	"rambla/internal/saved"
 )
 
 // The aliases give the embedded fields of apiHandlers distinct names.
 type (
-	authHandler    = auth.Handler
-	accountHandler = account.Handler
-	legalHandler   = legal.Handler
-	photoHandler   = photo.Handler
-	savedHandler   = saved.Handler
+	authHandler     = auth.Handler
+	accountHandler  = account.Handler
+	legalHandler    = legal.Handler
+	photoHandler    = photo.Handler
+	questionHandler = question.Handler
+	savedHandler    = saved.Handler
 )
 
 // apiHandlers implements api.StrictServerInterface through the features' handlers.
@@ -33,6 +36,7 @@ type apiHandlers struct {
 	*accountHandler
 	*legalHandler
 	*photoHandler
+	*questionHandler
 	*savedHandler
 }
 
@@ -52,7 +56,15 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 	if err != nil {
 		return application{}, err
 	}
-	posts := post.Registry{}
+	posts := post.Registry{
+		api.PostTypeQuestion: question.ContentType{},
+		api.PostTypeAnswer:   question.AnswerContentType{},
+	}
+	questions := &question.Handler{Pool: pool, Posts: posts}
+	hub := realtime.NewHub(realtime.Options{
+		Pool: pool, Sessions: sessions, Logger: options.Logger,
+		Loaders: question.BuildEventLoaders(), HeartbeatInterval: realtime.DefaultHeartbeatInterval,
+	})
 
 	handlers := apiHandlers{
 		authHandler: &auth.Handler{
@@ -63,21 +75,24 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 			Pool: pool, Posts: posts, Photos: photos, Logger: options.Logger,
 			Exporters: map[string]account.Exporter{"saved": saved.ExportRecords},
 		},
-		legalHandler: &legal.Handler{Operator: api.Operator{Name: options.Config.OperatorName, ContactEmail: options.Config.ContactEmail}},
-		photoHandler: &photo.Handler{Store: photos, Logger: options.Logger},
-		savedHandler: &saved.Handler{Pool: pool, Posts: posts},
+		legalHandler:    &legal.Handler{Operator: api.Operator{Name: options.Config.OperatorName, ContactEmail: options.Config.ContactEmail}},
+		photoHandler:    &photo.Handler{Store: photos, Logger: options.Logger},
+		questionHandler: questions,
+		savedHandler:    &saved.Handler{Pool: pool, Posts: posts},
 	}
 
 	mux := http.NewServeMux()
 	mountHealthRoutes(mux, pool)
+	mux.Handle("GET "+apiPrefix+"/ws", hub)
 	if err := mountAPI(mux, handlers, sessions, limiter, options); err != nil {
 		return application{}, err
 	}
 
 	return application{
 		handler: mux,
-		workers: []func(context.Context) error{mailWorker.Run},
+		workers: []func(context.Context) error{hub.Run, mailWorker.Run},
 		scheduledJobs: []jobs.Job{
+			{Name: "close_inactive_questions", Schedule: "40 * * * *", Run: questions.CloseInactive},
 			{Name: "delete_expired_sessions", Schedule: "10 6 * * *", Run: sessions.DeleteExpired},
 			{Name: "delete_expired_mail", Schedule: "40 * * * *", Run: mailWorker.DeleteExpired},
 			{Name: "delete_orphan_photos", Schedule: "20 * * * *", Run: photos.DeleteOrphans},
