@@ -3,6 +3,7 @@ import type { AppServices } from '@/services';
 import { standInFileSharing } from './fileSharing';
 import { standInLocator } from './locator';
 import { StandInMapView } from './map/StandInMapView';
+import { standInCamera, standInGallery, standInPhotoFiles } from './photos';
 import { standInTokenStore } from './tokenStore';
 
 /** The services of the browser preview and of the acceptance tests. */
@@ -13,6 +14,9 @@ export function createStandInServices(apiUrl: string): AppServices {
     locator: standInLocator,
     MapView: StandInMapView,
     fileSharing: standInFileSharing,
+    camera: standInCamera,
+    gallery: standInGallery,
+    photoFiles: standInPhotoFiles,
     crashReporter: { reportError: (error) => console.error(error) },
   };
 }

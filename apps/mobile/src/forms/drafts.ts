@@ -20,6 +20,11 @@ export async function loadDrafts(session: Session | null): Promise<void> {
   );
 }
 
+/** Whether any draft of the current account contains `id`. */
+export function isMentionedInDrafts(id: string): boolean {
+  return [...draftsByKey.values()].some((json) => json?.includes(id));
+}
+
 export interface Draft<Values> {
   read(): Partial<Values> | undefined;
   write(values: Partial<Values>): Promise<void>;

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 
 import type { Locator } from './locator';
 import type { MapView } from './map';
+import type { Camera, Gallery, PhotoFiles } from './photos';
 
 export interface TokenStore {
   loadToken(): Promise<string | null>;
@@ -36,6 +37,9 @@ export interface AppServices {
   /** Null in a build with no Google Maps key. */
   MapView: MapView | null;
   fileSharing: FileSharing;
+  camera: Camera;
+  gallery: Gallery;
+  photoFiles: PhotoFiles;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

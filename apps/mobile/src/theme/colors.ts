@@ -37,6 +37,7 @@ export const lightColors = {
   headerControl: 'rgba(255,255,255,0.16)',
   scrim: 'rgba(6,12,17,0.5)',
   photoOverlay: 'rgba(20,33,43,0.8)',
+  photoBackdrop: '#060C11',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -80,6 +81,7 @@ export const darkColors: Record<ColorName, string> = {
   headerControl: 'rgba(255,255,255,0.16)',
   scrim: 'rgba(6,12,17,0.5)',
   photoOverlay: 'rgba(20,33,43,0.8)',
+  photoBackdrop: '#060C11',
 };
 
 /** A section or a status. Each has a `Text` color that is legible on its `Tint` color. */

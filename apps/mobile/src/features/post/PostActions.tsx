@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
+import { SaveButton } from '@/features/saved/SaveButton';
 import { useServices } from '@/services';
 
 import { PostMenuButton, type PostMenuButtonProps } from './PostMenuButton';
@@ -24,12 +25,15 @@ export function PostActions({ post, ownerActions, isFloating }: PostMenuButtonPr
   return (
     <>
       {!PRIVATE_STATUSES.includes(post.status) && (
-        <IconButton
-          icon="share-variant-outline"
-          label={t('actions.share')}
-          isFloating={isFloating}
-          onPress={sharePost}
-        />
+        <>
+          <SaveButton postId={post.id} isFloating={isFloating} />
+          <IconButton
+            icon="share-variant-outline"
+            label={t('actions.share')}
+            isFloating={isFloating}
+            onPress={sharePost}
+          />
+        </>
       )}
       <PostMenuButton post={post} ownerActions={ownerActions} isFloating={isFloating} />
     </>

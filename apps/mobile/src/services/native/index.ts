@@ -1,9 +1,12 @@
 import type { AppServices } from '..';
 import { resolveApiUrl } from './apiUrl';
+import { nativeCamera } from './camera';
 import { createCrashReporter } from './crashReporter';
 import { nativeFileSharing } from './fileSharing';
+import { nativeGallery } from './gallery';
 import { deviceLocator } from './locator';
 import { selectMapView } from './mapView';
+import { nativePhotoFiles } from './photoFiles';
 import { secureTokenStore } from './tokenStore';
 
 export function createNativeServices(): AppServices {
@@ -14,5 +17,8 @@ export function createNativeServices(): AppServices {
     locator: deviceLocator,
     MapView: selectMapView(),
     fileSharing: nativeFileSharing,
+    camera: nativeCamera,
+    gallery: nativeGallery,
+    photoFiles: nativePhotoFiles,
   };
 }

@@ -1,0 +1,66 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import type { CarouselRef } from 'react-native-reanimated-carousel';
+
+import { Column } from '@/components/Stack';
+import { Touchable } from '@/components/Touchable';
+
+import { Photo } from './Photo';
+import { PhotoCounter } from './PhotoCounter';
+import { PhotoPager } from './PhotoPager';
+import { PhotoViewer } from './PhotoViewer';
+
+const DEFAULT_ASPECT_RATIO = 4 / 3;
+
+interface PhotoCarouselProps {
+  photoKeys: string[];
+  aspectRatio?: number;
+}
+
+function CarouselContent({
+  photoKeys,
+  aspectRatio = DEFAULT_ASPECT_RATIO,
+}: PhotoCarouselProps): ReactNode {
+  const { t } = useTranslation('photo');
+  const { width } = useWindowDimensions();
+  const pagerRef = useRef<CarouselRef>(null);
+  const [index, setIndex] = useState(0);
+  const [viewerIndex, setViewerIndex] = useState<number>();
+
+  function closeViewer(lastIndex: number): void {
+    setViewerIndex(undefined);
+    setIndex(lastIndex);
+    pagerRef.current?.scrollTo({ index: lastIndex, animated: false });
+  }
+
+  return (
+    <Column height={Math.round(width / aspectRatio)}>
+      <PhotoPager
+        ref={pagerRef}
+        photoKeys={photoKeys}
+        onIndexChange={setIndex}
+        renderPhoto={(photoKey, photoIndex) => (
+          <Touchable
+            flex={1}
+            label={t('enlarge', { number: photoIndex + 1, total: photoKeys.length })}
+            onPress={() => setViewerIndex(photoIndex)}
+            opacity="1 press:0.92"
+          >
+            <Photo photoKey={photoKey} size="full" flex={1} />
+          </Touchable>
+        )}
+      />
+      <PhotoCounter index={index} count={photoKeys.length} />
+      {viewerIndex !== undefined && (
+        <PhotoViewer photoKeys={photoKeys} initialIndex={viewerIndex} onClose={closeViewer} />
+      )}
+    </Column>
+  );
+}
+
+/** A post's photos, edge to edge. It returns to the cover when an edit changes them. */
+export function PhotoCarousel(props: PhotoCarouselProps): ReactNode {
+  const { photoKeys } = props;
+  return photoKeys.length > 0 ? <CarouselContent key={photoKeys.join()} {...props} /> : null;
+}

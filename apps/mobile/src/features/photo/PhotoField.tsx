@@ -1,0 +1,159 @@
+import { styled } from '@tamagui/core';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import type { MenuAction } from '@/components/ActionSheet';
+import { Icon, type IconName } from '@/components/Icon';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { type Action, Touchable } from '@/components/Touchable';
+import { FieldFrame, type FieldProps } from '@/forms/FieldFrame';
+import { useServices } from '@/services';
+
+import { CameraModal } from './CameraModal';
+import { deleteUnusedPhotos, startImport } from './localPhotos';
+import { showPermissionSheet } from './permissionSheet';
+import { PhotoTile } from './PhotoTile';
+import { useGalleryPicker } from './useGalleryPicker';
+
+const CELL_PADDING = 4;
+
+const GridCell = styled(Column, { width: '25%', padding: CELL_PADDING });
+
+function SourceTile({ icon, ...action }: Action & { icon: IconName }): ReactNode {
+  return (
+    <GridCell>
+      <Touchable
+        {...action}
+        aspectRatio={1}
+        alignItems="center"
+        justifyContent="center"
+        gap={2}
+        borderRadius="control"
+        backgroundColor="questionTint"
+      >
+        <Icon name={icon} size={26} color="questionText" />
+        <Text variant="caption" weight="bold" color="questionText" maxFontSizeMultiplier={1.4}>
+          {action.label}
+        </Text>
+      </Touchable>
+    </GridCell>
+  );
+}
+
+interface PhotoFieldProps extends FieldProps<string[]> {
+  maxCount: number;
+}
+
+/** The photos of a post, cover first. Its form needs a `draftName` and `useSendWithPhotos`. */
+export function PhotoField({ maxCount, ...props }: PhotoFieldProps): ReactNode {
+  const { field } = props;
+  const { t } = useTranslation('photo');
+  const { camera, crashReporter, photoFiles } = useServices();
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const ids = field.state.value;
+  const freeCount = maxCount - ids.length;
+
+  function addPhotos(uris: string[]): void {
+    // Some Android pickers ignore the selection limit.
+    const newIds = uris.slice(0, freeCount).map((uri) => startImport(photoFiles, uri));
+    field.handleChange([...ids, ...newIds]);
+  }
+
+  const openGallery = useGalleryPicker(addPhotos);
+
+  useEffect(
+    () => () => void deleteUnusedPhotos(photoFiles).catch(crashReporter.reportError),
+    [photoFiles, crashReporter],
+  );
+
+  async function openCamera(): Promise<void> {
+    Keyboard.dismiss();
+    if (await camera.requestPermission()) {
+      setIsCameraOpen(true);
+    } else {
+      showPermissionSheet('camera');
+    }
+  }
+
+  function listMoveActions(id: string, index: number): MenuAction[] {
+    const otherIds = ids.filter((other) => other !== id);
+    const moves = [
+      { label: t('makeCover'), icon: 'star-outline', target: 0, isOffered: index > 0 },
+      { label: t('moveEarlier'), icon: 'arrow-left', target: index - 1, isOffered: index > 1 },
+      {
+        label: t('moveLater'),
+        icon: 'arrow-right',
+        target: index + 1,
+        isOffered: index < otherIds.length,
+      },
+    ] as const;
+    return moves
+      .filter(({ isOffered }) => isOffered)
+      .map(({ label, icon, target }) => ({
+        label,
+        icon,
+        onPress: () =>
+          field.handleChange([...otherIds.slice(0, target), id, ...otherIds.slice(target)]),
+      }));
+  }
+
+  return (
+    <FieldFrame
+      {...props}
+      note={
+        maxCount > 1 && ids.length > 0
+          ? t('count', { number: ids.length, total: maxCount })
+          : undefined
+      }
+      hint={ids.length > 1 ? t('reorderHint') : props.hint}
+    >
+      <Row flexWrap="wrap" margin={-CELL_PADDING}>
+        {ids.map((id, index) => (
+          <GridCell key={id}>
+            <PhotoTile
+              id={id}
+              index={index}
+              isCover={index === 0 && maxCount > 1}
+              moveActions={listMoveActions(id, index)}
+              onRemove={() => field.handleChange(ids.filter((other) => other !== id))}
+            />
+          </GridCell>
+        ))}
+        {freeCount > 0 && (
+          <>
+            <SourceTile
+              icon="camera-outline"
+              label={t('camera')}
+              onPress={() => void openCamera()}
+            />
+            <SourceTile
+              icon="image-multiple-outline"
+              label={t('gallery')}
+              onPress={() => openGallery(freeCount)}
+            />
+          </>
+        )}
+      </Row>
+      {isCameraOpen && (
+        <CameraModal onCapture={(uri) => addPhotos([uri])} onClose={() => setIsCameraOpen(false)} />
+      )}
+    </FieldFrame>
+  );
+}
+
+/** `PhotoField` for a post with at most one photo. */
+export function ImageField({ field, ...props }: FieldProps<string | null>): ReactNode {
+  const { value, meta } = field.state;
+  return (
+    <PhotoField
+      {...props}
+      maxCount={1}
+      field={{
+        state: { value: value ? [value] : [], meta },
+        handleChange: ([id]) => field.handleChange(id ?? null),
+      }}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { tz } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import { useTranslation } from 'react-i18next';
+
+import type { PostSummary } from '@/api/generated';
+import { formatPrice } from '@/format/price';
+import { dateLocales, formatAge } from '@/format/time';
+import { useLanguage } from '@/i18n/useLanguage';
+
+/** A listing has no title of its own; it is named after its kind and neighborhood. */
+export function useSummaryTitle({ type, title, category }: PostSummary): string {
+  const { t } = useTranslation(['saved', 'common']);
+  if (type !== 'listing') return title;
+  const kinds = new Map(Object.entries(t('listingKinds', { returnObjects: true })));
+  const kind = kinds.get(category ?? '') ?? t('common:postTypes.listing');
+  return title ? t('listingTitle', { kind, neighborhood: title }) : kind;
+}
+
+export function useSummaryPrice({ type, price, currency }: PostSummary): string | undefined {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  if (price && currency) return formatPrice(price, currency, language);
+  return type === 'classified' ? t('price.free') : undefined;
+}
+
+/** Shows as "Montevideo · 2 h ago". An event has its start instead of its age, and a guide neither. */
+export function useSummaryDetails({ type, city, startAt, createdAt }: PostSummary): string {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const time = startAt
+    ? format(startAt, 'EEE d MMM, HH:mm', { locale: dateLocales[language], in: tz('-03:00') })
+    : formatAge(createdAt, language);
+  return [city && t(`cities.${city}`), type !== 'guide' && time].filter(Boolean).join(' · ');
+}
