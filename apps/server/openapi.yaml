@@ -90,6 +90,38 @@ components:
         minLength: 1
         maxLength: 200
         pattern: '^[ -~]+$'
+    EventEndsAfter:
+      name: endsAfter
+      in: query
+      schema:
+        $ref: '#/components/schemas/EventTime'
+    EventStartsBefore:
+      name: startsBefore
+      in: query
+      schema:
+        $ref: '#/components/schemas/EventTime'
+    EventGoingFilter:
+      name: going
+      in: query
+      description: True keeps the events that the viewer is going to, which for a visitor is none.
+      schema:
+        type: boolean
+    ProviderCategoryFilter:
+      name: category
+      in: query
+      schema:
+        $ref: '#/components/schemas/ProviderCategory'
+    ProviderTrustedFilter:
+      name: trusted
+      in: query
+      description: True keeps only trusted providers.
+      schema:
+        type: boolean
+    ProviderLanguageFilter:
+      name: language
+      in: query
+      schema:
+        $ref: '#/components/schemas/SpokenLanguage'
   responses:
     Error:
       description: An RFC 9457 problem.
@@ -453,6 +485,138 @@ components:
       type: string
       nullable: true
       maxLength: 300
+    EventTime:
+      type: string
+      format: date-time
+      maxLength: 40
+    EventStatus:
+      type: string
+      enum: [active, cancelled, hidden]
+    EventLifecycleStatus:
+      type: string
+      enum: [active, cancelled]
+    EventInput:
+      description: startAt is within two years of now. endAt is later than startAt, by at most 90 days.
+      type: object
+      additionalProperties: false
+      required: [title, startAt, endAt, venue, city, lat, lng]
+      properties:
+        title:
+          type: string
+          minLength: 3
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 3000
+        startAt:
+          $ref: '#/components/schemas/EventTime'
+        endAt:
+          $ref: '#/components/schemas/EventTime'
+        venue:
+          type: string
+          minLength: 2
+          maxLength: 120
+        address:
+          type: string
+          maxLength: 200
+        city:
+          $ref: '#/components/schemas/City'
+        lat:
+          $ref: '#/components/schemas/Latitude'
+        lng:
+          $ref: '#/components/schemas/Longitude'
+        imageKey:
+          $ref: '#/components/schemas/ImageKey'
+    EventPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        title:
+          type: string
+          minLength: 3
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 3000
+        startAt:
+          $ref: '#/components/schemas/EventTime'
+        endAt:
+          $ref: '#/components/schemas/EventTime'
+        venue:
+          type: string
+          minLength: 2
+          maxLength: 120
+        address:
+          type: string
+          maxLength: 200
+        city:
+          $ref: '#/components/schemas/City'
+        lat:
+          $ref: '#/components/schemas/Latitude'
+        lng:
+          $ref: '#/components/schemas/Longitude'
+        imageKey:
+          $ref: '#/components/schemas/ImageKey'
+        status:
+          $ref: '#/components/schemas/EventLifecycleStatus'
+    Event:
+      type: object
+      required: [id, title, description, startAt, endAt, venue, address, city, lat, lng, imageKey, goingCount, isGoing, status, author, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        description:
+          type: string
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        venue:
+          type: string
+        address:
+          type: string
+        city:
+          $ref: '#/components/schemas/City'
+        lat:
+          $ref: '#/components/schemas/Latitude'
+        lng:
+          $ref: '#/components/schemas/Longitude'
+        distanceKm:
+          type: number
+          format: double
+          description: Present when the request has lat and lng.
+        imageKey:
+          $ref: '#/components/schemas/ImageKey'
+        goingCount:
+          type: integer
+        isGoing:
+          type: boolean
+          description: Whether the viewer is going.
+        status:
+          $ref: '#/components/schemas/EventStatus'
+        hiddenReason:
+          $ref: '#/components/schemas/HiddenReason'
+        author:
+          $ref: '#/components/schemas/Author'
+        createdAt:
+          type: string
+          format: date-time
+    EventPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+        nextCursor:
+          type: string
+          nullable: true
     Operator:
       type: object
       required: [name, contactEmail]
@@ -479,6 +643,231 @@ components:
       properties:
         key:
           $ref: '#/components/schemas/PhotoKey'
+    ProviderCategory:
+      type: string
+      enum: [lawyer, accountant, relocation, healthcare, real_estate_agent, tradesperson, translator, other]
+    ProviderStatus:
+      type: string
+      enum: [pending, active, hidden]
+    ProviderSort:
+      description: '`distance` requires lat and lng. The default is `rating`, or the best match first with `q`.'
+      type: string
+      enum: [rating, distance]
+    SpokenLanguage:
+      description: An ISO 639-1 code.
+      type: string
+      enum: [es, en, pt, de, fr, it, ru, zh, ar, he]
+    ProviderInput:
+      type: object
+      additionalProperties: false
+      required: [name, category, city, address, lat, lng]
+      properties:
+        name:
+          type: string
+          minLength: 2
+          maxLength: 100
+        category:
+          $ref: '#/components/schemas/ProviderCategory'
+        description:
+          type: string
+          maxLength: 2000
+        languages:
+          type: array
+          maxItems: 10
+          uniqueItems: true
+          items:
+            $ref: '#/components/schemas/SpokenLanguage'
+        phone:
+          $ref: '#/components/schemas/Phone'
+        website:
+          $ref: '#/components/schemas/Website'
+        city:
+          $ref: '#/components/schemas/City'
+        address:
+          type: string
+          minLength: 2
+          maxLength: 200
+        neighborhood:
+          type: string
+          maxLength: 80
+        lat:
+          $ref: '#/components/schemas/Latitude'
+        lng:
+          $ref: '#/components/schemas/Longitude'
+    ProviderPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        name:
+          type: string
+          minLength: 2
+          maxLength: 100
+        category:
+          $ref: '#/components/schemas/ProviderCategory'
+        description:
+          type: string
+          maxLength: 2000
+        languages:
+          type: array
+          maxItems: 10
+          uniqueItems: true
+          items:
+            $ref: '#/components/schemas/SpokenLanguage'
+        phone:
+          $ref: '#/components/schemas/Phone'
+        website:
+          $ref: '#/components/schemas/Website'
+        city:
+          $ref: '#/components/schemas/City'
+        address:
+          type: string
+          minLength: 2
+          maxLength: 200
+        neighborhood:
+          type: string
+          maxLength: 80
+        lat:
+          $ref: '#/components/schemas/Latitude'
+        lng:
+          $ref: '#/components/schemas/Longitude'
+    Provider:
+      type: object
+      required: [id, name, category, description, languages, phone, website, city, address, neighborhood, lat, lng, trusted, verifiedAt, ratingAvg, ratingCount, starCounts, status, author, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/ProviderCategory'
+        description:
+          type: string
+        languages:
+          type: array
+          items:
+            $ref: '#/components/schemas/SpokenLanguage'
+        phone:
+          $ref: '#/components/schemas/Phone'
+        website:
+          $ref: '#/components/schemas/Website'
+        city:
+          $ref: '#/components/schemas/City'
+        address:
+          type: string
+        neighborhood:
+          type: string
+        lat:
+          $ref: '#/components/schemas/Latitude'
+        lng:
+          $ref: '#/components/schemas/Longitude'
+        distanceKm:
+          type: number
+          format: double
+          description: Present when the request has lat and lng.
+        trusted:
+          type: boolean
+        verifiedAt:
+          type: string
+          format: date-time
+          nullable: true
+        ratingAvg:
+          type: number
+          format: double
+          nullable: true
+          description: Rounded to 1 decimal. Null with no visible review.
+        ratingCount:
+          type: integer
+        starCounts:
+          type: array
+          items:
+            type: integer
+          description: 'The number of visible reviews with 1, 2, 3, 4 and 5 stars.'
+        ownReview:
+          $ref: '#/components/schemas/Review'
+        status:
+          $ref: '#/components/schemas/ProviderStatus'
+        hiddenReason:
+          $ref: '#/components/schemas/HiddenReason'
+        author:
+          $ref: '#/components/schemas/Author'
+        createdAt:
+          type: string
+          format: date-time
+    ProviderPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Provider'
+        nextCursor:
+          type: string
+          nullable: true
+    ReviewStatus:
+      type: string
+      enum: [visible, hidden]
+    ReviewInput:
+      type: object
+      additionalProperties: false
+      required: [stars]
+      properties:
+        stars:
+          type: integer
+          minimum: 1
+          maximum: 5
+        text:
+          type: string
+          maxLength: 1000
+    ReviewPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        stars:
+          type: integer
+          minimum: 1
+          maximum: 5
+        text:
+          type: string
+          maxLength: 1000
+    Review:
+      type: object
+      required: [id, providerId, stars, text, status, author, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        providerId:
+          type: string
+          format: uuid
+        stars:
+          type: integer
+        text:
+          type: string
+        status:
+          $ref: '#/components/schemas/ReviewStatus'
+        hiddenReason:
+          $ref: '#/components/schemas/HiddenReason'
+        author:
+          $ref: '#/components/schemas/Author'
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+    ReviewPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Review'
+        nextCursor:
+          type: string
+          nullable: true
     QuestionStatus:
       type: string
       enum: [open, answered, closed, hidden]
@@ -977,6 +1366,153 @@ paths:
                 $ref: '#/components/schemas/User'
         default:
           $ref: '#/components/responses/Error'
+  /events:
+    get:
+      operationId: listEvents
+      summary: List the events that have not ended, by start time.
+      description: A cancelled event is listed only for its organizer and for those going.
+      tags: [event]
+      x-access: public
+      parameters:
+        - $ref: '#/components/parameters/SearchText'
+        - $ref: '#/components/parameters/CityFilter'
+        - $ref: '#/components/parameters/Lat'
+        - $ref: '#/components/parameters/Lng'
+        - $ref: '#/components/parameters/RadiusKm'
+        - $ref: '#/components/parameters/Bounds'
+        - $ref: '#/components/parameters/EventEndsAfter'
+        - $ref: '#/components/parameters/EventStartsBefore'
+        - $ref: '#/components/parameters/EventGoingFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of events.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventPage'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createEvent
+      summary: Publish an event.
+      tags: [event]
+      x-access: member
+      x-rate-limit: post
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventInput'
+      responses:
+        '201':
+          description: The event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+        default:
+          $ref: '#/components/responses/Error'
+  /events/map:
+    get:
+      operationId: getEventMap
+      summary: Read the pins and clusters of the events that match the list's filters.
+      tags: [event]
+      x-access: public
+      parameters:
+        - $ref: '#/components/parameters/SearchText'
+        - $ref: '#/components/parameters/CityFilter'
+        - $ref: '#/components/parameters/Lat'
+        - $ref: '#/components/parameters/Lng'
+        - $ref: '#/components/parameters/RadiusKm'
+        - $ref: '#/components/parameters/Bounds'
+        - $ref: '#/components/parameters/EventEndsAfter'
+        - $ref: '#/components/parameters/EventStartsBefore'
+        - $ref: '#/components/parameters/EventGoingFilter'
+      responses:
+        '200':
+          description: The markers.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MapMarkers'
+        default:
+          $ref: '#/components/responses/Error'
+  /events/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getEvent
+      summary: Read an event, including one that has ended or was cancelled.
+      tags: [event]
+      x-access: public
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateEvent
+      summary: Edit, cancel or reinstate one's own event.
+      tags: [event]
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventPatch'
+      responses:
+        '200':
+          description: The updated event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteEvent
+      summary: Delete one's own event.
+      tags: [event]
+      x-access: account
+      responses:
+        '204':
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Error'
+  /events/{id}/going:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    put:
+      operationId: addAttendance
+      summary: Mark the viewer as going.
+      description: Returns 409 `event_cancelled` or `event_ended`.
+      tags: [event]
+      x-access: member
+      responses:
+        '204':
+          description: The viewer is going.
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: removeAttendance
+      summary: Mark the viewer as not going.
+      tags: [event]
+      x-access: account
+      responses:
+        '204':
+          description: The viewer is not going.
+        default:
+          $ref: '#/components/responses/Error'
   /operator:
     get:
       operationId: getOperator
@@ -1044,6 +1580,208 @@ paths:
               schema:
                 type: string
                 format: binary
+        default:
+          $ref: '#/components/responses/Error'
+  /providers:
+    get:
+      operationId: listProviders
+      summary: List the approved providers.
+      tags: [provider]
+      x-access: public
+      parameters:
+        - $ref: '#/components/parameters/SearchText'
+        - $ref: '#/components/parameters/CityFilter'
+        - $ref: '#/components/parameters/ProviderCategoryFilter'
+        - $ref: '#/components/parameters/ProviderTrustedFilter'
+        - $ref: '#/components/parameters/ProviderLanguageFilter'
+        - $ref: '#/components/parameters/Lat'
+        - $ref: '#/components/parameters/Lng'
+        - $ref: '#/components/parameters/RadiusKm'
+        - $ref: '#/components/parameters/Bounds'
+        - {name: sort, in: query, schema: {$ref: '#/components/schemas/ProviderSort'}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of providers.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProviderPage'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createProvider
+      summary: Submit a provider. It is pending until a moderator approves it.
+      tags: [provider]
+      x-access: member
+      x-rate-limit: post
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProviderInput'
+      responses:
+        '201':
+          description: The pending provider.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Provider'
+        default:
+          $ref: '#/components/responses/Error'
+  /providers/map:
+    get:
+      operationId: getProviderMap
+      summary: Read the pins and clusters of the providers that match the list's filters.
+      tags: [provider]
+      x-access: public
+      parameters:
+        - $ref: '#/components/parameters/SearchText'
+        - $ref: '#/components/parameters/CityFilter'
+        - $ref: '#/components/parameters/ProviderCategoryFilter'
+        - $ref: '#/components/parameters/ProviderTrustedFilter'
+        - $ref: '#/components/parameters/ProviderLanguageFilter'
+        - $ref: '#/components/parameters/Lat'
+        - $ref: '#/components/parameters/Lng'
+        - $ref: '#/components/parameters/RadiusKm'
+        - $ref: '#/components/parameters/Bounds'
+      responses:
+        '200':
+          description: The markers.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MapMarkers'
+        default:
+          $ref: '#/components/responses/Error'
+  /providers/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getProvider
+      summary: Read a provider, with the viewer's own review.
+      tags: [provider]
+      x-access: public
+      responses:
+        '200':
+          description: The provider.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Provider'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateProvider
+      summary: Edit a provider that one submitted.
+      description: >-
+        A change to the name, phone, website or address, including its city and pin, removes `trusted` and makes the provider pending again.
+      tags: [provider]
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProviderPatch'
+      responses:
+        '200':
+          description: The updated provider.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Provider'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteProvider
+      summary: Delete a provider that one submitted, with its reviews.
+      tags: [provider]
+      x-access: account
+      responses:
+        '204':
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Error'
+  /providers/{id}/reviews:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listReviews
+      summary: List a provider's reviews, newest first.
+      tags: [provider]
+      x-access: public
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of reviews.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewPage'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createReview
+      summary: Review a provider.
+      description: Returns 409 `already_reviewed` for a second review and 403 `own_provider` to the submitter.
+      tags: [provider]
+      x-access: member
+      x-rate-limit: post
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewInput'
+      responses:
+        '201':
+          description: The review.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Review'
+        default:
+          $ref: '#/components/responses/Error'
+  /reviews/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    patch:
+      operationId: updateReview
+      summary: Edit one's own review.
+      tags: [provider]
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewPatch'
+      responses:
+        '200':
+          description: The updated review.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Review'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteReview
+      summary: Delete one's own review.
+      tags: [provider]
+      x-access: account
+      responses:
+        '204':
+          description: Deleted.
         default:
           $ref: '#/components/responses/Error'
   /questions:

@@ -9,11 +9,13 @@ import (
 	"rambla/internal/account"
 	"rambla/internal/api"
 	"rambla/internal/auth"
+	"rambla/internal/event"
 	"rambla/internal/jobs"
 	"rambla/internal/legal"
 	"rambla/internal/mail"
 	"rambla/internal/photo"
 	"rambla/internal/post"
+	"rambla/internal/provider"
 	"rambla/internal/question"
 	"rambla/internal/ratelimit"
 	"rambla/internal/realtime"
@@ -25,7 +27,9 @@ type (
 	authHandler     = auth.Handler
 	accountHandler  = account.Handler
 	legalHandler    = legal.Handler
+	eventHandler    = event.Handler
 	photoHandler    = photo.Handler
+	providerHandler = provider.Handler
 	questionHandler = question.Handler
 	savedHandler    = saved.Handler
 )
@@ -35,7 +39,9 @@ type apiHandlers struct {
 	*authHandler
 	*accountHandler
 	*legalHandler
+	*eventHandler
 	*photoHandler
+	*providerHandler
 	*questionHandler
 	*savedHandler
 }
@@ -59,7 +65,11 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 	posts := post.Registry{
 		api.PostTypeQuestion: question.ContentType{},
 		api.PostTypeAnswer:   question.AnswerContentType{},
+		api.PostTypeEvent:    event.ContentType{},
+		api.PostTypeProvider: provider.ContentType{},
+		api.PostTypeReview:   provider.ReviewContentType{},
 	}
+	events := &event.Handler{Pool: pool, Posts: posts}
 	questions := &question.Handler{Pool: pool, Posts: posts}
 	hub := realtime.NewHub(realtime.Options{
 		Pool: pool, Sessions: sessions, Logger: options.Logger,
@@ -76,7 +86,9 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 			Exporters: map[string]account.Exporter{"saved": saved.ExportRecords},
 		},
 		legalHandler:    &legal.Handler{Operator: api.Operator{Name: options.Config.OperatorName, ContactEmail: options.Config.ContactEmail}},
+		eventHandler:    events,
 		photoHandler:    &photo.Handler{Store: photos, Logger: options.Logger},
+		providerHandler: &provider.Handler{Pool: pool, Posts: posts},
 		questionHandler: questions,
 		savedHandler:    &saved.Handler{Pool: pool, Posts: posts},
 	}
@@ -96,6 +108,7 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 			{Name: "delete_expired_sessions", Schedule: "10 6 * * *", Run: sessions.DeleteExpired},
 			{Name: "delete_expired_mail", Schedule: "40 * * * *", Run: mailWorker.DeleteExpired},
 			{Name: "delete_orphan_photos", Schedule: "20 * * * *", Run: photos.DeleteOrphans},
+			{Name: "archive_ended_events", Schedule: "*/10 * * * *", Run: events.ArchiveEnded},
 		},
 	}, nil
 }

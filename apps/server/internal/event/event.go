@@ -1,0 +1,71 @@
+// Package event implements community events and attendance.
+package event
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"rambla/internal/api"
+	"rambla/internal/apierror"
+	"rambla/internal/auth"
+	"rambla/internal/database"
+	"rambla/internal/post"
+)
+
+// Handler implements the operations tagged event.
+type Handler struct {
+	Pool  *pgxpool.Pool
+	Posts post.Registry
+}
+
+// GetEvent implements GET /events/{id}.
+func (h *Handler) GetEvent(ctx context.Context, request api.GetEventRequestObject) (api.GetEventResponseObject, error) {
+	event, err := loadEvent(ctx, h.Pool, auth.GetViewer(ctx), request.ID)
+	return api.GetEvent200JSONResponse(event), err
+}
+
+// loadEvent returns an event that the viewer may open, or a 404.
+func loadEvent(ctx context.Context, db database.Querier, viewer auth.Viewer, id uuid.UUID) (api.Event, error) {
+	var filter database.Filter
+	filter.Add("events.id = " + filter.Bind(id))
+	post.RequireVisible(&filter, viewer)
+	events, err := queryEvents(ctx, db, viewer, &filter, "")
+	if err != nil {
+		return api.Event{}, fmt.Errorf("load event %s: %w", id, err)
+	}
+	if len(events) == 0 {
+		return api.Event{}, apierror.NewNotFound("event", id)
+	}
+	return events[0], nil
+}
+
+// queryEvents returns the events that match filter. trailingSQL holds the ORDER BY and LIMIT clauses.
+func queryEvents(ctx context.Context, db database.Querier, viewer auth.Viewer, filter *database.Filter, trailingSQL string) ([]api.Event, error) {
+	sql := `
+		SELECT events.id, events.title, events.description, events.start_at, events.end_at, events.venue, events.address,
+			events.city, events.lat, events.lng, events.image_key, events.status, events.created_at, events.going_count,
+			` + buildGoingCondition(filter, viewer) + `, ` + post.MetadataColumns + `
+		FROM events` + post.BuildJoin("events") + filter.BuildWhere() + trailingSQL
+	return database.QueryRows(ctx, db, scanEvent, sql, filter.Arguments...)
+}
+
+func buildGoingCondition(filter *database.Filter, viewer auth.Viewer) string {
+	return "EXISTS (SELECT FROM event_attendees WHERE event_id = events.id AND user_id = " + filter.Bind(viewer.ID) + ")"
+}
+
+func scanEvent(row pgx.CollectableRow) (api.Event, error) {
+	var event api.Event
+	var imageKey *string
+	var metadata post.Metadata
+	err := row.Scan(&event.ID, &event.Title, &event.Description, &event.StartAt, &event.EndAt, &event.Venue, &event.Address,
+		&event.City, &event.Lat, &event.Lng, &imageKey, &event.Status, &event.CreatedAt, &event.GoingCount,
+		&event.IsGoing, &metadata.AuthorID, &metadata.AuthorName, &metadata.HiddenReason)
+	event.ImageKey = database.ToNullable(imageKey)
+	event.Author, event.HiddenReason = metadata.BuildAuthor(), metadata.HiddenReason
+	event.Status = post.ResolveStatus(metadata, event.Status)
+	return event, err
+}

@@ -1,0 +1,106 @@
+package event
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"rambla/internal/api"
+	"rambla/internal/auth"
+	"rambla/internal/database"
+	"rambla/internal/geo"
+	"rambla/internal/pagination"
+	"rambla/internal/post"
+	"rambla/internal/textsearch"
+)
+
+// NearbyRadiusKm is the radius of "near me".
+const NearbyRadiusKm = 25.0
+
+// notEndedCondition does not depend on ArchiveEnded having run: is_archived only selects the partial indexes.
+const notEndedCondition = "NOT events.is_archived AND events.end_at > now()"
+
+// RequireListed restricts a query on events to those that have not ended and are not cancelled.
+func RequireListed(filter *database.Filter) {
+	filter.Add(notEndedCondition + " AND events.status = 'active'")
+}
+
+// ListEvents implements GET /events.
+func (h *Handler) ListEvents(ctx context.Context, request api.ListEventsRequestObject) (api.ListEventsResponseObject, error) {
+	page, err := List(ctx, h.Pool, auth.GetViewer(ctx), request.Params)
+	return api.ListEvents200JSONResponse(page), err
+}
+
+// List returns a page of the events that have not ended, by start time.
+func List(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, params api.ListEventsParams) (api.EventPage, error) {
+	page, err := pagination.Parse[pagination.TimeKey](params.Cursor, params.Limit)
+	if err != nil {
+		return api.EventPage{}, err
+	}
+	filter, area, err := buildFilter(ctx, pool, viewer, api.GetEventMapParams{
+		Q: params.Q, City: params.City, Going: params.Going, EndsAfter: params.EndsAfter, StartsBefore: params.StartsBefore,
+		Lat: params.Lat, Lng: params.Lng, RadiusKm: params.RadiusKm, Bounds: params.Bounds,
+	})
+	if err != nil {
+		return api.EventPage{}, err
+	}
+	if after := page.After; after != nil {
+		filter.Add("(events.start_at, events.id) > (" + filter.Bind(after.Time) + ", " + filter.Bind(after.ID) + ")")
+	}
+	events, err := queryEvents(ctx, pool, viewer, filter, "ORDER BY events.start_at, events.id"+page.BuildLimit())
+	if err != nil {
+		return api.EventPage{}, fmt.Errorf("list events: %w", err)
+	}
+	for index, event := range events {
+		events[index].DistanceKm = area.MeasureDistanceKm(event.Lat, event.Lng)
+	}
+	items, nextCursor := pagination.Trim(page, events, func(event api.Event) pagination.TimeKey {
+		return pagination.TimeKey{Time: event.StartAt, ID: event.ID}
+	})
+	return api.EventPage{Items: items, NextCursor: nextCursor}, nil
+}
+
+// GetEventMap implements GET /events/map.
+func (h *Handler) GetEventMap(ctx context.Context, request api.GetEventMapRequestObject) (api.GetEventMapResponseObject, error) {
+	filter, area, err := buildFilter(ctx, h.Pool, auth.GetViewer(ctx), request.Params)
+	if err != nil {
+		return nil, err
+	}
+	markers, err := geo.LoadMarkers(ctx, h.Pool, filter, area.Bounds, geo.MarkerSource{Table: "events", TitleColumn: "title"})
+	return api.GetEventMap200JSONResponse(markers), err
+}
+
+// buildFilter returns the conditions that the list and the map share.
+func buildFilter(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, params api.GetEventMapParams) (*database.Filter, geo.Area, error) {
+	area, err := geo.ParseArea(params.Lat, params.Lng, params.RadiusKm, params.Bounds)
+	if err != nil {
+		return nil, area, err
+	}
+	filter := &database.Filter{}
+	post.RequirePublic(filter, viewer)
+	filter.Add(notEndedCondition)
+	isGoing := buildGoingCondition(filter, viewer)
+	if params.Going != nil && *params.Going {
+		filter.Add(isGoing)
+	} else {
+		filter.Add("events.status = 'active' OR posts.author_id = " + filter.Bind(viewer.ID) + " OR " + isGoing)
+	}
+	database.AddIfSet(filter, "events.city =", params.City)
+	database.AddIfSet(filter, "events.end_at >", params.EndsAfter)
+	database.AddIfSet(filter, "events.start_at <", params.StartsBefore)
+	area.Apply(filter, "events")
+	if textsearch.HasText(params.Q) {
+		err = textsearch.RequireMatch(ctx, pool, textsearch.Query{Text: *params.Q, Type: api.PostTypeEvent, Table: "events", Viewer: viewer}, filter)
+	}
+	return filter, area, err
+}
+
+// ArchiveEnded removes the events that have ended from the list's indexes. They can still be opened.
+func (h *Handler) ArchiveEnded(ctx context.Context) error {
+	_, err := h.Pool.Exec(ctx, `UPDATE events SET is_archived = true WHERE NOT is_archived AND start_at < now() AND end_at <= now()`)
+	if err != nil {
+		return fmt.Errorf("archive ended events: %w", err)
+	}
+	return nil
+}

@@ -1,0 +1,98 @@
+// Package provider implements the services directory and its reviews.
+//
+// A provider is pending, and waits for a moderator, while its post is unpublished.
+package provider
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"rambla/internal/api"
+	"rambla/internal/apierror"
+	"rambla/internal/auth"
+	"rambla/internal/database"
+	"rambla/internal/post"
+)
+
+const statusColumn = "CASE WHEN posts.is_published THEN 'active' ELSE 'pending' END AS status"
+
+var selectProvidersSQL = `
+	SELECT providers.id, providers.name, providers.category, providers.description, providers.languages,
+		providers.phone, providers.website, providers.city, providers.address, providers.neighborhood,
+		providers.lat, providers.lng, providers.verified_at, providers.rating_avg, providers.rating_count,
+		providers.star_counts, providers.created_at, ` + statusColumn + `, ` + post.MetadataColumns + `
+	FROM providers` + post.BuildJoin("providers")
+
+// Handler implements the operations tagged provider.
+type Handler struct {
+	Pool  *pgxpool.Pool
+	Posts post.Registry
+}
+
+// GetProvider implements GET /providers/{id}.
+func (h *Handler) GetProvider(ctx context.Context, request api.GetProviderRequestObject) (api.GetProviderResponseObject, error) {
+	viewer := auth.GetViewer(ctx)
+	provider, err := loadProvider(ctx, h.Pool, viewer, request.ID)
+	if err == nil && viewer.IsSignedIn() {
+		provider.OwnReview, err = findReview(ctx, h.Pool, request.ID, viewer.ID)
+	}
+	return api.GetProvider200JSONResponse(provider), err
+}
+
+// Approve makes a locked provider active. With isTrusted it also records a verification as of now;
+// without it, an earlier verification stays, so two moderators get the same result in either order.
+func Approve(ctx context.Context, tx pgx.Tx, id uuid.UUID, isTrusted bool) error {
+	if isTrusted {
+		if _, err := tx.Exec(ctx, `UPDATE providers SET verified_at = now() WHERE id = $1`, id); err != nil {
+			return fmt.Errorf("verify provider %s: %w", id, err)
+		}
+	}
+	return post.SetPublished(ctx, tx, id, true)
+}
+
+func revokeApproval(ctx context.Context, tx pgx.Tx, id uuid.UUID) error {
+	if _, err := tx.Exec(ctx, `UPDATE providers SET verified_at = NULL WHERE id = $1`, id); err != nil {
+		return fmt.Errorf("revoke verification of provider %s: %w", id, err)
+	}
+	return post.SetPublished(ctx, tx, id, false)
+}
+
+// loadProvider returns a provider that the viewer may open, or a 404.
+func loadProvider(ctx context.Context, db database.Querier, viewer auth.Viewer, id uuid.UUID) (api.Provider, error) {
+	var filter database.Filter
+	filter.Add("providers.id = " + filter.Bind(id))
+	post.RequireVisible(&filter, viewer)
+	providers, err := database.QueryRows(ctx, db, scanProvider, selectProvidersSQL+filter.BuildWhere(), filter.Arguments...)
+	if err != nil {
+		return api.Provider{}, fmt.Errorf("load provider %s: %w", id, err)
+	}
+	if len(providers) == 0 {
+		return api.Provider{}, apierror.NewNotFound("provider", id)
+	}
+	return providers[0], nil
+}
+
+func scanProvider(row pgx.CollectableRow) (api.Provider, error) {
+	var (
+		provider       api.Provider
+		phone, website *string
+		verifiedAt     *time.Time
+		ratingAvg      *float64
+		metadata       post.Metadata
+	)
+	err := row.Scan(&provider.ID, &provider.Name, &provider.Category, &provider.Description, &provider.Languages,
+		&phone, &website, &provider.City, &provider.Address, &provider.Neighborhood,
+		&provider.Lat, &provider.Lng, &verifiedAt, &ratingAvg, &provider.RatingCount,
+		&provider.StarCounts, &provider.CreatedAt, &provider.Status, &metadata.AuthorID, &metadata.AuthorName, &metadata.HiddenReason)
+	provider.Phone, provider.Website = database.ToNullable(phone), database.ToNullable(website)
+	provider.Trusted, provider.VerifiedAt = verifiedAt != nil, database.ToNullable(verifiedAt)
+	provider.RatingAvg = database.ToNullable(ratingAvg)
+	provider.Author, provider.HiddenReason = metadata.BuildAuthor(), metadata.HiddenReason
+	provider.Status = post.ResolveStatus(metadata, provider.Status)
+	return provider, err
+}

@@ -1,0 +1,71 @@
+package provider
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"rambla/internal/api"
+	"rambla/internal/auth"
+	"rambla/internal/database"
+	"rambla/internal/pagination"
+	"rambla/internal/post"
+)
+
+var selectReviewsSQL = `
+	SELECT reviews.id, reviews.provider_id, reviews.stars, reviews.text, reviews.created_at, posts.edited_at, ` + post.MetadataColumns + `
+	FROM reviews` + post.BuildJoin("reviews")
+
+// ListReviews implements GET /providers/{id}/reviews.
+func (h *Handler) ListReviews(ctx context.Context, request api.ListReviewsRequestObject) (api.ListReviewsResponseObject, error) {
+	viewer := auth.GetViewer(ctx)
+	page, err := pagination.Parse[pagination.TimeKey](request.Params.Cursor, request.Params.Limit)
+	if err != nil {
+		return nil, err
+	}
+	if _, err := post.Load(ctx, h.Pool, viewer, api.PostTypeProvider, request.ID); err != nil {
+		return nil, err
+	}
+	var filter database.Filter
+	filter.Add("reviews.provider_id = " + filter.Bind(request.ID))
+	post.RequireVisibleChild(&filter, viewer)
+	if after := page.After; after != nil {
+		filter.Add("(reviews.created_at, reviews.id) < (" + filter.Bind(after.Time) + ", " + filter.Bind(after.ID) + ")")
+	}
+	reviews, err := database.QueryRows(ctx, h.Pool, scanReview,
+		selectReviewsSQL+filter.BuildWhere()+"ORDER BY reviews.created_at DESC, reviews.id DESC"+page.BuildLimit(), filter.Arguments...)
+	if err != nil {
+		return nil, fmt.Errorf("list reviews of provider %s: %w", request.ID, err)
+	}
+	items, nextCursor := pagination.Trim(page, reviews, func(review api.Review) pagination.TimeKey {
+		return pagination.TimeKey{Time: review.CreatedAt, ID: review.ID}
+	})
+	return api.ListReviews200JSONResponse{Items: items, NextCursor: nextCursor}, nil
+}
+
+// findReview returns a member's review of a provider, or nil if there is none.
+func findReview(ctx context.Context, db database.Querier, providerID, authorID uuid.UUID) (*api.Review, error) {
+	reviews, err := database.QueryRows(ctx, db, scanReview,
+		selectReviewsSQL+" WHERE posts.type = 'review' AND posts.parent_id = $1 AND posts.author_id = $2", providerID, authorID)
+	if len(reviews) == 0 {
+		return nil, err
+	}
+	return &reviews[0], nil
+}
+
+func loadReview(ctx context.Context, db database.Querier, id uuid.UUID) (api.Review, error) {
+	rows, _ := db.Query(ctx, selectReviewsSQL+" WHERE reviews.id = $1", id)
+	return pgx.CollectOneRow(rows, scanReview)
+}
+
+func scanReview(row pgx.CollectableRow) (api.Review, error) {
+	var review api.Review
+	var metadata post.Metadata
+	err := row.Scan(&review.ID, &review.ProviderID, &review.Stars, &review.Text, &review.CreatedAt, &review.EditedAt,
+		&metadata.AuthorID, &metadata.AuthorName, &metadata.HiddenReason)
+	review.Author, review.HiddenReason = metadata.BuildAuthor(), metadata.HiddenReason
+	review.Status = post.ResolveStatus(metadata, api.ReviewStatusVisible)
+	return review, err
+}

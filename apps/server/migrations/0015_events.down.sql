@@ -1,0 +1,2 @@
+DROP TABLE event_attendees, events;
+DELETE FROM posts WHERE type = 'event';
