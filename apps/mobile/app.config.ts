@@ -15,6 +15,11 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'uy.rambla.app' },
   android: {
     package: 'uy.rambla.app',
+    blockedPermissions: [
+      // The calendar app's own form adds an event, which needs no permission.
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -23,6 +28,13 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Rambla adds the events you choose to your calendar.',
+        remindersPermission: false,
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     [
       'expo-location',

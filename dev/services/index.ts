@@ -1,5 +1,7 @@
 import type { AppServices } from '@/services';
 
+import { standInCalendar } from './calendar';
+import { standInDateTimePicker } from './dateTimePicker';
 import { standInFileSharing } from './fileSharing';
 import { standInLocator } from './locator';
 import { StandInMapView } from './map/StandInMapView';
@@ -11,6 +13,8 @@ export function createStandInServices(apiUrl: string): AppServices {
   return {
     apiUrl,
     tokenStore: standInTokenStore,
+    calendar: standInCalendar,
+    dateTimePicker: standInDateTimePicker,
     locator: standInLocator,
     MapView: StandInMapView,
     fileSharing: standInFileSharing,

@@ -102,18 +102,26 @@ interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
+  /** Replaces "Cancel" where that word would be ambiguous. */
+  dismissLabel?: string;
   onConfirm(): void;
 }
 
 /** Asks before a destructive action. */
-export function confirmAction({ title, message, confirmLabel, onConfirm }: Confirmation): void {
+export function confirmAction({
+  title,
+  message,
+  confirmLabel,
+  dismissLabel = i18n.t('actions.cancel'),
+  onConfirm,
+}: Confirmation): void {
   showSheet({
     title,
     content: <Text color="textMuted">{message}</Text>,
     footer: (
       <>
         <Button variant="danger" label={confirmLabel} onPress={() => closeSheetAndRun(onConfirm)} />
-        <Button variant="secondary" label={i18n.t('actions.cancel')} onPress={closeSheet} />
+        <Button variant="secondary" label={dismissLabel} onPress={closeSheet} />
       </>
     ),
   });

@@ -32,6 +32,8 @@ interface ApiFormOptions<Values, Input, Result> {
   draftName?: string;
   /** JSON values. They are read once, when the form mounts. */
   defaultValues: Values;
+  /** Fields whose default can differ next time, such as a date. Any draft stores them, changed or not. */
+  volatileDefaults?: (keyof NoInfer<Values>)[];
   /** The generated schema of the request body. */
   schema: GenericSchema<unknown, Input>;
   /** Converts the values to the request body, where the two differ. */
@@ -118,7 +120,10 @@ export function useApiForm<Values extends object, Input, Result>(
       await draft.remove();
       setDraftState('none');
     } else {
-      await draft.write(changedValues);
+      const volatileEntries = options.volatileDefaults?.map(
+        (name) => [name, values[name]] as const,
+      );
+      await draft.write({ ...Object.fromEntries(volatileEntries ?? []), ...changedValues });
       setDraftState((state) => (state === 'none' ? 'saved' : state));
     }
   }

@@ -1,5 +1,7 @@
 import { createContext, use } from 'react';
 
+import type { DeviceCalendar } from './calendar';
+import type { DateTimePicker } from './dateTimePicker';
 import type { Locator } from './locator';
 import type { MapView } from './map';
 import type { Camera, Gallery, PhotoFiles } from './photos';
@@ -37,6 +39,8 @@ export interface AppServices {
   /** Null in a build with no Google Maps key. */
   MapView: MapView | null;
   fileSharing: FileSharing;
+  calendar: DeviceCalendar;
+  dateTimePicker: DateTimePicker;
   camera: Camera;
   gallery: Gallery;
   photoFiles: PhotoFiles;

@@ -1,5 +1,7 @@
 import type { AppServices } from '..';
 import { resolveApiUrl } from './apiUrl';
+import { nativeCalendar } from './calendar';
+import { nativeDateTimePicker } from './dateTimePicker';
 import { nativeCamera } from './camera';
 import { createCrashReporter } from './crashReporter';
 import { nativeFileSharing } from './fileSharing';
@@ -14,6 +16,8 @@ export function createNativeServices(): AppServices {
     crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     apiUrl: resolveApiUrl(process.env.EXPO_PUBLIC_API_URL),
     tokenStore: secureTokenStore,
+    calendar: nativeCalendar,
+    dateTimePicker: nativeDateTimePicker,
     locator: deviceLocator,
     MapView: selectMapView(),
     fileSharing: nativeFileSharing,
