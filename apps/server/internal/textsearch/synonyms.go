@@ -1,19 +1,20 @@
 package textsearch
 
 import (
-	_ "embed"
+	"embed"
+	"io/fs"
 	"maps"
 	"slices"
 	"strings"
 	"sync"
 )
 
-//go:embed synonyms.txt
-var synonymsFile string
+//go:embed synonyms/*.txt
+var synonymFiles embed.FS
 
-var getDictionary = sync.OnceValue(func() *dictionary { return buildDictionary(parseSynonymGroups(synonymsFile)) })
+var getDictionary = sync.OnceValue(func() *dictionary { return buildDictionary(parseSynonymGroups(readSynonymFiles())) })
 
-// synonym is a word or a phrase of synonyms.txt.
+// synonym is a word or a phrase of a synonym group.
 type synonym struct {
 	text      string
 	isEnglish bool
@@ -34,6 +35,18 @@ type dictionary struct {
 	englishWords, spanishWords map[string]bool
 	sortedWords                []string
 	wordsBySpellingKey         map[string][]string
+}
+
+// readSynonymFiles ignores errors: the pattern is constant and the files are embedded.
+func readSynonymFiles() string {
+	var text strings.Builder
+	paths, _ := fs.Glob(synonymFiles, "synonyms/*.txt")
+	for _, path := range paths {
+		content, _ := synonymFiles.ReadFile(path)
+		text.Write(content)
+		text.WriteByte('\n')
+	}
+	return text.String()
 }
 
 // parseSynonymGroups reads one group per line: "spanish, spanish | english, english".
