@@ -3,6 +3,12 @@ import type { ExpoConfig } from 'expo/config';
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 
+/** Google returns to the iOS app through a URL scheme that is its client ID reversed. */
+function buildGoogleSignInPlugins(iosClientId: string | undefined): [string, object][] {
+  const iosUrlScheme = iosClientId?.split('.').reverse().join('.');
+  return iosUrlScheme ? [['@react-native-google-signin/google-signin', { iosUrlScheme }]] : [];
+}
+
 const config: ExpoConfig = {
   name: 'Rambla',
   slug: 'rambla',
@@ -28,6 +34,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    ...buildGoogleSignInPlugins(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
     [
       'expo-calendar',
       {

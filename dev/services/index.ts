@@ -3,6 +3,7 @@ import type { AppServices } from '@/services';
 import { standInCalendar } from './calendar';
 import { standInDateTimePicker } from './dateTimePicker';
 import { standInFileSharing } from './fileSharing';
+import { standInGoogleSignIn } from './googleSignIn';
 import { standInLocator } from './locator';
 import { StandInMapView } from './map/StandInMapView';
 import { standInCamera, standInGallery, standInPhotoFiles } from './photos';
@@ -18,6 +19,7 @@ export function createStandInServices(apiUrl: string): AppServices {
     locator: standInLocator,
     MapView: StandInMapView,
     fileSharing: standInFileSharing,
+    googleSignIn: standInGoogleSignIn,
     camera: standInCamera,
     gallery: standInGallery,
     photoFiles: standInPhotoFiles,

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 
 import type { DeviceCalendar } from './calendar';
 import type { DateTimePicker } from './dateTimePicker';
+import type { GoogleSignIn } from './googleSignIn';
 import type { Locator } from './locator';
 import type { MapView } from './map';
 import type { Camera, Gallery, PhotoFiles } from './photos';
@@ -39,6 +40,8 @@ export interface AppServices {
   /** Null in a build with no Google Maps key. */
   MapView: MapView | null;
   fileSharing: FileSharing;
+  /** Null in a build with no Google client ID. */
+  googleSignIn: GoogleSignIn | null;
   calendar: DeviceCalendar;
   dateTimePicker: DateTimePicker;
   camera: Camera;

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { Session, User } from '@/api/generated';
+import { type Session, signOut, type User } from '@/api/generated';
 import { buildCacheKey, switchQueryCache } from '@/api/queryClient';
 import { loadDrafts } from '@/forms/drafts';
-import type { TokenStore } from '@/services';
+import type { AppServices, TokenStore } from '@/services';
 
 import { buildAccountKeyPrefix, listStorageKeys } from './accountStorage';
 import { getSession, useSessionStore } from './store';
@@ -51,9 +51,16 @@ export async function endSession(tokenStore: TokenStore): Promise<void> {
   await Promise.all([tokenStore.deleteToken(), AsyncStorage.multiRemove([USER_KEY, cacheKey])]);
 }
 
-/** Signs out and removes everything that this device stores for the account. */
-export async function eraseSession(tokenStore: TokenStore): Promise<void> {
-  const keyPrefix = buildAccountKeyPrefix(getSession());
+/** Signs out at once, and revokes the token if the server can be reached. */
+export async function revokeSession({ tokenStore, fileSharing }: AppServices): Promise<void> {
+  signOut({ auth: getSession()?.token }).catch(() => undefined);
   await endSession(tokenStore);
-  await AsyncStorage.multiRemove(await listStorageKeys(keyPrefix));
+  fileSharing.deleteSharedFiles();
+}
+
+/** Signs out and removes everything that this device stores for the account of `session`. */
+export async function eraseSession(services: AppServices, session: Session): Promise<void> {
+  await endSession(services.tokenStore);
+  await AsyncStorage.multiRemove(await listStorageKeys(buildAccountKeyPrefix(session)));
+  services.fileSharing.deleteSharedFiles();
 }

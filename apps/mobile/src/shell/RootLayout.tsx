@@ -13,6 +13,7 @@ import { useIsSheetOpen } from '@/components/Sheet';
 import { Column } from '@/components/Stack';
 import { ToastHost } from '@/components/Toast';
 import { useServices } from '@/services';
+import { useLanguageSync } from '@/session/useLanguageSync';
 import { useUserRefresh } from '@/session/useUserRefresh';
 import { tamaguiConfig } from '@/theme/tamagui';
 import { useColors, useThemeName } from '@/theme/useColors';
@@ -25,6 +26,7 @@ function RootStack(): ReactNode {
   const isSheetOpen = useIsSheetOpen();
   useConnectivityMonitor(useServices().apiUrl);
   useUserRefresh();
+  useLanguageSync();
   return (
     <Column flex={1} aria-hidden={isSheetOpen}>
       <Stack

@@ -5,6 +5,7 @@ import { nativeDateTimePicker } from './dateTimePicker';
 import { nativeCamera } from './camera';
 import { createCrashReporter } from './crashReporter';
 import { nativeFileSharing } from './fileSharing';
+import { createGoogleSignIn } from './googleSignIn';
 import { nativeGallery } from './gallery';
 import { deviceLocator } from './locator';
 import { selectMapView } from './mapView';
@@ -21,6 +22,10 @@ export function createNativeServices(): AppServices {
     locator: deviceLocator,
     MapView: selectMapView(),
     fileSharing: nativeFileSharing,
+    googleSignIn: createGoogleSignIn({
+      webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
+      iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+    }),
     camera: nativeCamera,
     gallery: nativeGallery,
     photoFiles: nativePhotoFiles,
