@@ -617,6 +617,354 @@ components:
         nextCursor:
           type: string
           nullable: true
+    GuideStatus:
+      type: string
+      enum: [draft, published, hidden]
+    GuideInputStatus:
+      type: string
+      enum: [draft, published]
+    GuidePhase:
+      description: The guide's part of the checklist. With `none` it is not on the checklist.
+      type: string
+      enum: [before_travel, first_week, first_month, first_three_months, none]
+    GuideAudience:
+      type: string
+      enum: [everyone, mercosur, non_mercosur, parents, drivers, workers]
+    GuideTitle:
+      type: string
+      minLength: 1
+      maxLength: 120
+    GuideSummary:
+      type: string
+      maxLength: 300
+    GuideStepBody:
+      type: string
+      minLength: 1
+      maxLength: 2000
+    GuideTranslation:
+      description: The text in the language other than `language`. The guide and all its steps have one, or none does.
+      type: object
+      nullable: true
+      additionalProperties: false
+      required: [title]
+      properties:
+        title:
+          $ref: '#/components/schemas/GuideTitle'
+        summary:
+          $ref: '#/components/schemas/GuideSummary'
+    GuideStepTranslation:
+      type: object
+      nullable: true
+      additionalProperties: false
+      required: [title, body]
+      properties:
+        title:
+          $ref: '#/components/schemas/GuideTitle'
+        body:
+          $ref: '#/components/schemas/GuideStepBody'
+    GuideStepInput:
+      type: object
+      additionalProperties: false
+      required: [title, body]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Progress refers to it. A step sent without the ID of one of the guide's steps gets a new ID.
+        title:
+          $ref: '#/components/schemas/GuideTitle'
+        body:
+          $ref: '#/components/schemas/GuideStepBody'
+        translation:
+          $ref: '#/components/schemas/GuideStepTranslation'
+        agency:
+          type: string
+          maxLength: 80
+          x-go-type-skip-optional-pointer: true
+        website:
+          $ref: '#/components/schemas/Website'
+        audience:
+          $ref: '#/components/schemas/GuideAudience'
+    GuideStep:
+      type: object
+      required: [id, title, body, translation, agency, website, audience]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Progress refers to it. A step sent without the ID of one of the guide's steps gets a new ID.
+        title:
+          $ref: '#/components/schemas/GuideTitle'
+        body:
+          $ref: '#/components/schemas/GuideStepBody'
+        translation:
+          $ref: '#/components/schemas/GuideStepTranslation'
+        agency:
+          type: string
+          maxLength: 80
+          x-go-type-skip-optional-pointer: true
+        website:
+          $ref: '#/components/schemas/Website'
+        audience:
+          $ref: '#/components/schemas/GuideAudience'
+    GuideInput:
+      description: >-
+        Defaults: the language of the Accept-Language header, phase `none`, audience `everyone` and status `published`.
+      type: object
+      additionalProperties: false
+      required: [topic, title, steps]
+      properties:
+        topic:
+          $ref: '#/components/schemas/Topic'
+        title:
+          $ref: '#/components/schemas/GuideTitle'
+        summary:
+          $ref: '#/components/schemas/GuideSummary'
+        language:
+          $ref: '#/components/schemas/Language'
+        translation:
+          $ref: '#/components/schemas/GuideTranslation'
+        steps:
+          type: array
+          minItems: 1
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/GuideStepInput'
+        phase:
+          $ref: '#/components/schemas/GuidePhase'
+        audience:
+          $ref: '#/components/schemas/GuideAudience'
+        relatedQuestionIds:
+          type: array
+          maxItems: 10
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+        status:
+          $ref: '#/components/schemas/GuideInputStatus'
+    GuidePatch:
+      type: object
+      additionalProperties: false
+      properties:
+        topic:
+          $ref: '#/components/schemas/Topic'
+        title:
+          $ref: '#/components/schemas/GuideTitle'
+        summary:
+          $ref: '#/components/schemas/GuideSummary'
+        language:
+          $ref: '#/components/schemas/Language'
+        translation:
+          $ref: '#/components/schemas/GuideTranslation'
+        steps:
+          type: array
+          minItems: 1
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/GuideStepInput'
+        phase:
+          $ref: '#/components/schemas/GuidePhase'
+        audience:
+          $ref: '#/components/schemas/GuideAudience'
+        relatedQuestionIds:
+          type: array
+          maxItems: 10
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+        status:
+          $ref: '#/components/schemas/GuideInputStatus'
+    Guide:
+      type: object
+      required:
+        - id
+        - topic
+        - title
+        - summary
+        - language
+        - translation
+        - steps
+        - phase
+        - audience
+        - relatedQuestionIds
+        - relatedQuestions
+        - lastReviewedAt
+        - status
+        - author
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        topic:
+          $ref: '#/components/schemas/Topic'
+        title:
+          type: string
+        summary:
+          type: string
+        language:
+          $ref: '#/components/schemas/Language'
+        translation:
+          $ref: '#/components/schemas/GuideTranslation'
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/GuideStep'
+        phase:
+          $ref: '#/components/schemas/GuidePhase'
+        audience:
+          $ref: '#/components/schemas/GuideAudience'
+        relatedQuestionIds:
+          description: Only the questions that the viewer may open.
+          type: array
+          items:
+            type: string
+            format: uuid
+        relatedQuestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/PostSummary'
+        lastReviewedAt:
+          description: Null until the guide is first published or marked as reviewed.
+          type: string
+          format: date-time
+          nullable: true
+        status:
+          $ref: '#/components/schemas/GuideStatus'
+        hiddenReason:
+          $ref: '#/components/schemas/HiddenReason'
+        author:
+          $ref: '#/components/schemas/Author'
+        createdAt:
+          type: string
+          format: date-time
+    GuidePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Guide'
+        nextCursor:
+          type: string
+          nullable: true
+    ChecklistProgress:
+      type: object
+      required: [completedStepIds]
+      properties:
+        completedStepIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+    ChecklistProgressPatch:
+      description: A step in both lists is reopened.
+      type: object
+      additionalProperties: false
+      properties:
+        completedStepIds:
+          type: array
+          maxItems: 5000
+          items:
+            type: string
+            format: uuid
+          x-go-type-skip-optional-pointer: true
+        reopenedStepIds:
+          type: array
+          maxItems: 5000
+          items:
+            type: string
+            format: uuid
+          x-go-type-skip-optional-pointer: true
+    Home:
+      type: object
+      required: [news, events, areEventsNearby, questions]
+      properties:
+        news:
+          description: The latest items for the city or for no city.
+          type: array
+          maxItems: 5
+          items:
+            $ref: '#/components/schemas/HomeNewsItem'
+        events:
+          description: The next events within 25 km of lat and lng or, if there are none, in the city.
+          type: array
+          maxItems: 3
+          items:
+            $ref: '#/components/schemas/HomeEvent'
+        areEventsNearby:
+          type: boolean
+          description: Whether the events were selected by lat and lng.
+        questions:
+          description: The city's newest open questions.
+          type: array
+          maxItems: 3
+          items:
+            $ref: '#/components/schemas/HomeQuestion'
+    HomeNewsItem:
+      type: object
+      required: [id, headline, language, imageKey, publishedAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        headline:
+          type: string
+          description: 'In the language of the Accept-Language header, if the item has it.'
+        language:
+          $ref: '#/components/schemas/Language'
+        imageKey:
+          $ref: '#/components/schemas/ImageKey'
+        publishedAt:
+          type: string
+          format: date-time
+    HomeEvent:
+      type: object
+      required: [id, title, startAt, endAt, venue, status]
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        venue:
+          type: string
+        status:
+          $ref: '#/components/schemas/EventStatus'
+        distanceKm:
+          type: number
+          format: double
+    HomeQuestion:
+      type: object
+      required: [id, title, topic, city, status, answerCount, author, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        topic:
+          $ref: '#/components/schemas/Topic'
+        city:
+          $ref: '#/components/schemas/City'
+        status:
+          $ref: '#/components/schemas/QuestionStatus'
+        answerCount:
+          type: integer
+        author:
+          $ref: '#/components/schemas/Author'
+        createdAt:
+          type: string
+          format: date-time
     Operator:
       type: object
       required: [name, contactEmail]
@@ -627,6 +975,104 @@ components:
         contactEmail:
           type: string
           description: The CONTACT_EMAIL setting. Empty if it is not set.
+    NewsStatus:
+      type: string
+      enum: [published, hidden]
+    NewsHeadline:
+      type: string
+      minLength: 1
+      maxLength: 150
+    NewsBody:
+      type: string
+      minLength: 1
+      maxLength: 6000
+    NewsTranslation:
+      description: The text in the language other than `language`.
+      type: object
+      nullable: true
+      additionalProperties: false
+      required: [headline, body]
+      properties:
+        headline:
+          $ref: '#/components/schemas/NewsHeadline'
+        body:
+          $ref: '#/components/schemas/NewsBody'
+    NewsInput:
+      description: '`language` defaults to the language of the Accept-Language header.'
+      type: object
+      additionalProperties: false
+      required: [headline, body]
+      properties:
+        headline:
+          $ref: '#/components/schemas/NewsHeadline'
+        body:
+          $ref: '#/components/schemas/NewsBody'
+        language:
+          $ref: '#/components/schemas/Language'
+        translation:
+          $ref: '#/components/schemas/NewsTranslation'
+        imageKey:
+          $ref: '#/components/schemas/ImageKey'
+        city:
+          nullable: true
+          allOf: [{$ref: '#/components/schemas/City'}]
+    NewsPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        headline:
+          $ref: '#/components/schemas/NewsHeadline'
+        body:
+          $ref: '#/components/schemas/NewsBody'
+        language:
+          $ref: '#/components/schemas/Language'
+        translation:
+          $ref: '#/components/schemas/NewsTranslation'
+        imageKey:
+          $ref: '#/components/schemas/ImageKey'
+        city:
+          nullable: true
+          allOf: [{$ref: '#/components/schemas/City'}]
+    NewsItem:
+      type: object
+      required: [id, headline, body, language, translation, imageKey, city, status, author, publishedAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        headline:
+          type: string
+        body:
+          type: string
+        language:
+          $ref: '#/components/schemas/Language'
+        translation:
+          $ref: '#/components/schemas/NewsTranslation'
+        imageKey:
+          $ref: '#/components/schemas/ImageKey'
+        city:
+          nullable: true
+          allOf: [{$ref: '#/components/schemas/City'}]
+        status:
+          $ref: '#/components/schemas/NewsStatus'
+        hiddenReason:
+          $ref: '#/components/schemas/HiddenReason'
+        author:
+          $ref: '#/components/schemas/Author'
+        publishedAt:
+          type: string
+          format: date-time
+    NewsPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewsItem'
+        nextCursor:
+          type: string
+          nullable: true
     PhotoKey:
       type: string
       maxLength: 64
@@ -1513,6 +1959,167 @@ paths:
           description: The viewer is not going.
         default:
           $ref: '#/components/responses/Error'
+  /guides:
+    get:
+      operationId: listGuides
+      summary: List whole guides, oldest first, which is their order within a checklist phase.
+      tags: [guide]
+      x-access: public
+      parameters:
+        - {name: topic, in: query, schema: {$ref: '#/components/schemas/Topic'}}
+        - name: status
+          in: query
+          description: Defaults to published. Drafts are listed for moderators only.
+          schema: {$ref: '#/components/schemas/GuideInputStatus'}
+        - $ref: '#/components/parameters/SearchText'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of guides.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuidePage'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createGuide
+      summary: Publish a guide or save it as a draft.
+      tags: [guide]
+      x-access: moderator
+      x-rate-limit: post
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuideInput'
+      responses:
+        '201':
+          description: The new guide.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Guide'
+        default:
+          $ref: '#/components/responses/Error'
+  /guides/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getGuide
+      summary: Read a guide.
+      tags: [guide]
+      x-access: public
+      responses:
+        '200':
+          description: The guide.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Guide'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateGuide
+      summary: Edit or publish a guide, or return it to draft.
+      tags: [guide]
+      x-access: moderator
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuidePatch'
+      responses:
+        '200':
+          description: The updated guide.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Guide'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteGuide
+      summary: Delete a guide and every member's progress in it.
+      tags: [guide]
+      x-access: moderator
+      responses:
+        '204':
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Error'
+  /guides/{id}/reviewed:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    put:
+      operationId: markGuideReviewed
+      summary: Set lastReviewedAt to the current time.
+      tags: [guide]
+      x-access: moderator
+      responses:
+        '204':
+          description: Marked.
+        default:
+          $ref: '#/components/responses/Error'
+  /me/checklist:
+    get:
+      operationId: getChecklistProgress
+      summary: Read the steps that the signed-in user has completed.
+      tags: [guide]
+      x-access: account
+      responses:
+        '200':
+          description: The progress.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChecklistProgress'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateChecklistProgress
+      summary: Complete or reopen steps. Other steps keep their state, and unknown IDs are ignored.
+      tags: [guide]
+      x-access: account
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChecklistProgressPatch'
+      responses:
+        '200':
+          description: The merged progress.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChecklistProgress'
+        default:
+          $ref: '#/components/responses/Error'
+  /home:
+    get:
+      operationId: getHome
+      summary: Read the content of the Home screen, in at most 8 KB compressed.
+      tags: [home]
+      x-access: public
+      parameters:
+        - $ref: '#/components/parameters/CityFilter'
+        - $ref: '#/components/parameters/Lat'
+        - $ref: '#/components/parameters/Lng'
+      responses:
+        '200':
+          description: The content.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Home'
+        default:
+          $ref: '#/components/responses/Error'
   /operator:
     get:
       operationId: getOperator
@@ -1526,6 +2133,96 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Operator'
+        default:
+          $ref: '#/components/responses/Error'
+  /news:
+    get:
+      operationId: listNews
+      summary: List news, newest first. Items with no city match every city.
+      tags: [news]
+      x-access: public
+      parameters:
+        - $ref: '#/components/parameters/CityFilter'
+        - $ref: '#/components/parameters/SearchText'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of news.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsPage'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createNewsItem
+      summary: Publish a news item.
+      tags: [news]
+      x-access: moderator
+      x-rate-limit: post
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewsInput'
+      responses:
+        '201':
+          description: The published item.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsItem'
+        default:
+          $ref: '#/components/responses/Error'
+  /news/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getNewsItem
+      summary: Read a news item.
+      tags: [news]
+      x-access: public
+      responses:
+        '200':
+          description: The item.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsItem'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateNewsItem
+      summary: Edit a news item. Its publication date stays.
+      tags: [news]
+      x-access: moderator
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewsPatch'
+      responses:
+        '200':
+          description: The updated item.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsItem'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteNewsItem
+      summary: Delete a news item.
+      tags: [news]
+      x-access: moderator
+      responses:
+        '204':
+          description: Deleted.
         default:
           $ref: '#/components/responses/Error'
   /photos:

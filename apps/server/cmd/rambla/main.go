@@ -12,6 +12,7 @@ import (
 
 	"rambla/internal/config"
 	"rambla/internal/database"
+	"rambla/internal/guide"
 )
 
 const usage = `Usage:
@@ -39,7 +40,7 @@ func runCommand(ctx context.Context, arguments []string) error {
 	case command == "serve" && len(operands) == 0:
 		return runServer(ctx)
 	case command == "migrate" && len(operands) == 0:
-		return runOnDatabase(ctx, func(*pgxpool.Pool) error { return nil })
+		return runOnDatabase(ctx, func(pool *pgxpool.Pool) error { return guide.InsertStarterGuides(ctx, pool) })
 	case command == "grant-moderator" && len(operands) == 1:
 		return runOnDatabase(ctx, func(pool *pgxpool.Pool) error { return grantModerator(ctx, pool, operands[0]) })
 	case command == "help" || command == "-h" || command == "--help":

@@ -10,9 +10,12 @@ import (
 	"rambla/internal/api"
 	"rambla/internal/auth"
 	"rambla/internal/event"
+	"rambla/internal/guide"
+	"rambla/internal/home"
 	"rambla/internal/jobs"
 	"rambla/internal/legal"
 	"rambla/internal/mail"
+	"rambla/internal/news"
 	"rambla/internal/photo"
 	"rambla/internal/post"
 	"rambla/internal/provider"
@@ -28,6 +31,9 @@ type (
 	accountHandler  = account.Handler
 	legalHandler    = legal.Handler
 	eventHandler    = event.Handler
+	guideHandler    = guide.Handler
+	homeHandler     = home.Handler
+	newsHandler     = news.Handler
 	photoHandler    = photo.Handler
 	providerHandler = provider.Handler
 	questionHandler = question.Handler
@@ -40,6 +46,9 @@ type apiHandlers struct {
 	*accountHandler
 	*legalHandler
 	*eventHandler
+	*guideHandler
+	*homeHandler
+	*newsHandler
 	*photoHandler
 	*providerHandler
 	*questionHandler
@@ -68,6 +77,8 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 		api.PostTypeEvent:    event.ContentType{},
 		api.PostTypeProvider: provider.ContentType{},
 		api.PostTypeReview:   provider.ReviewContentType{},
+		api.PostTypeNews:     news.ContentType{},
+		api.PostTypeGuide:    guide.ContentType{},
 	}
 	events := &event.Handler{Pool: pool, Posts: posts}
 	questions := &question.Handler{Pool: pool, Posts: posts}
@@ -87,6 +98,9 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 		},
 		legalHandler:    &legal.Handler{Operator: api.Operator{Name: options.Config.OperatorName, ContactEmail: options.Config.ContactEmail}},
 		eventHandler:    events,
+		guideHandler:    &guide.Handler{Pool: pool, Posts: posts},
+		homeHandler:     &home.Handler{Pool: pool},
+		newsHandler:     &news.Handler{Pool: pool, Posts: posts},
 		photoHandler:    &photo.Handler{Store: photos, Logger: options.Logger},
 		providerHandler: &provider.Handler{Pool: pool, Posts: posts},
 		questionHandler: questions,

@@ -16,6 +16,7 @@ import (
 	"rambla/internal/auth"
 	"rambla/internal/config"
 	"rambla/internal/database"
+	"rambla/internal/guide"
 	"rambla/internal/jobs"
 	"rambla/internal/mail"
 	"rambla/internal/ratelimit"
@@ -46,7 +47,7 @@ type Options struct {
 	Middlewares []func(http.Handler) http.Handler
 }
 
-// ListenAndServe connects to the database, applies pending migrations and calls Serve.
+// ListenAndServe connects to the database, applies pending migrations, inserts the starter guides and calls Serve.
 func ListenAndServe(ctx context.Context, options Options) error {
 	pool, err := database.Connect(ctx, options.Config.DatabaseURL)
 	if err != nil {
@@ -54,6 +55,9 @@ func ListenAndServe(ctx context.Context, options Options) error {
 	}
 	defer pool.Close()
 	if err := database.Migrate(pool); err != nil {
+		return err
+	}
+	if err := guide.InsertStarterGuides(ctx, pool); err != nil {
 		return err
 	}
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", options.Config.ListenAddress)

@@ -16,7 +16,8 @@ import (
 
 // Input describes a post to create.
 type Input struct {
-	Type     api.PostType
+	Type api.PostType
+	// AuthorID is uuid.Nil for bundled content, which has no author.
 	AuthorID uuid.UUID
 	// ParentID must have been locked with LockPublic.
 	ParentID    *uuid.UUID
@@ -36,11 +37,12 @@ func Insert(ctx context.Context, tx pgx.Tx, input Input, insertRecord func(id uu
 		return uuid.Nil, err
 	}
 	id := uuid.Must(uuid.NewV7())
+	authorID := uuid.NullUUID{UUID: input.AuthorID, Valid: input.AuthorID != uuid.Nil}
 	result, err := tx.Exec(ctx, `
 		INSERT INTO posts (id, type, author_id, parent_id, is_published, idempotency_key, request_hash)
 		VALUES ($1, $2, $3, $4, $5, $6, $7)
 		ON CONFLICT (author_id, idempotency_key) WHERE idempotency_key IS NOT NULL DO NOTHING`,
-		id, input.Type, input.AuthorID, input.ParentID, input.IsPublished, input.IdempotencyKey, requestHash)
+		id, input.Type, authorID, input.ParentID, input.IsPublished, input.IdempotencyKey, requestHash)
 	if err != nil {
 		return uuid.Nil, fmt.Errorf("insert %s: %w", input.Type, err)
 	}

@@ -1,0 +1,88 @@
+// Package news implements the news items that moderators publish.
+package news
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"rambla/internal/api"
+	"rambla/internal/auth"
+	"rambla/internal/database"
+	"rambla/internal/pagination"
+	"rambla/internal/post"
+	"rambla/internal/textsearch"
+)
+
+// Handler implements the news routes.
+type Handler struct {
+	Pool  *pgxpool.Pool
+	Posts post.Registry
+}
+
+var selectItemsSQL = `
+	SELECT news.id, news.headline, news.body, news.language, news.translation, news.image_key, news.city,
+		news.created_at, ` + post.MetadataColumns + ` FROM news` + post.BuildJoin("news")
+
+// ListNews implements GET /news.
+func (h *Handler) ListNews(ctx context.Context, request api.ListNewsRequestObject) (api.ListNewsResponseObject, error) {
+	page, err := List(ctx, h.Pool, auth.GetViewer(ctx), request.Params)
+	return api.ListNews200JSONResponse(page), err
+}
+
+// GetNewsItem implements GET /news/{id}.
+func (h *Handler) GetNewsItem(ctx context.Context, request api.GetNewsItemRequestObject) (api.GetNewsItemResponseObject, error) {
+	item, err := loadItem(ctx, h.Pool, auth.GetViewer(ctx), request.ID)
+	return api.GetNewsItem200JSONResponse(item), err
+}
+
+// List returns a page of public news items.
+func List(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, params api.ListNewsParams) (api.NewsPage, error) {
+	var filter database.Filter
+	post.RequirePublic(&filter, viewer)
+	database.AddIfSet(&filter, "news.city IS NULL OR news.city =", params.City)
+	if textsearch.HasText(params.Q) {
+		query := textsearch.Query{Text: *params.Q, Type: api.PostTypeNews, Table: "news", Viewer: viewer}
+		items, nextCursor, err := textsearch.ListPage(ctx, pool, query, filter, params.Cursor, params.Limit, selectItemsSQL, scanItem)
+		return api.NewsPage{Items: items, NextCursor: nextCursor}, err
+	}
+	page, err := pagination.Parse[pagination.TimeKey](params.Cursor, params.Limit)
+	if err != nil {
+		return api.NewsPage{}, err
+	}
+	if page.After != nil {
+		filter.Add("(news.created_at, news.id) < (" + filter.Bind(page.After.Time) + ", " + filter.Bind(page.After.ID) + ")")
+	}
+	rows, err := database.QueryRows(ctx, pool, scanItem,
+		selectItemsSQL+filter.BuildWhere()+"ORDER BY news.created_at DESC, news.id DESC"+page.BuildLimit(), filter.Arguments...)
+	if err != nil {
+		return api.NewsPage{}, fmt.Errorf("list news: %w", err)
+	}
+	items, nextCursor := pagination.Trim(page, rows, func(item api.NewsItem) pagination.TimeKey {
+		return pagination.TimeKey{Time: item.PublishedAt, ID: item.ID}
+	})
+	return api.NewsPage{Items: items, NextCursor: nextCursor}, nil
+}
+
+func loadItem(ctx context.Context, db database.Querier, viewer auth.Viewer, id uuid.UUID) (api.NewsItem, error) {
+	return post.LoadRecord(ctx, db, viewer, api.PostTypeNews, id, selectItemsSQL, scanItem)
+}
+
+func scanItem(row pgx.CollectableRow) (api.NewsItem, error) {
+	var (
+		item        api.NewsItem
+		translation *api.NewsTranslation
+		imageKey    *string
+		city        *api.City
+		metadata    post.Metadata
+	)
+	err := row.Scan(&item.ID, &item.Headline, &item.Body, &item.Language, &translation, &imageKey, &city,
+		&item.PublishedAt, &metadata.AuthorID, &metadata.AuthorName, &metadata.HiddenReason)
+	item.Translation, item.ImageKey, item.City = database.ToNullable(translation), database.ToNullable(imageKey), database.ToNullable(city)
+	item.Author, item.HiddenReason = metadata.BuildAuthor(), metadata.HiddenReason
+	item.Status = post.ResolveStatus(metadata, api.NewsStatusPublished)
+	return item, err
+}

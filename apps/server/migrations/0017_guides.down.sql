@@ -1,0 +1,1 @@
+DROP TABLE inserted_starter_guides, completed_steps, guides;
