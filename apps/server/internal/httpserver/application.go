@@ -15,6 +15,7 @@ import (
 	"rambla/internal/jobs"
 	"rambla/internal/legal"
 	"rambla/internal/mail"
+	"rambla/internal/moderation"
 	"rambla/internal/news"
 	"rambla/internal/photo"
 	"rambla/internal/post"
@@ -27,17 +28,18 @@ import (
 
 // The aliases give the embedded fields of apiHandlers distinct names.
 type (
-	authHandler     = auth.Handler
-	accountHandler  = account.Handler
-	legalHandler    = legal.Handler
-	eventHandler    = event.Handler
-	guideHandler    = guide.Handler
-	homeHandler     = home.Handler
-	newsHandler     = news.Handler
-	photoHandler    = photo.Handler
-	providerHandler = provider.Handler
-	questionHandler = question.Handler
-	savedHandler    = saved.Handler
+	moderationHandler = moderation.Handler
+	authHandler       = auth.Handler
+	accountHandler    = account.Handler
+	legalHandler      = legal.Handler
+	eventHandler      = event.Handler
+	guideHandler      = guide.Handler
+	homeHandler       = home.Handler
+	newsHandler       = news.Handler
+	photoHandler      = photo.Handler
+	providerHandler   = provider.Handler
+	questionHandler   = question.Handler
+	savedHandler      = saved.Handler
 )
 
 // apiHandlers implements api.StrictServerInterface through the features' handlers.
@@ -53,6 +55,7 @@ type apiHandlers struct {
 	*providerHandler
 	*questionHandler
 	*savedHandler
+	*moderationHandler
 }
 
 type application struct {
@@ -94,17 +97,18 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 		},
 		accountHandler: &account.Handler{
 			Pool: pool, Posts: posts, Photos: photos, Logger: options.Logger,
-			Exporters: map[string]account.Exporter{"saved": saved.ExportRecords},
+			Exporters: map[string]account.Exporter{"saved": saved.ExportRecords, "reports": moderation.ExportReports, "blocks": moderation.ExportBlocks},
 		},
-		legalHandler:    &legal.Handler{Operator: api.Operator{Name: options.Config.OperatorName, ContactEmail: options.Config.ContactEmail}},
-		eventHandler:    events,
-		guideHandler:    &guide.Handler{Pool: pool, Posts: posts},
-		homeHandler:     &home.Handler{Pool: pool},
-		newsHandler:     &news.Handler{Pool: pool, Posts: posts},
-		photoHandler:    &photo.Handler{Store: photos, Logger: options.Logger},
-		providerHandler: &provider.Handler{Pool: pool, Posts: posts},
-		questionHandler: questions,
-		savedHandler:    &saved.Handler{Pool: pool, Posts: posts},
+		legalHandler:      &legal.Handler{Operator: api.Operator{Name: options.Config.OperatorName, ContactEmail: options.Config.ContactEmail}},
+		eventHandler:      events,
+		guideHandler:      &guide.Handler{Pool: pool, Posts: posts},
+		homeHandler:       &home.Handler{Pool: pool},
+		newsHandler:       &news.Handler{Pool: pool, Posts: posts},
+		photoHandler:      &photo.Handler{Store: photos, Logger: options.Logger},
+		providerHandler:   &provider.Handler{Pool: pool, Posts: posts},
+		questionHandler:   questions,
+		moderationHandler: &moderation.Handler{Pool: pool, Posts: posts},
+		savedHandler:      &saved.Handler{Pool: pool, Posts: posts},
 	}
 
 	mux := http.NewServeMux()

@@ -15,6 +15,7 @@ import (
 
 	"rambla/internal/api"
 	"rambla/internal/apierror"
+	"rambla/internal/moderation"
 )
 
 const (
@@ -89,6 +90,10 @@ func validateJSON(body []byte, schema *openapi3.Schema) ([]byte, error) {
 	}
 	if err := schema.VisitJSON(value, openapi3.MultiErrors(), openapi3.VisitAsRequest()); err != nil {
 		return nil, convertValidationErrors("", err)
+	}
+	fields, _ := value.(map[string]any)
+	if err := moderation.RefuseObjectionableText(fields); err != nil {
+		return nil, err
 	}
 	return json.Marshal(value)
 }

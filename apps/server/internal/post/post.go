@@ -66,12 +66,20 @@ func Load(ctx context.Context, db database.Querier, viewer auth.Viewer, postType
 	return found, nil
 }
 
-// Lock is Load for a transaction that changes the post, its children or its counters. It locks the
-// parent's row if there is one, so one lock orders all writes to a thread or to a provider.
-func Lock(ctx context.Context, tx pgx.Tx, viewer auth.Viewer, postType api.PostType, id uuid.UUID) (Post, error) {
+// LockRow takes the lock that orders all writes to a thread or to a provider: the parent's row if
+// the post has one. It checks neither visibility nor existence.
+func LockRow(ctx context.Context, tx pgx.Tx, id uuid.UUID) error {
 	_, err := tx.Exec(ctx, `SELECT FROM posts WHERE id = (SELECT coalesce(parent_id, id) FROM posts WHERE id = $1) FOR NO KEY UPDATE`, id)
 	if err != nil {
-		return Post{}, fmt.Errorf("lock %s %s: %w", postType, id, err)
+		return fmt.Errorf("lock post %s: %w", id, err)
+	}
+	return nil
+}
+
+// Lock is LockRow and then Load, for a transaction that changes the post, its children or its counters.
+func Lock(ctx context.Context, tx pgx.Tx, viewer auth.Viewer, postType api.PostType, id uuid.UUID) (Post, error) {
+	if err := LockRow(ctx, tx, id); err != nil {
+		return Post{}, err
 	}
 	return Load(ctx, tx, viewer, postType, id)
 }

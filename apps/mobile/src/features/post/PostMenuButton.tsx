@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { type MenuAction, showMenu } from '@/components/ActionSheet';
 import { IconButton } from '@/components/IconButton';
+import { useSafetyActions } from '@/features/moderation/useSafetyActions';
 import { useIsCurrentUser, useIsModerator } from '@/session/store';
 
-import type { PostReference } from './postTypes';
+import { isEditorial, type PostReference } from './postTypes';
 
 export interface PostMenuButtonProps {
   post: PostReference;
@@ -18,8 +19,9 @@ export function PostMenuButton({ post, ownerActions, isFloating }: PostMenuButto
   const { t } = useTranslation();
   const isAuthor = useIsCurrentUser(post.author);
   const isModerator = useIsModerator();
-  const isOwner = post.type === 'news' || post.type === 'guide' ? isModerator : isAuthor;
-  const actions = isOwner ? ownerActions : [];
+  const isOwner = isEditorial(post) ? isModerator : isAuthor;
+  const safetyActions = useSafetyActions(post);
+  const actions = isOwner ? [...ownerActions, ...safetyActions] : safetyActions;
   if (actions.length === 0) {
     return null;
   }

@@ -29,3 +29,8 @@ export interface PostReference {
 export function buildPostPath(post: Pick<PostReference, 'id' | 'type' | 'parentId'>): string {
   return `${postTypes[post.type].path}/${post.parentId ?? post.id}`;
 }
+
+/** News and guides belong to the moderators instead of their author. */
+export function isEditorial({ type }: PostReference): boolean {
+  return type === 'news' || type === 'guide';
+}

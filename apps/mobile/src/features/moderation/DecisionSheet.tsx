@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { applyModerationAction, type ModerationAction, type ReportReason } from '@/api/generated';
+import { vModerationActionInput } from '@/api/generated/valibot.gen';
+import { closeSheet, showSheet } from '@/components/ActionSheet';
+import { Card } from '@/components/Card';
+import type { IconName } from '@/components/Icon';
+import { SwitchRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/Toast';
+import { ChoiceField } from '@/forms/ChoiceField';
+import { TextField } from '@/forms/TextField';
+import { useApiForm } from '@/forms/useApiForm';
+import { getMaxLength } from '@/forms/validation';
+import { i18n } from '@/i18n';
+
+import { useReasonOptions } from './reasons';
+import { SheetForm } from './SheetForm';
+
+export const actionIcons: Record<ModerationAction, IconName> = {
+  hide: 'eye-off-outline',
+  restore: 'eye-outline',
+  dismiss: 'flag-off-outline',
+  approve: 'check',
+  verify: 'check-decagram-outline',
+  ban: 'account-cancel-outline',
+  unban: 'account-check-outline',
+};
+
+/** An action against a member, which needs a reason. */
+export function isSanction(action: ModerationAction): boolean {
+  return action === 'hide' || action === 'ban';
+}
+
+export interface Decision {
+  action: ModerationAction;
+  targetId: string;
+  suggestedReason?: ReportReason;
+}
+
+function DecisionForm({ action, targetId, suggestedReason }: Decision): ReactNode {
+  const { t } = useTranslation('moderation');
+  const reasonOptions = useReasonOptions();
+  const { form, status } = useApiForm({
+    draftName: `moderation/${action}/${targetId}`,
+    defaultValues: {
+      reasonCode: (suggestedReason ?? '') as ReportReason | '',
+      reason: '',
+      hidePosts: false,
+    },
+    schema: vModerationActionInput,
+    buildInput: ({ reasonCode, reason, hidePosts }) => ({
+      action,
+      targetId,
+      hidePosts,
+      reason: reason.trim() || reasonCode,
+    }),
+    findErrors: ({ reasonCode, reason }) =>
+      isSanction(action) && !reasonCode && !reason.trim()
+        ? [{ field: 'reasonCode', code: 'required' }]
+        : [],
+    sendRequest: (body) => applyModerationAction({ body }),
+    onSuccess({ data }) {
+      closeSheet();
+      showToast(data.changed ? t(`actions.${action}.done`) : t('decision.alreadyHandled'));
+    },
+  });
+  return (
+    <SheetForm status={status} submitLabel={t(`actions.${action}.label`)}>
+      <Text color="textMuted">{t(`actions.${action}.effect`)}</Text>
+      {isSanction(action) && (
+        <form.Field name="reasonCode">
+          {(field) => (
+            <ChoiceField field={field} label={t('decision.reason')} options={reasonOptions} />
+          )}
+        </form.Field>
+      )}
+      <form.Field name="reason">
+        {(field) => (
+          <TextField
+            field={field}
+            label={isSanction(action) ? t('decision.ownReason') : t('decision.reason')}
+            isOptional
+            maxLength={getMaxLength(vModerationActionInput.entries.reason)}
+          />
+        )}
+      </form.Field>
+      {action === 'ban' && (
+        <Card>
+          <form.Field name="hidePosts">
+            {(field) => (
+              <SwitchRow
+                label={t('decision.hidePosts')}
+                value={field.state.value}
+                onChange={field.handleChange}
+              />
+            )}
+          </form.Field>
+        </Card>
+      )}
+    </SheetForm>
+  );
+}
+
+export function openDecisionSheet(decision: Decision): void {
+  showSheet({
+    title: i18n.t(`moderation:actions.${decision.action}.title`),
+    content: <DecisionForm {...decision} />,
+  });
+}
