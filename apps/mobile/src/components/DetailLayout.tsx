@@ -49,6 +49,8 @@ interface DetailLayoutProps<Data> extends RecordLoaderProps<Data> {
   renderActions?(data: Data): ReactNode;
   renderHero?(data: Data): ReactNode;
   renderFooter?(data: Data): ReactNode;
+  /** Replaces the refetch of `query` on a screen that has other queries too. */
+  onRefresh?(): Promise<unknown>;
 }
 
 /** The screen of one record, with its loading, error, not-found and offline states. */
@@ -56,6 +58,7 @@ export function DetailLayout<Data>({
   renderActions,
   renderHero,
   renderFooter,
+  onRefresh,
   children,
   ...loaderProps
 }: DetailLayoutProps<Data>): ReactNode {
@@ -67,7 +70,7 @@ export function DetailLayout<Data>({
         return (
           <Screen title={title} actions={renderActions?.(data)}>
             <OfflineBar updatedAt={query.dataUpdatedAt} />
-            <ScrollPage hero={renderHero?.(data)} onRefresh={query.refetch}>
+            <ScrollPage hero={renderHero?.(data)} onRefresh={onRefresh ?? query.refetch}>
               <RefreshErrorBanner query={query} />
               {children(data)}
             </ScrollPage>

@@ -66,6 +66,15 @@ function RowContent({ label, description, icon, tone = 'question' }: RowContentP
   );
 }
 
+/** A row inside a card that states a fact. */
+export function InfoRow(content: RowContentProps): ReactNode {
+  return (
+    <Row {...rowStyle}>
+      <RowContent {...content} />
+    </Row>
+  );
+}
+
 interface ListRowProps extends RowContentProps {
   onPress(): void;
   /** Replaces the chevron. */
