@@ -13,7 +13,6 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"rambla/internal/api"
-	"rambla/internal/apierror"
 	"rambla/internal/auth"
 	"rambla/internal/database"
 	"rambla/internal/post"
@@ -64,17 +63,7 @@ func revokeApproval(ctx context.Context, tx pgx.Tx, id uuid.UUID) error {
 
 // loadProvider returns a provider that the viewer may open, or a 404.
 func loadProvider(ctx context.Context, db database.Querier, viewer auth.Viewer, id uuid.UUID) (api.Provider, error) {
-	var filter database.Filter
-	filter.Add("providers.id = " + filter.Bind(id))
-	post.RequireVisible(&filter, viewer)
-	providers, err := database.QueryRows(ctx, db, scanProvider, selectProvidersSQL+filter.BuildWhere(), filter.Arguments...)
-	if err != nil {
-		return api.Provider{}, fmt.Errorf("load provider %s: %w", id, err)
-	}
-	if len(providers) == 0 {
-		return api.Provider{}, apierror.NewNotFound("provider", id)
-	}
-	return providers[0], nil
+	return post.LoadRecord(ctx, db, viewer, api.PostTypeProvider, id, selectProvidersSQL, scanProvider)
 }
 
 func scanProvider(row pgx.CollectableRow) (api.Provider, error) {

@@ -32,7 +32,10 @@ function appendZoneLabel(text: string, instant: string, language: Language): str
 }
 
 /** Formats as "17:00", or as "17:00 Uruguay time" on a phone in another zone. */
-export function formatStartTime({ startAt }: Schedule, language: Language): string {
+export function formatStartTime(
+  { startAt }: Pick<Schedule, 'startAt'>,
+  language: Language,
+): string {
   return appendZoneLabel(convertToUruguayTime(startAt).time, startAt, language);
 }
 
