@@ -12,6 +12,7 @@ import (
 
 	"rambla/internal/config"
 	"rambla/internal/database"
+	"rambla/internal/geocoding"
 	"rambla/internal/guide"
 )
 
@@ -19,6 +20,7 @@ const usage = `Usage:
   rambla serve                      apply pending migrations, then serve
   rambla migrate                    apply pending migrations
   rambla grant-moderator EMAIL      make an existing account a moderator
+  rambla import-gazetteer FILE...   load official address files, plain or gzipped
 
 Settings are environment variables; see docs/configuration.md.`
 
@@ -43,6 +45,8 @@ func runCommand(ctx context.Context, arguments []string) error {
 		return runOnDatabase(ctx, func(pool *pgxpool.Pool) error { return guide.InsertStarterGuides(ctx, pool) })
 	case command == "grant-moderator" && len(operands) == 1:
 		return runOnDatabase(ctx, func(pool *pgxpool.Pool) error { return grantModerator(ctx, pool, operands[0]) })
+	case command == "import-gazetteer" && len(operands) > 0:
+		return runOnDatabase(ctx, func(pool *pgxpool.Pool) error { return geocoding.ImportFiles(ctx, pool, operands, os.Stdout) })
 	case command == "help" || command == "-h" || command == "--help":
 		fmt.Println(usage)
 		return nil

@@ -10,6 +10,7 @@ import (
 	"rambla/internal/api"
 	"rambla/internal/auth"
 	"rambla/internal/event"
+	"rambla/internal/geocoding"
 	"rambla/internal/guide"
 	"rambla/internal/home"
 	"rambla/internal/jobs"
@@ -33,6 +34,7 @@ type (
 	accountHandler    = account.Handler
 	legalHandler      = legal.Handler
 	eventHandler      = event.Handler
+	geocodingHandler  = geocoding.Handler
 	guideHandler      = guide.Handler
 	homeHandler       = home.Handler
 	newsHandler       = news.Handler
@@ -48,6 +50,7 @@ type apiHandlers struct {
 	*accountHandler
 	*legalHandler
 	*eventHandler
+	*geocodingHandler
 	*guideHandler
 	*homeHandler
 	*newsHandler
@@ -101,6 +104,7 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 		},
 		legalHandler:      &legal.Handler{Operator: api.Operator{Name: options.Config.OperatorName, ContactEmail: options.Config.ContactEmail}},
 		eventHandler:      events,
+		geocodingHandler:  &geocoding.Handler{Pool: pool},
 		guideHandler:      &guide.Handler{Pool: pool, Posts: posts},
 		homeHandler:       &home.Handler{Pool: pool},
 		newsHandler:       &news.Handler{Pool: pool, Posts: posts},

@@ -1,0 +1,2 @@
+DROP TABLE gazetteer_streets;
+DROP TABLE gazetteer_imports;
