@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { getErrorStatus } from '@/api/errors';
 
@@ -27,8 +27,11 @@ export function RecordLoader<Data>({
   const status = getErrorStatus(query.error);
   // A link with a malformed ID gets a 400.
   const isNotFound = status === 404 || status === 400;
-  if (query.data !== undefined && !isNotFound) {
-    return children(query.data);
+  // A query drops its placeholder when the request fails. Keeping it lets a listed record open offline.
+  const [placeholder] = useState(query.isPlaceholderData ? query.data : undefined);
+  const data = query.data ?? (query.error ? placeholder : undefined);
+  if (data !== undefined && !isNotFound) {
+    return children(data);
   }
 
   function renderPlaceholder(): ReactNode {

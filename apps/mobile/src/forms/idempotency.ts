@@ -2,9 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { openDraft } from './drafts';
 
-export interface IdempotencyHeaders {
-  'Idempotency-Key': string;
-}
+export type IdempotencyHeaders = Record<'Idempotency-Key', string>;
 
 interface Attempt {
   key: string;
