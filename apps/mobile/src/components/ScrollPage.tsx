@@ -11,11 +11,12 @@ interface ScrollPageProps {
   /** Shown edge to edge above the content, such as a photo carousel. */
   hero?: ReactNode;
   onRefresh?(): Promise<unknown>;
+  onScroll?(offset: number): void;
   children: ReactNode;
 }
 
 /** Scrolling content inside the page gutter, clear of the home indicator. */
-export function ScrollPage({ hero, onRefresh, children }: ScrollPageProps): ReactNode {
+export function ScrollPage({ hero, onRefresh, onScroll, children }: ScrollPageProps): ReactNode {
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
   return (
@@ -23,6 +24,8 @@ export function ScrollPage({ hero, onRefresh, children }: ScrollPageProps): Reac
       style={{ flex: 1 }}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
+      onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
+      scrollEventThrottle={16}
     >
       {hero}
       <Column gap={14} padding={sizes.pageGutter} paddingBottom={insets.bottom + 24}>
