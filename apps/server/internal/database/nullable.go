@@ -18,3 +18,17 @@ func ToPointer[T any](field nullable.Nullable[T]) *T {
 	}
 	return &value
 }
+
+// MergeValue copies a PATCH field to target unless the field is absent.
+func MergeValue[T any](target, field *T) {
+	if field != nil {
+		*target = *field
+	}
+}
+
+// MergeNullable is MergeValue for a field that an explicit null clears.
+func MergeNullable[T any](target **T, field nullable.Nullable[T]) {
+	if field.IsSpecified() {
+		*target = ToPointer(field)
+	}
+}

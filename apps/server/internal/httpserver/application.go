@@ -9,6 +9,7 @@ import (
 	"rambla/internal/account"
 	"rambla/internal/api"
 	"rambla/internal/auth"
+	"rambla/internal/classified"
 	"rambla/internal/event"
 	"rambla/internal/geocoding"
 	"rambla/internal/guide"
@@ -42,6 +43,7 @@ type (
 	providerHandler   = provider.Handler
 	questionHandler   = question.Handler
 	savedHandler      = saved.Handler
+	classifiedHandler = classified.Handler
 )
 
 // apiHandlers implements api.StrictServerInterface through the features' handlers.
@@ -58,6 +60,7 @@ type apiHandlers struct {
 	*providerHandler
 	*questionHandler
 	*savedHandler
+	*classifiedHandler
 	*moderationHandler
 }
 
@@ -78,13 +81,14 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 		return application{}, err
 	}
 	posts := post.Registry{
-		api.PostTypeQuestion: question.ContentType{},
-		api.PostTypeAnswer:   question.AnswerContentType{},
-		api.PostTypeEvent:    event.ContentType{},
-		api.PostTypeProvider: provider.ContentType{},
-		api.PostTypeReview:   provider.ReviewContentType{},
-		api.PostTypeNews:     news.ContentType{},
-		api.PostTypeGuide:    guide.ContentType{},
+		api.PostTypeQuestion:   question.ContentType{},
+		api.PostTypeAnswer:     question.AnswerContentType{},
+		api.PostTypeEvent:      event.ContentType{},
+		api.PostTypeClassified: classified.ContentType{},
+		api.PostTypeProvider:   provider.ContentType{},
+		api.PostTypeReview:     provider.ReviewContentType{},
+		api.PostTypeNews:       news.ContentType{},
+		api.PostTypeGuide:      guide.ContentType{},
 	}
 	events := &event.Handler{Pool: pool, Posts: posts}
 	questions := &question.Handler{Pool: pool, Posts: posts}
@@ -113,6 +117,7 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 		questionHandler:   questions,
 		moderationHandler: &moderation.Handler{Pool: pool, Posts: posts},
 		savedHandler:      &saved.Handler{Pool: pool, Posts: posts},
+		classifiedHandler: &classified.Handler{Pool: pool, Posts: posts},
 	}
 
 	mux := http.NewServeMux()
