@@ -60,15 +60,11 @@ func ListPage[Item any](
 	ctx context.Context, pool *pgxpool.Pool, query Query, filter database.Filter,
 	cursor *string, limit *int, selectSQL string, scanRow pgx.RowToFunc[Item],
 ) ([]Item, nullable.Nullable[string], error) {
-	page, err := pagination.Parse[rankKey](cursor, limit)
-	if err != nil {
-		return nil, nil, err
-	}
 	compiled, err := compileSearch(ctx, pool, query, filter)
 	if err != nil {
 		return nil, nil, err
 	}
-	matches, nextCursor, err := compiled.findPage(ctx, page)
+	matches, nextCursor, err := compiled.findPage(ctx, cursor, limit)
 	if err != nil || len(matches) == 0 {
 		return []Item{}, nextCursor, err
 	}
@@ -115,7 +111,11 @@ func requireIDs(filter *database.Filter, matches []match) string {
 	return idArray
 }
 
-func (s *search) findPage(ctx context.Context, page pagination.Page[rankKey]) ([]match, nullable.Nullable[string], error) {
+func (s *search) findPage(ctx context.Context, cursor *string, limit *int) ([]match, nullable.Nullable[string], error) {
+	page, err := pagination.Parse[rankKey](cursor, limit)
+	if err != nil {
+		return nil, nil, err
+	}
 	matches, isTruncated, err := s.findMatches(ctx, quickCandidateLimit)
 	if err == nil && isTruncated && len(skipThrough(matches, page.After)) <= page.Limit {
 		matches, err = s.appendDeepMatches(ctx, matches)

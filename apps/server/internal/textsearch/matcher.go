@@ -208,8 +208,13 @@ func (m *matcher) isPatternComplete(target occurrence, found []occurrence) bool 
 
 // selectNearby returns the occurrences at most maxDistance words from position.
 func selectNearby(occurrences []occurrence, position, maxDistance int) []occurrence {
+	return selectRange(occurrences, position-maxDistance, position+maxDistance+1)
+}
+
+// selectRange returns the occurrences at the positions [startPosition, endPosition).
+func selectRange(occurrences []occurrence, startPosition, endPosition int) []occurrence {
 	comparePosition := func(current occurrence, target int) int { return current.position - target }
-	start, _ := slices.BinarySearchFunc(occurrences, position-maxDistance, comparePosition)
-	end, _ := slices.BinarySearchFunc(occurrences, position+maxDistance+1, comparePosition)
+	start, _ := slices.BinarySearchFunc(occurrences, startPosition, comparePosition)
+	end, _ := slices.BinarySearchFunc(occurrences, endPosition, comparePosition)
 	return occurrences[start:end]
 }

@@ -25,14 +25,16 @@ const (
 	// Coverage is the summed importance of the query words that a post has.
 	minSingleWordCoverage = 0.36
 	minCoverage           = 0.25
-	// minRelativeCoverage is a share of the best coverage among the candidates.
-	minRelativeCoverage = 0.62
 )
+
+// MinRelativeCoverage is the share of the best match's coverage below which a match is dropped.
+const MinRelativeCoverage = 0.62
 
 // match is a post that satisfies a query.
 type match struct {
 	rankKey
-	// excerptID is the document whose body matches best: the post or one of its answers.
+	coverage float64
+	// excerptID is the document whose body matches best: the post, one of its answers or uuid.Nil.
 	excerptID uuid.UUID
 }
 
@@ -49,12 +51,16 @@ type evidence struct {
 	excerptScore float64
 }
 
+func (m *matcher) newEvidence() *evidence {
+	return &evidence{words: make([]wordEvidence, len(m.words))}
+}
+
 // rankCandidates returns the posts that cover enough of the query, best first.
 func (m *matcher) rankCandidates(candidates []candidate) []match {
 	evidenceByID := map[uuid.UUID]*evidence{}
 	for _, document := range candidates {
 		if evidenceByID[document.resultID] == nil {
-			evidenceByID[document.resultID] = &evidence{words: make([]wordEvidence, len(m.words)), excerptID: document.resultID}
+			evidenceByID[document.resultID] = m.newEvidence()
 		}
 		m.addDocument(evidenceByID[document.resultID], document)
 	}
@@ -64,8 +70,9 @@ func (m *matcher) rankCandidates(candidates []candidate) []match {
 	}
 	matches := make([]match, 0, len(evidenceByID))
 	for id, collected := range evidenceByID {
-		if coverage := m.computeCoverage(collected); coverage > 0 && coverage >= bestCoverage*minRelativeCoverage {
-			matches = append(matches, match{rankKey: rankKey{ID: id, Score: coverage * m.computeStrength(collected)}, excerptID: collected.excerptID})
+		if coverage := m.computeCoverage(collected); coverage > 0 && coverage >= bestCoverage*MinRelativeCoverage {
+			key := rankKey{ID: id, Score: coverage * m.computeStrength(collected)}
+			matches = append(matches, match{rankKey: key, coverage: coverage, excerptID: collected.excerptID})
 		}
 	}
 	slices.SortFunc(matches, compareMatches)

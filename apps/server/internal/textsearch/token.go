@@ -1,7 +1,6 @@
 package textsearch
 
 import (
-	"regexp"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -11,23 +10,42 @@ import (
 
 const maxWordLength = 40
 
-// wordPattern matches a dotted abbreviation, such as "C.I", or a run of letters and digits.
-var wordPattern = regexp.MustCompile(`[A-Za-z](?:\.[A-Za-z])+\b|[\pL\pN][\pL\pN\pM]*`)
-
 // token is a normalized word and its byte range in the source text.
 type token struct {
 	word       string
 	start, end int
 }
 
+// splitTokens returns each run of letters and digits. A dotted abbreviation, such as "C.I", is one token.
 func splitTokens(text string) []token {
 	var tokens []token
-	for _, bounds := range wordPattern.FindAllStringIndex(text, -1) {
-		if word := normalizeWord(text[bounds[0]:bounds[1]]); word != "" {
-			tokens = append(tokens, token{word: word, start: bounds[0], end: bounds[1]})
+	start := 0
+	for offset, character := range text + " " {
+		if isWordCharacter(character) || isAbbreviationDot(text, offset) {
+			continue
 		}
+		if word := normalizeWord(text[start:offset]); word != "" {
+			tokens = append(tokens, token{word: word, start: start, end: offset})
+		}
+		_, width := utf8.DecodeRuneInString(text[offset:])
+		start = offset + width
 	}
 	return tokens
+}
+
+func isWordCharacter(character rune) bool {
+	return unicode.IsLetter(character) || unicode.IsNumber(character) || unicode.IsMark(character)
+}
+
+// isAbbreviationDot reports whether text[offset] is a dot between two single ASCII letters.
+func isAbbreviationDot(text string, offset int) bool {
+	if offset == 0 || offset+1 >= len(text) || text[offset] != '.' {
+		return false
+	}
+	isASCIILetter := func(value byte) bool { return value < utf8.RuneSelf && unicode.IsLetter(rune(value)) }
+	before, _ := utf8.DecodeLastRuneInString(text[:offset-1])
+	after, _ := utf8.DecodeRuneInString(text[offset+2:])
+	return isASCIILetter(text[offset-1]) && isASCIILetter(text[offset+1]) && !isWordCharacter(before) && !isWordCharacter(after)
 }
 
 // normalizeWord keeps the first maxWordLength letters and digits, in lower case and without accents.
