@@ -27,6 +27,8 @@ export function FocusedStatusBar({ isOverDark }: { isOverDark?: boolean }): Reac
 
 export interface ScreenProps {
   title: string;
+  /** Shown in place of the title, such as a search field. */
+  titleControl?: ReactNode;
   backIcon?: 'arrow-left' | 'close';
   /** Controls at the end of the top bar. */
   actions?: ReactNode;
@@ -36,6 +38,7 @@ export interface ScreenProps {
 /** A screen outside the tabs: a plain top bar over the page. */
 export function Screen({
   title,
+  titleControl,
   backIcon = 'arrow-left',
   actions,
   children,
@@ -51,16 +54,22 @@ export function Screen({
           label={backIcon === 'close' ? t('actions.close') : t('actions.back')}
           onPress={navigateBack}
         />
-        <Text
-          variant="cardTitle"
-          role="heading"
-          numberOfLines={1}
-          flex={1}
-          minWidth={48}
-          marginLeft={4}
-        >
-          {title}
-        </Text>
+        {titleControl ? (
+          <Column flex={1} paddingRight={12} paddingVertical={6}>
+            {titleControl}
+          </Column>
+        ) : (
+          <Text
+            variant="cardTitle"
+            role="heading"
+            numberOfLines={1}
+            flex={1}
+            minWidth={48}
+            marginLeft={4}
+          >
+            {title}
+          </Text>
+        )}
         {actions}
       </Row>
       {children}
