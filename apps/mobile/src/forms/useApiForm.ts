@@ -60,19 +60,25 @@ export interface ApiForm<Values> {
   status: FormStatus;
 }
 
+/** A form names an array item `steps[0]`, and an error names it `steps.0`. */
+function findFieldError(errors: FieldError[], fieldName: string): FieldError | undefined {
+  const path = fieldName.replace(/\[(\d+)\]/g, '.$1');
+  return errors.find(({ field }) => field === path);
+}
+
 /** Shows each field's first error under it, and returns the message for the whole form. */
 function showFieldErrors(form: AnyFormApi, errors: FieldError[]): string | undefined {
   const fieldNames = Object.keys(form.state.fieldMeta).filter(
     (name) => form.getFieldInfo(name).instance,
   );
   for (const name of fieldNames) {
-    const error = errors.find(({ field }) => field === name);
+    const error = findFieldError(errors, name);
     form.setFieldMeta(name, (meta) => ({
       ...meta,
       errorMap: { onSubmit: error && describeFieldError(error) },
     }));
   }
-  if (errors.some(({ field }) => fieldNames.includes(field))) {
+  if (fieldNames.some((name) => findFieldError(errors, name))) {
     return i18n.t('errors.invalid_input');
   }
   return errors[0] && describeFieldError(errors[0]);

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { type Session, signOut, type User } from '@/api/generated';
 import { buildCacheKey, switchQueryCache } from '@/api/queryClient';
+import { loadChecklist } from '@/features/checklist/store';
 import { loadDrafts } from '@/forms/drafts';
 import type { AppServices, TokenStore } from '@/services';
 
@@ -11,7 +12,7 @@ import { getSession, useSessionStore } from './store';
 const USER_KEY = 'user';
 
 async function activateSession(session: Session | null): Promise<void> {
-  await loadDrafts(session);
+  await Promise.all([loadDrafts(session), loadChecklist(session)]);
   useSessionStore.setState({ session });
   await switchQueryCache(session);
 }

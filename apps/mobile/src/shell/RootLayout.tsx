@@ -12,6 +12,8 @@ import { ActionSheetHost } from '@/components/ActionSheet';
 import { useIsSheetOpen } from '@/components/Sheet';
 import { Column } from '@/components/Stack';
 import { ToastHost } from '@/components/Toast';
+import { useChecklistSync } from '@/features/checklist/sync';
+import { useGuidePrefetch } from '@/features/guide/queries';
 import { useServices } from '@/services';
 import { useLanguageSync } from '@/session/useLanguageSync';
 import { useUserRefresh } from '@/session/useUserRefresh';
@@ -27,6 +29,8 @@ function RootStack(): ReactNode {
   useConnectivityMonitor(useServices().apiUrl);
   useUserRefresh();
   useLanguageSync();
+  useGuidePrefetch();
+  useChecklistSync();
   return (
     <Column flex={1} aria-hidden={isSheetOpen}>
       <Stack

@@ -1,4 +1,3 @@
-import * as Linking from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +11,7 @@ import { ScrollPage } from '@/components/ScrollPage';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
+import { openDialer } from '@/features/contact/contactLinks';
 import { i18n } from '@/i18n';
 import type { en } from '@/i18n/en';
 import type { Tone } from '@/theme/colors';
@@ -45,7 +45,7 @@ const emergencyServices: EmergencyService[] = [
 ];
 
 function dialNumber(number: string): void {
-  Linking.openURL(`tel:${number.replaceAll(' ', '')}`).catch(() =>
+  openDialer(number.replaceAll(' ', '')).catch(() =>
     showToast(i18n.t('glossary:emergency.dialFailed', { number }), 'phone-off-outline'),
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,10 +8,10 @@ import { SearchField } from '@/components/SearchField';
 import { Column } from '@/components/Stack';
 import { StateMessage } from '@/components/StateMessage';
 import { SectionHeading, Text } from '@/components/Text';
-import { requireMember } from '@/session/requireAccount';
+import { openAskForm } from '@/features/question/navigation';
 import { sizes } from '@/theme/tokens';
 
-import { foldText } from './matching';
+import { containsEveryWord, foldText } from './matching';
 import { glossaryTerms } from './terms';
 
 interface Entry {
@@ -26,13 +25,11 @@ function getInitial({ name }: Entry): string {
 
 function useMatchingEntries(searchText: string): Entry[] {
   const { t } = useTranslation('glossary');
-  const searchWords = foldText(searchText).split(' ');
   return glossaryTerms
     .map((term) => ({ ...term, definition: t(`definitions.${term.id}`) }))
-    .filter(({ name, spellings = [], definition }) => {
-      const entryText = foldText([name, ...spellings, definition].join(' '));
-      return searchWords.every((word) => entryText.includes(word));
-    });
+    .filter(({ name, spellings = [], definition }) =>
+      containsEveryWord([name, ...spellings, definition], searchText),
+    );
 }
 
 function LetterSection({ letter, entries }: { letter: string; entries: Entry[] }): ReactNode {
@@ -60,8 +57,7 @@ export function GlossaryScreen(): ReactNode {
   const letters = [...new Set(entries.map(getInitial))];
 
   function askAboutSearchText(): void {
-    const params = { topic: 'everyday', title: t('questionTitle', { term: searchText.trim() }) };
-    requireMember('ask', () => router.push({ pathname: '/questions/new', params }));
+    openAskForm({ topic: 'everyday', title: t('questionTitle', { term: searchText.trim() }) });
   }
 
   return (

@@ -33,6 +33,14 @@ export function foldText(text: string): string {
     .replace(/[ \u00a0]+/g, ' ');
 }
 
+/** Whether each word of `searchText` occurs in one of `texts`, ignoring case and accents. */
+export function containsEveryWord(texts: string[], searchText: string): boolean {
+  const foldedText = foldText(texts.join(' '));
+  return foldText(searchText)
+    .split(/[\s¿?¡!,.]+/)
+    .every((word) => foldedText.includes(word));
+}
+
 /** Finds the longest term that starts at `startIndex` and ends with one of `words`. */
 function findTerm(
   text: string,

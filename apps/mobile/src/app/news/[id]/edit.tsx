@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { EditNewsScreen } from '@/features/news/NewsForm';
+import { AccessGate } from '@/session/AccessGate';
+
+export default function EditNewsItemRoute(): ReactNode {
+  return (
+    <AccessGate access="moderator">
+      <EditNewsScreen />
+    </AccessGate>
+  );
+}
