@@ -11,18 +11,26 @@ interface ScrollPageProps {
   /** Shown edge to edge above the content, such as a photo carousel. */
   hero?: ReactNode;
   onRefresh?(): Promise<unknown>;
+  keyboardDismissMode?: 'on-drag';
   onScroll?(offset: number): void;
   children: ReactNode;
 }
 
 /** Scrolling content inside the page gutter, clear of the home indicator. */
-export function ScrollPage({ hero, onRefresh, onScroll, children }: ScrollPageProps): ReactNode {
+export function ScrollPage({
+  hero,
+  onRefresh,
+  keyboardDismissMode,
+  onScroll,
+  children,
+}: ScrollPageProps): ReactNode {
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
   return (
     <ScrollView
       style={{ flex: 1 }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={keyboardDismissMode}
       refreshControl={refreshControl}
       onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
       scrollEventThrottle={16}
