@@ -1,0 +1,49 @@
+package moderation_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"rambla/internal/servertest"
+)
+
+func (f fixture) createBlocker() *servertest.Client {
+	blocker := f.CreateMember("Ana")
+	blocker.Put("/me/blocks/"+f.owner.UserID.String(), nil).RequireStatus(http.StatusNoContent)
+	return blocker
+}
+
+func TestBlockRemovesPostsForTheBlockerOnly(t *testing.T) {
+	f := createFixture(t)
+	require.Empty(t, listIDs(f.createBlocker(), "/classifieds"))
+	require.Len(t, listIDs(f.Visitor, "/classifieds"), 1)
+}
+
+func TestBlockRemovesAnswers(t *testing.T) {
+	f := createFixture(t)
+	blocker := f.createBlocker()
+	answersPath := "/questions/" + f.createQuestion(blocker).String() + "/answers"
+	createPost(f.owner, answersPath, servertest.Body{"body": "Buy my sofa."})
+	require.Empty(t, listIDs(blocker, answersPath))
+}
+
+func TestUnblockShowsPostsAgain(t *testing.T) {
+	f := createFixture(t)
+	blocker := f.createBlocker()
+	blocker.Delete("/me/blocks/" + f.owner.UserID.String())
+	require.Len(t, listIDs(blocker, "/classifieds"), 1)
+}
+
+func TestRepeatedBlockIsListedOnce(t *testing.T) {
+	f := createFixture(t)
+	blocker := f.createBlocker()
+	blocker.Put("/me/blocks/"+f.owner.UserID.String(), nil).RequireStatus(http.StatusNoContent)
+	require.Equal(t, []uuid.UUID{f.owner.UserID}, listIDs(blocker, "/me/blocks"))
+}
+
+func TestBlockingAnUnknownMemberIsNotFound(t *testing.T) {
+	createFixture(t).owner.Put("/me/blocks/"+uuid.NewString(), nil).RequireStatus(http.StatusNotFound)
+}
