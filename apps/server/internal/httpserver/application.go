@@ -16,6 +16,7 @@ import (
 	"rambla/internal/home"
 	"rambla/internal/jobs"
 	"rambla/internal/legal"
+	"rambla/internal/listing"
 	"rambla/internal/mail"
 	"rambla/internal/moderation"
 	"rambla/internal/news"
@@ -39,6 +40,7 @@ type (
 	guideHandler      = guide.Handler
 	homeHandler       = home.Handler
 	newsHandler       = news.Handler
+	listingHandler    = listing.Handler
 	photoHandler      = photo.Handler
 	providerHandler   = provider.Handler
 	questionHandler   = question.Handler
@@ -56,6 +58,7 @@ type apiHandlers struct {
 	*guideHandler
 	*homeHandler
 	*newsHandler
+	*listingHandler
 	*photoHandler
 	*providerHandler
 	*questionHandler
@@ -83,6 +86,7 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 	posts := post.Registry{
 		api.PostTypeQuestion:   question.ContentType{},
 		api.PostTypeAnswer:     question.AnswerContentType{},
+		api.PostTypeListing:    listing.ContentType{},
 		api.PostTypeEvent:      event.ContentType{},
 		api.PostTypeClassified: classified.ContentType{},
 		api.PostTypeProvider:   provider.ContentType{},
@@ -112,6 +116,7 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 		guideHandler:      &guide.Handler{Pool: pool, Posts: posts},
 		homeHandler:       &home.Handler{Pool: pool},
 		newsHandler:       &news.Handler{Pool: pool, Posts: posts},
+		listingHandler:    &listing.Handler{Pool: pool, Posts: posts},
 		photoHandler:      &photo.Handler{Store: photos, Logger: options.Logger},
 		providerHandler:   &provider.Handler{Pool: pool, Posts: posts},
 		questionHandler:   questions,

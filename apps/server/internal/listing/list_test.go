@@ -1,0 +1,161 @@
+package listing_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"rambla/internal/api"
+	"rambla/internal/servertest"
+)
+
+const distanceSortQuery = "sort=distance&lat=-34.9&lng=-56.152"
+
+// collectRemainingIDs returns the IDs of page and of every page after it.
+func collectRemainingIDs(client *servertest.Client, query string, page api.ListingPage) []uuid.UUID {
+	ids := collectIDs(page.Items...)
+	for !page.NextCursor.IsNull() {
+		page = getPage(client, query+"&cursor="+page.NextCursor.MustGet())
+		ids = append(ids, collectIDs(page.Items...)...)
+	}
+	return ids
+}
+
+func TestEachFilterSelectsItsListing(t *testing.T) {
+	server, owner := startServer(t)
+	createListing(owner, body{"leaseTerm": "annual", "acceptedGuarantees": []string{"anda", "insurance"}})
+	expectedByQuery := map[string]api.Listing{
+		"dealType=sale":                    createListing(owner, body{"dealType": "sale"}),
+		"kind=house":                       createListing(owner, body{"kind": "house"}),
+		"currency=UYU":                     createListing(owner, body{"currency": "UYU"}),
+		"bedrooms=0":                       createListing(owner, body{"bedrooms": 0}),
+		"minBedrooms=4":                    createListing(owner, body{"bedrooms": 5}),
+		"furnished=true":                   createListing(owner, body{"furnished": true}),
+		"petsAllowed=true":                 createListing(owner, body{"petsAllowed": true}),
+		"city=punta_del_este":              createListing(owner, body{"city": "punta_del_este"}),
+		"neighborhood=PARQUE++rodo":        createListing(owner, body{"neighborhood": "Parque Rodó"}),
+		"leaseTerm=winter":                 createListing(owner, body{"leaseTerm": "winter"}),
+		"bounds=-34.5,-57.9,-34.4,-57.8":   createListing(owner, body{"lat": -34.47, "lng": -57.84}),
+		"lat=-31.4&lng=-57.96&radiusKm=25": createListing(owner, body{"lat": -31.39, "lng": -57.96}),
+		"q=claraboya":                      createListing(owner, body{"description": "Patio con claraboya"}),
+		"q=aljibe&sort=newest":             createListing(owner, body{"description": "Patio con aljibe"}),
+	}
+	for query, expected := range expectedByQuery {
+		requireMatches(t, server.Visitor, query, expected)
+	}
+}
+
+func TestPriceRangeIsInclusiveAndWithinOneCurrency(t *testing.T) {
+	server, owner := startServer(t)
+	lowest, highest := createListing(owner, body{"price": 500}), createListing(owner, body{"price": 1000})
+	createListing(owner, body{"price": 499.99})
+	createListing(owner, body{"price": 1000.01})
+	createListing(owner, body{"price": 700, "currency": "UYU"})
+	requireMatches(t, server.Visitor, "currency=USD&minPrice=500&maxPrice=1000", lowest, highest)
+}
+
+func TestNoLocalGuarantorMeansNoneOrDeposit(t *testing.T) {
+	server, owner := startServer(t)
+	none := createListing(owner, body{"acceptedGuarantees": []string{"none"}})
+	deposit := createListing(owner, body{"acceptedGuarantees": []string{"anda", "deposit"}})
+	createListing(owner, body{"acceptedGuarantees": []string{"insurance", "anda", "cgn", "property"}})
+	createListing(owner, nil)
+	requireMatches(t, server.Visitor, "noLocalGuarantor=true", none, deposit)
+}
+
+func TestIncompleteQueryNamesTheMissingParameter(t *testing.T) {
+	server, _ := startServer(t)
+	for path, expectedField := range map[string]string{
+		"/listings?minPrice=500":       "currency",
+		"/listings/count?maxPrice=500": "currency",
+		"/listings/map?maxPrice=500":   "currency",
+		"/listings?sort=price":         "currency",
+		"/listings?sort=price_desc":    "currency",
+		"/listings?sort=distance":      "lat",
+	} {
+		server.Visitor.Get(path).RequireFieldError(expectedField, "required")
+	}
+}
+
+func TestNonFiniteNumbersAreRefused(t *testing.T) {
+	server, _ := startServer(t)
+	server.Visitor.Get("/listings?currency=USD&minPrice=NaN").RequireFieldError("minPrice", "invalid")
+}
+
+func TestSortOrdersHoldAcrossPages(t *testing.T) {
+	server, owner := startServer(t)
+	first := createListing(owner, body{"price": 900.1, "lat": -34.91})
+	second := createListing(owner, body{"price": 1200, "lat": -34.93})
+	third := createListing(owner, body{"price": 700, "lat": -34.88})
+	for query, expected := range map[string][]uuid.UUID{
+		"sort=newest":                  collectIDs(third, second, first),
+		"sort=price&currency=USD":      collectIDs(third, first, second),
+		"sort=price_desc&currency=USD": collectIDs(second, first, third),
+		distanceSortQuery:              collectIDs(first, third, second),
+	} {
+		query += "&limit=1"
+		require.Equal(t, expected, collectRemainingIDs(server.Visitor, query, getPage(server.Visitor, query)), query)
+	}
+}
+
+func TestTiedListingsAppearOnceAfterADeletionBetweenPages(t *testing.T) {
+	server, owner := startServer(t)
+	for range 44 {
+		createListing(owner, body{"price": 900})
+	}
+	for _, query := range []string{"sort=newest", "sort=price&currency=USD", "sort=price_desc&currency=USD", distanceSortQuery} {
+		createListing(owner, body{"price": 900})
+		server.Exec(`UPDATE listings SET published_at = now()`)
+		expected := collectIDs(getPage(server.Visitor, "limit=100").Items...)
+		require.Len(t, expected, 45)
+
+		firstPage := getPage(server.Visitor, query)
+		owner.Delete(buildPath(firstPage.Items[19])).RequireStatus(http.StatusNoContent)
+
+		require.ElementsMatch(t, expected, collectRemainingIDs(server.Visitor, query, firstPage), query)
+	}
+}
+
+func TestListReportsDistanceFromTheViewer(t *testing.T) {
+	server, owner := startServer(t)
+	createListing(owner, body{"lat": -34.91})
+	require.Equal(t, new(1.112), getPage(server.Visitor, distanceSortQuery).Items[0].DistanceKm)
+}
+
+func TestListOmitsContactDetails(t *testing.T) {
+	server, owner := startServer(t)
+	createListing(owner, body{"contactEmail": "ana@example.com"})
+	item := getPage(server.Visitor, "").Items[0]
+	require.Nil(t, item.ContactPhone)
+	require.Nil(t, item.ContactEmail)
+}
+
+func TestCountIgnoresThePriceRangeInTheOtherCurrency(t *testing.T) {
+	server, owner := startServer(t)
+	createListing(owner, body{"price": 700})
+	createListing(owner, body{"price": 1200})
+	createListing(owner, body{"price": 30000, "currency": "UYU"})
+	createListing(owner, body{"price": 30000, "currency": "UYU", "kind": "house"})
+	actual := getCount(server.Visitor, "kind=apartment&currency=USD&minPrice=500&maxPrice=1000")
+	require.Equal(t, api.ListingCount{Count: 1, OtherCurrencyCount: 1}, actual)
+}
+
+func TestCountIsCappedAboveOneThousand(t *testing.T) {
+	server, owner := startServer(t)
+	server.Exec(`
+		WITH inserted AS (INSERT INTO posts (id, type) SELECT gen_random_uuid(), 'listing' FROM generate_series(1, 1000) RETURNING id)
+		INSERT INTO listings (id, status, deal_type, kind, price, currency, city, lat, lng, photo_keys, contact_phone, published_at)
+		SELECT id, 'active', 'rent', 'room', 300, 'USD', 'montevideo', -34.9, -56.2, '{key}', '+59899123456', now() FROM inserted`)
+	require.Equal(t, api.ListingCount{Count: 1000}, getCount(server.Visitor, ""))
+	createListing(owner, nil)
+	require.Equal(t, api.ListingCount{Count: 1000, IsCapped: true}, getCount(server.Visitor, ""))
+}
+
+func TestMapPinCarriesThePrice(t *testing.T) {
+	server, owner := startServer(t)
+	created := createListing(owner, body{"price": 900.5})
+	expected := api.MapPin{ID: created.ID, Lat: *created.Lat, Lng: *created.Lng, Price: new(900.5), Currency: new(api.CurrencyUSD)}
+	require.Equal(t, []api.MapPin{expected}, getMarkers(server.Visitor, "").Pins)
+}

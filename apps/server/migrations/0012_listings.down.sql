@@ -1,0 +1,2 @@
+DROP TABLE listings;
+DROP FUNCTION to_neighborhood_key;
