@@ -2,10 +2,16 @@ import { createAccount } from '../server/accounts';
 import type { RunningServer } from '../server/process';
 import { type DemoAccounts, demoAccounts } from './accounts';
 import type { DemoContext } from './context';
+import { loadEvents } from './events';
+import { loadProviders } from './providers';
 import { loadQuestions } from './questions';
 
 /** They run in order, so a loader can use what the ones before it created. */
-const contentLoaders: ((context: DemoContext) => Promise<void>)[] = [loadQuestions];
+const contentLoaders: ((context: DemoContext) => Promise<void>)[] = [
+  loadQuestions,
+  loadProviders,
+  loadEvents,
+];
 
 /** Fills an empty database through the API. All of the content is fictional and model-written. */
 export async function loadDemoContent(server: RunningServer): Promise<DemoContext> {

@@ -1,0 +1,53 @@
+package provider_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"rambla/internal/api"
+	"rambla/internal/servertest"
+)
+
+func TestListIsOrderedByAverageThenCountWithUnratedLast(t *testing.T) {
+	f := startFixture(t)
+	f.createRatedProvider("Unrated")
+	f.createRatedProvider("Two fives", 5, 5)
+	f.createRatedProvider("One star", 1)
+	f.createRatedProvider("One five", 5)
+	f.createRatedProvider("Newer unrated")
+
+	require.Equal(t, []string{"Two fives", "One five", "One star", "Newer unrated", "Unrated"}, f.listNames(""))
+}
+
+func TestListIsOrderedByDistance(t *testing.T) {
+	f := startFixture(t)
+	for name, lat := range map[string]float64{"Middle": -34.8, "Far": -34.5, "Near": -34.89} {
+		f.createProvider("approve", servertest.Body{"name": name, "lat": lat})
+	}
+
+	require.Equal(t, []string{"Near", "Middle", "Far"}, f.listNames("sort=distance&lat=-34.9&lng=-56.2"))
+}
+
+func TestDistanceOrderRequiresAnOrigin(t *testing.T) {
+	servertest.Start(t).Visitor.Get("/providers?sort=distance").RequireFieldError("lat", "required")
+}
+
+func TestListAndMapApplyEachFilter(t *testing.T) {
+	f := startFixture(t)
+	f.createProvider("approve", servertest.Body{"languages": []string{"es"}})
+	f.createProvider("verify", servertest.Body{
+		"name": "Ombú", "category": "accountant", "languages": []string{"es", "de"}, "city": "punta_del_este", "lng": -54.95,
+	})
+
+	for _, query := range []string{
+		"category=accountant", "city=punta_del_este", "trusted=true", "language=de", "q=OMBU", "q=contador",
+		"bounds=-35,-55,-34,-54", "lat=-34.9&lng=-55&radiusKm=10",
+	} {
+		require.Equal(t, []string{"Ombú"}, f.listNames(query), query)
+		require.Equal(t, []string{"Ombú"}, f.listNames(query+"&sort=rating"), query)
+		markers := servertest.Decode[api.MapMarkers](f.Visitor.Get("/providers/map?"+query), http.StatusOK)
+		require.Equal(t, 1, markers.Total, query)
+	}
+}
