@@ -3,6 +3,8 @@ import type { RunningServer } from '../server/process';
 import { type DemoAccounts, demoAccounts } from './accounts';
 import type { DemoContext } from './context';
 import { loadEvents } from './events';
+import { loadGuides } from './guides';
+import { loadNews } from './news';
 import { loadProviders } from './providers';
 import { loadQuestions } from './questions';
 
@@ -11,6 +13,8 @@ const contentLoaders: ((context: DemoContext) => Promise<void>)[] = [
   loadQuestions,
   loadProviders,
   loadEvents,
+  loadGuides,
+  loadNews,
 ];
 
 /** Fills an empty database through the API. All of the content is fictional and model-written. */

@@ -1,0 +1,88 @@
+import { createGuide, listGuides } from '@/api/generated';
+
+import type { DemoContext } from '../../demo/context';
+import type { Scenario } from '../scenario';
+
+async function findGuidePath({ accounts }: DemoContext): Promise<string> {
+  const { data } = await listGuides({ client: accounts.member.client });
+  return `/guides/${data.items.find(({ title }) => title === 'Get your cédula')?.id}`;
+}
+
+async function createDraftPath({ accounts }: DemoContext): Promise<string> {
+  const { data } = await createGuide({
+    client: accounts.moderator.client,
+    headers: { 'Idempotency-Key': 'draft-scenario' },
+    body: {
+      status: 'draft',
+      language: 'es',
+      topic: 'other',
+      title: 'Traé a tu mascota',
+      steps: [
+        {
+          title: 'Pedí el certificado sanitario',
+          body: 'Necesitás un certificado oficial y la vacuna antirrábica. Consultá los plazos del trámite antes de viajar.',
+          agency: 'Ministerio de Ganadería, Agricultura y Pesca',
+          website: 'gub.uy/mgap',
+        },
+      ],
+    },
+  });
+  return `/guides/${data.id}`;
+}
+
+const editScenario: Scenario = {
+  name: 'edit',
+  path: async (context) => `${await findGuidePath(context)}/edit`,
+  account: 'moderator',
+};
+
+export const scenarios: Scenario[] = [
+  { name: 'list', path: '/guides', account: 'member' },
+  {
+    name: 'no-results',
+    path: '/guides',
+    interact: (page) => page.getByRole('searchbox').fill('sailing'),
+  },
+  { name: 'detail', path: findGuidePath, account: 'member' },
+  {
+    name: 'definition',
+    path: findGuidePath,
+    interact: (page) => page.getByRole('link', { name: 'DNM', exact: true }).click(),
+  },
+  { name: 'checklist', path: '/checklist', account: 'member' },
+  { name: 'checklist-visitor', path: '/checklist' },
+  {
+    name: 'tailoring',
+    path: '/checklist',
+    interact: (page) => page.getByRole('button', { name: 'Make it yours' }).click(),
+  },
+  { name: 'draft', path: createDraftPath, account: 'moderator' },
+  {
+    name: 'list-moderator',
+    path: (context) => createDraftPath(context).then(() => '/guides'),
+    account: 'moderator',
+  },
+  {
+    name: 'form-errors',
+    path: '/guides/new',
+    account: 'moderator',
+    interact: (page) => page.getByRole('button', { name: 'Publish' }).click(),
+  },
+  editScenario,
+  {
+    ...editScenario,
+    name: 'edit-steps',
+    interact: async (page) => {
+      await page.getByRole('button', { name: 'Link a question' }).scrollIntoViewIfNeeded();
+      await page.getByRole('button', { name: /^Step 4:/ }).click();
+    },
+  },
+  {
+    ...editScenario,
+    name: 'link-question',
+    interact: async (page) => {
+      await page.getByRole('button', { name: 'Link a question' }).click();
+      await page.getByRole('searchbox').fill('bank');
+    },
+  },
+];

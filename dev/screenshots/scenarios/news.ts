@@ -1,0 +1,27 @@
+import { listNews } from '@/api/generated';
+
+import type { DemoContext } from '../../demo/context';
+import type { Scenario } from '../scenario';
+
+async function findNewsPath({ accounts }: DemoContext): Promise<string> {
+  const { data } = await listNews({ client: accounts.member.client });
+  return `/news/${data.items[0]?.id}`;
+}
+
+const editScenario: Scenario = {
+  name: 'edit',
+  path: async (context) => `${await findNewsPath(context)}/edit`,
+  account: 'moderator',
+};
+
+export const scenarios: Scenario[] = [
+  { name: 'list', path: '/news' },
+  { name: 'detail', path: findNewsPath },
+  { name: 'new', path: '/news/new', account: 'moderator' },
+  editScenario,
+  {
+    ...editScenario,
+    name: 'preview',
+    interact: (page) => page.getByRole('button', { name: 'Preview' }).click(),
+  },
+];
