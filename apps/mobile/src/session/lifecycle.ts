@@ -63,5 +63,6 @@ export async function revokeSession({ tokenStore, fileSharing }: AppServices): P
 export async function eraseSession(services: AppServices, session: Session): Promise<void> {
   await endSession(services.tokenStore);
   await AsyncStorage.multiRemove(await listStorageKeys(buildAccountKeyPrefix(session)));
+  await services.photoFiles.deleteAccountFiles(session.user.id);
   services.fileSharing.deleteSharedFiles();
 }

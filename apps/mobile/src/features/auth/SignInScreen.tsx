@@ -10,16 +10,20 @@ import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { PasswordField } from '@/forms/TextField';
 import { useApiForm } from '@/forms/useApiForm';
+import { useServices } from '@/services';
 import type { SignInReason } from '@/session/requireAccount';
 
 import { AuthHeading, AuthLayout, SubmitButton } from './AuthLayout';
 import { EmailField } from './credentialFields';
+import { GoogleButton } from './GoogleButton';
+import { TermsNotice } from './TermsNotice';
 import { useAuthFlow } from './useAuthFlow';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation('auth');
   const { reason = 'continue' } = useLocalSearchParams<{ reason?: SignInReason }>();
   const { continueWithSession } = useAuthFlow();
+  const { googleSignIn } = useServices();
   const passwordRef = useRef<TextInput>(null);
   const { form, status } = useApiForm({
     defaultValues: { email: '', password: '' },
@@ -70,6 +74,7 @@ export function SignInScreen(): ReactNode {
         marginVertical={-8}
       />
       <SubmitButton label={t('signIn.submit')} status={status} />
+      <GoogleButton />
       <Row columnGap={6} justifyContent="center" flexWrap="wrap">
         <Text>{t('signIn.noAccount')}</Text>
         <Button
@@ -79,6 +84,7 @@ export function SignInScreen(): ReactNode {
           onPress={() => openWithEmail('/sign-up')}
         />
       </Row>
+      {googleSignIn && <TermsNotice message={t('terms.googleNotice')} />}
     </AuthLayout>
   );
 }

@@ -9,6 +9,7 @@ import { useApiForm } from '@/forms/useApiForm';
 
 import { AuthHeading, AuthLayout, SubmitButton } from './AuthLayout';
 import { EmailField, NewPasswordField } from './credentialFields';
+import { GoogleButton } from './GoogleButton';
 import { TermsNotice } from './TermsNotice';
 import { useAuthFlow } from './useAuthFlow';
 
@@ -48,8 +49,9 @@ export function SignUpScreen(): ReactNode {
           />
         )}
       </form.Field>
-      <SubmitButton label={t('signUp.submit')} status={status} />
       <TermsNotice message={t('terms.signUpNotice')} />
+      <SubmitButton label={t('signUp.submit')} status={status} />
+      <GoogleButton />
     </AuthLayout>
   );
 }

@@ -1,5 +1,6 @@
 import { type City, type FieldError, updateMe, type User, type UserPatch } from '@/api/generated';
 import { vUserPatch } from '@/api/generated/valibot.gen';
+import { formatPhone } from '@/features/contact/phone';
 import { type ApiForm, useApiForm } from '@/forms/useApiForm';
 import { updateSessionUser } from '@/session/lifecycle';
 import { usePreferences } from '@/session/preferences';
@@ -13,6 +14,7 @@ export interface ProfileValues {
   /** Four digits, or empty. */
   arrivalYear: string;
   isResident: boolean;
+  phone: string;
 }
 
 function buildDefaultValues(user: User | null, selectedCity: City): ProfileValues {
@@ -23,12 +25,14 @@ function buildDefaultValues(user: User | null, selectedCity: City): ProfileValue
     arrivalMonth,
     arrivalYear,
     isResident: user?.isResident ?? false,
+    phone: formatPhone(user?.phone ?? ''),
   };
 }
 
 function buildInput({ arrivalMonth, arrivalYear, ...values }: ProfileValues): UserPatch {
   return {
     ...values,
+    phone: values.phone.trim() || null,
     arrivalMonth: arrivalMonth && arrivalYear ? `${arrivalYear}-${arrivalMonth}` : null,
   };
 }
