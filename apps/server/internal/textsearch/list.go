@@ -11,40 +11,18 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/oapi-codegen/nullable"
 
-	"rambla/internal/api"
-	"rambla/internal/auth"
 	"rambla/internal/database"
 	"rambla/internal/pagination"
 )
 
-// The first pages of a list rank quickCandidateLimit documents. Later pages, counts and maps rank
-// deepCandidateLimit.
-const (
-	quickCandidateLimit = 120
-	deepCandidateLimit  = 5000
-)
-
-// Query is a text search in one list.
-type Query struct {
-	Text string
-	Type api.PostType
-	// Table is the typed table of Type. A filter's conditions may name it and posts.
-	Table  string
-	Viewer auth.Viewer
-}
-
-// search is a compiled Query and the filter that its results must pass.
-type search struct {
-	pool    *pgxpool.Pool
-	query   Query
-	filter  database.Filter
-	matcher *matcher
-}
+// candidateLimits has the size of each window of a list. A window adds the matches that the
+// smaller ones lack, and is searched only when a page reaches it.
+var candidateLimits = []int{60, 500, 5000}
 
 // rankKey is the sort key of a list ordered by relevance.
 type rankKey struct {
-	// IsDeep is true for a match that only deepCandidateLimit finds. These follow all others.
-	IsDeep bool      `json:"d"`
+	// Window is an index of candidateLimits.
+	Window int       `json:"w"`
 	Score  float64   `json:"s"`
 	ID     uuid.UUID `json:"i"`
 }
@@ -84,25 +62,17 @@ func RequireMatch(ctx context.Context, pool *pgxpool.Pool, query Query, filter *
 	if err != nil {
 		return err
 	}
-	matches, _, err := compiled.findMatches(ctx, deepCandidateLimit)
+	matches, _, err := compiled.findMatches(ctx, slices.Max(candidateLimits))
 	if err != nil {
-		return fmt.Errorf("search %s: %w", query.Table, err)
+		return err
 	}
 	requireIDs(filter, matches)
 	return nil
 }
 
-func compileSearch(ctx context.Context, pool *pgxpool.Pool, query Query, filter database.Filter) (*search, error) {
-	compiled, err := compileMatcher(ctx, pool, query.Type, query.Text)
-	if err != nil {
-		return nil, fmt.Errorf("compile search of %s: %w", query.Table, err)
-	}
-	return &search{pool: pool, query: query, filter: filter, matcher: compiled}, nil
-}
-
 // requireIDs restricts filter to matches and returns the SQL expression for their IDs.
 func requireIDs(filter *database.Filter, matches []match) string {
-	ids := make([]uuid.UUID, len(matches))
+	ids := make([][16]byte, len(matches))
 	for index, found := range matches {
 		ids[index] = found.ID
 	}
@@ -116,27 +86,25 @@ func (s *search) findPage(ctx context.Context, cursor *string, limit *int) ([]ma
 	if err != nil {
 		return nil, nil, err
 	}
-	matches, isTruncated, err := s.findMatches(ctx, quickCandidateLimit)
-	if err == nil && isTruncated && len(skipThrough(matches, page.After)) <= page.Limit {
-		matches, err = s.appendDeepMatches(ctx, matches)
-	}
-	if err != nil {
-		return nil, nil, fmt.Errorf("search %s: %w", s.query.Table, err)
+	var matches []match
+	isListed := map[uuid.UUID]bool{}
+	for window, candidateLimit := range candidateLimits {
+		windowMatches, isTruncated, err := s.findMatches(ctx, candidateLimit)
+		if err != nil {
+			return nil, nil, err
+		}
+		for _, found := range windowMatches {
+			if !isListed[found.ID] {
+				found.Window, isListed[found.ID] = window, true
+				matches = append(matches, found)
+			}
+		}
+		if !isTruncated || len(skipThrough(matches, page.After)) > page.Limit {
+			break
+		}
 	}
 	matches, nextCursor := pagination.Trim(page, skipThrough(matches, page.After), func(found match) rankKey { return found.rankKey })
 	return matches, nextCursor, nil
-}
-
-func (s *search) appendDeepMatches(ctx context.Context, quickMatches []match) ([]match, error) {
-	deepMatches, _, err := s.findMatches(ctx, deepCandidateLimit)
-	matches := quickMatches
-	for _, found := range deepMatches {
-		if findMatchIndex(quickMatches, found.ID) < 0 {
-			found.IsDeep = true
-			matches = append(matches, found)
-		}
-	}
-	return matches, err
 }
 
 // skipThrough returns the matches that follow key. Every new post shifts the scores slightly, so
@@ -145,13 +113,9 @@ func skipThrough(matches []match, key *rankKey) []match {
 	if key == nil {
 		return matches
 	}
-	if index := findMatchIndex(matches, key.ID); index >= 0 {
+	if index := slices.IndexFunc(matches, func(found match) bool { return found.ID == key.ID }); index >= 0 {
 		return matches[index+1:]
 	}
 	index, _ := slices.BinarySearchFunc(matches, match{rankKey: *key}, compareMatches)
 	return matches[index:]
-}
-
-func findMatchIndex(matches []match, id uuid.UUID) int {
-	return slices.IndexFunc(matches, func(found match) bool { return found.ID == id })
 }

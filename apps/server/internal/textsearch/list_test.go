@@ -12,9 +12,9 @@ import (
 	"rambla/internal/post"
 )
 
-const crowdSize = 3 * quickCandidateLimit
+const crowdSize = 2 * minExhaustiveLimit
 
-// addCrowd adds more questions with "cédula" in the title than one quick search ranks.
+// addCrowd adds more questions with "cédula" in the title than a list's first window ranks.
 func (f *fixture) addCrowd() {
 	documents := make([]Document, crowdSize)
 	for index := range documents {

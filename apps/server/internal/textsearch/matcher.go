@@ -23,8 +23,9 @@ type pattern struct {
 	expansion
 	// wordTerms has one element per word of the expansion.
 	wordTerms [][termsPerWord]int64
-	// anchorTerms are the indexed terms of its rarest word, and documentCount is their frequency.
-	anchorTerms   []int64
+	// anchors holds the indexed terms of its two rarest words, English stem first. A single word is both.
+	anchors [2][]int64
+	// documentCount is the frequency of its rarest word.
 	documentCount int
 }
 
@@ -104,11 +105,14 @@ func buildMatcher(section api.PostType, words []queryWord, patterns []pattern, d
 	built := &matcher{section: section, sectionSize: documentCounts[hashSectionTerm(section)], words: words, termsToWords: map[int64][]termReference{}}
 	countDocuments := func(terms [termsPerWord]int64) int { return max(documentCounts[terms[0]], documentCounts[terms[1]]) }
 	for _, current := range patterns {
-		anchor := slices.MinFunc(current.wordTerms, func(a, b [termsPerWord]int64) int { return countDocuments(a) - countDocuments(b) })
-		if current.documentCount = countDocuments(anchor); current.documentCount == 0 {
+		rarest := slices.SortedFunc(slices.Values(current.wordTerms), func(a, b [termsPerWord]int64) int { return countDocuments(a) - countDocuments(b) })
+		if current.documentCount = countDocuments(rarest[0]); current.documentCount == 0 {
 			continue
 		}
-		current.anchorTerms = slices.DeleteFunc(slices.Compact(anchor[:]), func(term int64) bool { return documentCounts[term] == 0 })
+		for index := range current.anchors {
+			terms := rarest[min(index, len(rarest)-1)]
+			current.anchors[index] = slices.DeleteFunc(terms[:], func(term int64) bool { return documentCounts[term] == 0 })
+		}
 		for wordIndex, wordTerms := range current.wordTerms {
 			for _, term := range slices.Compact(wordTerms[:]) {
 				built.termsToWords[term] = append(built.termsToWords[term], termReference{len(built.patterns), wordIndex})

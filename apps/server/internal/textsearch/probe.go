@@ -5,8 +5,11 @@ import (
 	"slices"
 )
 
-// maxProbeWordCount bounds the posting lists that one probe intersects.
-const maxProbeWordCount = 6
+const (
+	// maxProbeWordCount bounds the posting lists that one probe intersects.
+	maxProbeWordCount   = 6
+	maxRelaxedWordCount = 3
+)
 
 // probe selects the documents that have a term from each of termGroups.
 type probe struct {
@@ -16,44 +19,40 @@ type probe struct {
 	isRecentOnly bool
 }
 
-// wordTermSets holds the terms that retrieve one query word.
+// wordTermSets holds the term groups that retrieve one query word.
 type wordTermSets struct {
-	closest, all  []int64
+	// closest covers the word's best patterns, and all covers every pattern.
+	closest, all  [][]int64
 	documentCount int
 }
 
-// planProbes returns the probes that gather candidates, likeliest matches first. If the query has
-// at most candidateLimit matches, that is one probe for all of them.
-func (m *matcher) planProbes(candidateLimit int) []probe {
-	if len(m.patterns) == 0 {
-		return nil
+// planFullProbes returns the probes for documents that have the whole query, likeliest first.
+func (m *matcher) planFullProbes() []probe {
+	words := m.selectRarestWords()
+	var closest, all [][]int64
+	for _, word := range words {
+		closest, all = append(closest, word.closest...), append(all, word.all...)
 	}
-	rareTerms, isExhaustive := m.selectRareTerms(candidateLimit)
-	if isExhaustive {
-		return []probe{{termGroups: [][]int64{rareTerms}}}
+	closestTitle, allTitle := probe{termGroups: closest, isTitleOnly: true}, probe{termGroups: all, isTitleOnly: true}
+	switch {
+	case slices.EqualFunc(closest, all, slices.Equal):
+		return []probe{closestTitle, {termGroups: closest}}
+	case len(words) == 1:
+		return []probe{closestTitle, allTitle, {termGroups: closest}, {termGroups: all}}
+	default:
+		// A phrase as typed in a body can outrank its scattered synonyms in a title.
+		return []probe{closestTitle, {termGroups: closest}, allTitle, {termGroups: all}}
 	}
-	var closestGroups, allGroups [][]int64
-	for _, word := range m.selectRarestWords() {
-		closestGroups, allGroups = append(closestGroups, word.closest), append(allGroups, word.all)
-	}
-	probes := []probe{{termGroups: closestGroups, isTitleOnly: true}, {termGroups: closestGroups}}
-	if !slices.EqualFunc(closestGroups, allGroups, slices.Equal) {
-		probes = append(probes, probe{termGroups: allGroups, isTitleOnly: true}, probe{termGroups: allGroups})
-	}
-	if len(allGroups) > 1 && len(rareTerms) > 0 {
-		probes = append(probes, probe{termGroups: [][]int64{rareTerms}})
-	}
-	return probes
 }
 
 // planRelaxedProbes returns probes for fewer and fewer of the query's rarest words.
 func (m *matcher) planRelaxedProbes() []probe {
 	var probes []probe
 	words := m.selectRarestWords()
-	for wordCount := min(len(words)-1, 3); wordCount > 0; wordCount-- {
+	for wordCount := min(len(words)-1, maxRelaxedWordCount); wordCount > 0; wordCount-- {
 		var relaxed probe
 		for _, word := range words[:wordCount] {
-			relaxed.termGroups = append(relaxed.termGroups, word.closest)
+			relaxed.termGroups = append(relaxed.termGroups, word.closest...)
 		}
 		probes = append(probes, relaxed)
 	}
@@ -73,7 +72,7 @@ func (m *matcher) selectRareTerms(candidateLimit int) (terms []int64, isExhausti
 			continue
 		}
 		documentCount += current.documentCount
-		terms = append(terms, current.anchorTerms...)
+		terms = append(terms, current.anchors[0]...)
 	}
 	return sortTerms(terms), isExhaustive
 }
@@ -98,17 +97,24 @@ func (m *matcher) selectRarestWords() []wordTermSets {
 }
 
 func collectTermSets(patterns []pattern) wordTermSets {
-	var sets wordTermSets
+	sets := wordTermSets{all: buildTermGroups(patterns)}
 	bestWeight := slices.MaxFunc(patterns, func(a, b pattern) int { return cmp.Compare(a.weight, b.weight) }).weight
-	for _, current := range patterns {
-		sets.all = append(sets.all, current.anchorTerms...)
-		if current.weight == bestWeight {
-			sets.closest = append(sets.closest, current.anchorTerms[0])
-			sets.documentCount += current.documentCount
-		}
+	closest := slices.DeleteFunc(patterns, func(current pattern) bool { return current.weight < bestWeight })
+	for index, current := range closest {
+		closest[index].anchors = [2][]int64{current.anchors[0][:1], current.anchors[1][:1]}
+		sets.documentCount += current.documentCount
 	}
-	sets.closest, sets.all = sortTerms(sets.closest), sortTerms(sets.all)
+	sets.closest = buildTermGroups(closest)
 	return sets
+}
+
+// buildTermGroups returns one group, or two if a phrase needs both of its anchors.
+func buildTermGroups(patterns []pattern) [][]int64 {
+	var first, second []int64
+	for _, current := range patterns {
+		first, second = append(first, current.anchors[0]...), append(second, current.anchors[1]...)
+	}
+	return slices.CompactFunc([][]int64{sortTerms(first), sortTerms(second)}, slices.Equal)
 }
 
 // sortTerms sorts terms in place and removes duplicates.

@@ -79,16 +79,9 @@ func (m *matcher) rankCandidates(candidates []candidate) []match {
 	return matches
 }
 
-// compareMatches orders by descending score, and then newest first: post IDs are UUIDv7.
+// compareMatches orders by window and descending score, and then newest first: post IDs are UUIDv7.
 func compareMatches(a, b match) int {
-	switch {
-	case a.IsDeep == b.IsDeep:
-		return cmp.Or(cmp.Compare(b.Score, a.Score), bytes.Compare(b.ID[:], a.ID[:]))
-	case a.IsDeep:
-		return 1
-	default:
-		return -1
-	}
+	return cmp.Or(cmp.Compare(a.Window, b.Window), cmp.Compare(b.Score, a.Score), bytes.Compare(b.ID[:], a.ID[:]))
 }
 
 func (m *matcher) addDocument(collected *evidence, document candidate) {
