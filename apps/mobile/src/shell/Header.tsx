@@ -14,6 +14,7 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useCityOptions } from '@/features/post/options';
+import { SearchButton } from '@/features/search/SearchButton';
 import { usePreferences } from '@/session/preferences';
 import { useCurrentUser } from '@/session/store';
 import { sizes } from '@/theme/tokens';
@@ -96,6 +97,7 @@ export function Header(): ReactNode {
           />
           <CitySelector />
         </Row>
+        <SearchButton />
         <Touchable
           label={t('header.profile')}
           onPress={() => router.push('/profile')}

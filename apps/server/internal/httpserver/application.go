@@ -27,6 +27,8 @@ import (
 	"rambla/internal/ratelimit"
 	"rambla/internal/realtime"
 	"rambla/internal/saved"
+	"rambla/internal/search"
+	"rambla/internal/textsearch"
 )
 
 // The aliases give the embedded fields of apiHandlers distinct names.
@@ -45,6 +47,7 @@ type (
 	providerHandler   = provider.Handler
 	questionHandler   = question.Handler
 	savedHandler      = saved.Handler
+	searchHandler     = search.Handler
 	classifiedHandler = classified.Handler
 )
 
@@ -63,6 +66,7 @@ type apiHandlers struct {
 	*providerHandler
 	*questionHandler
 	*savedHandler
+	*searchHandler
 	*classifiedHandler
 	*moderationHandler
 }
@@ -79,6 +83,7 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 	sessions := &auth.Sessions{Pool: pool, Secret: []byte(options.Config.JWTSecret)}
 	codes := &auth.Codes{Pool: pool, Limiter: limiter, Secret: sessions.Secret, IsMailConfigured: options.MailSender != nil}
 	mailWorker := &mail.Worker{Pool: pool, Sender: options.MailSender, Logger: options.Logger}
+	vocabularyWorker := &textsearch.VocabularyWorker{Pool: pool, Logger: options.Logger}
 	photos, err := photo.NewStore(pool, options.Config.PhotoDirectory)
 	if err != nil {
 		return application{}, err
@@ -122,6 +127,7 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 		questionHandler:   questions,
 		moderationHandler: &moderation.Handler{Pool: pool, Posts: posts},
 		savedHandler:      &saved.Handler{Pool: pool, Posts: posts},
+		searchHandler:     &search.Handler{Pool: pool, Posts: posts},
 		classifiedHandler: &classified.Handler{Pool: pool, Posts: posts},
 	}
 
@@ -134,7 +140,7 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 
 	return application{
 		handler: mux,
-		workers: []func(context.Context) error{hub.Run, mailWorker.Run},
+		workers: []func(context.Context) error{hub.Run, mailWorker.Run, vocabularyWorker.Run},
 		scheduledJobs: []jobs.Job{
 			{Name: "close_inactive_questions", Schedule: "40 * * * *", Run: questions.CloseInactive},
 			{Name: "delete_expired_sessions", Schedule: "10 6 * * *", Run: sessions.DeleteExpired},

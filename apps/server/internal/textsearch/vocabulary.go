@@ -28,9 +28,14 @@ type change struct {
 	Words      []string
 }
 
-// RunVocabularyUpdates calls UpdateVocabulary periodically until ctx is cancelled, which bounds the
-// number of changes that a search has to apply itself.
-func RunVocabularyUpdates(ctx context.Context, pool *pgxpool.Pool, logger *slog.Logger) error {
+// VocabularyWorker bounds the number of changes that a search has to apply itself.
+type VocabularyWorker struct {
+	Pool   *pgxpool.Pool
+	Logger *slog.Logger
+}
+
+// Run calls UpdateVocabulary periodically until ctx is cancelled.
+func (w *VocabularyWorker) Run(ctx context.Context) error {
 	ticker := time.NewTicker(vocabularyUpdateInterval)
 	defer ticker.Stop()
 	for {
@@ -38,8 +43,8 @@ func RunVocabularyUpdates(ctx context.Context, pool *pgxpool.Pool, logger *slog.
 		case <-ctx.Done():
 			return nil
 		case <-ticker.C:
-			if err := UpdateVocabulary(ctx, pool); err != nil && ctx.Err() == nil {
-				logger.WarnContext(ctx, "vocabulary update failed", "error", err)
+			if err := UpdateVocabulary(ctx, w.Pool); err != nil && ctx.Err() == nil {
+				w.Logger.WarnContext(ctx, "vocabulary update failed", "error", err)
 			}
 		}
 	}

@@ -7,6 +7,7 @@ import { createQuestion } from '@/api/generated';
 import { getQuestionQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { vQuestionInput, vTopic } from '@/api/generated/valibot.gen';
 import { queryClient } from '@/api/queryClient';
+import { SimilarPosts } from '@/features/search/SimilarPosts';
 import { FormLayout } from '@/forms/FormLayout';
 import { useApiForm } from '@/forms/useApiForm';
 import { usePreferences } from '@/session/preferences';
@@ -36,7 +37,7 @@ export function AskScreen(): ReactNode {
   });
   return (
     <FormLayout title={t('form.askTitle')} submitLabel={t('form.post')} status={status}>
-      <QuestionFields form={form} />
+      <QuestionFields form={form} renderUnderTitle={(text) => <SimilarPosts title={text} />} />
     </FormLayout>
   );
 }
