@@ -1,6 +1,7 @@
 import { createAccount } from '../server/accounts';
 import type { RunningServer } from '../server/process';
 import { type DemoAccounts, demoAccounts } from './accounts';
+import { loadClassifieds } from './classifieds';
 import type { DemoContext } from './context';
 import { loadEvents } from './events';
 import { loadGuides } from './guides';
@@ -11,6 +12,7 @@ import { loadQuestions } from './questions';
 /** They run in order, so a loader can use what the ones before it created. */
 const contentLoaders: ((context: DemoContext) => Promise<void>)[] = [
   loadQuestions,
+  loadClassifieds,
   loadProviders,
   loadEvents,
   loadGuides,

@@ -1,0 +1,1 @@
+export { ClassifiedsScreen as default } from '@/features/classified/ClassifiedsScreen';
