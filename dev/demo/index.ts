@@ -3,6 +3,7 @@ import type { RunningServer } from '../server/process';
 import { type DemoAccounts, demoAccounts } from './accounts';
 import { loadClassifieds } from './classifieds';
 import type { DemoContext } from './context';
+import { loadModeration } from './moderation';
 import { loadEvents } from './events';
 import { loadGuides } from './guides';
 import { loadNews } from './news';
@@ -17,6 +18,7 @@ const contentLoaders: ((context: DemoContext) => Promise<void>)[] = [
   loadEvents,
   loadGuides,
   loadNews,
+  loadModeration,
 ];
 
 /** Fills an empty database through the API. All of the content is fictional and model-written. */
