@@ -71,7 +71,7 @@ export function EventScreen(): ReactNode {
           {event.description ? (
             <Column gap={6} paddingVertical={4}>
               <SectionHeading>{t('about')}</SectionHeading>
-              <GlossaryText text={event.description} selectable />
+              <GlossaryText text={event.description} userSelect="text" />
             </Column>
           ) : null}
           <MapPreview coordinates={event} label={event.address || event.venue} tone="event" />

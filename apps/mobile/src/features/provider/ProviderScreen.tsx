@@ -58,7 +58,7 @@ function AboutSection({ provider }: { provider: Provider }): ReactNode {
   return (
     <Column gap={6} paddingVertical={4}>
       <SectionHeading>{t('about')}</SectionHeading>
-      {description ? <GlossaryText text={description} selectable marginBottom={4} /> : null}
+      {description ? <GlossaryText text={description} userSelect="text" marginBottom={4} /> : null}
       {phone ? <IconLabel icon="phone-outline" label={formatPhone(phone)} /> : null}
       {website ? <IconLabel icon="web" label={website} /> : null}
       <IconLabel

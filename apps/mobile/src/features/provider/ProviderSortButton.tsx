@@ -16,7 +16,7 @@ export function ProviderSortButton(): ReactNode {
   const selectedOrder = sort ?? (searchText.trim() ? 'relevance' : 'rating');
 
   function chooseOrder(): void {
-    showOptionSheet({
+    showOptionSheet<typeof selectedOrder>({
       title: t('sort.title'),
       options: orders.map((value) => ({ value, label: t(`sort.${value}`) })),
       value: selectedOrder,
