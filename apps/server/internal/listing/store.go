@@ -9,7 +9,6 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"rambla/internal/api"
-	"rambla/internal/apierror"
 	"rambla/internal/auth"
 	"rambla/internal/database"
 	"rambla/internal/post"
@@ -72,17 +71,7 @@ func scanRecord(row pgx.CollectableRow) (record, error) {
 
 // loadRecord returns a listing that the viewer may open, or a 404.
 func loadRecord(ctx context.Context, db database.Querier, viewer auth.Viewer, id uuid.UUID) (record, error) {
-	var filter database.Filter
-	filter.Add("listings.id = " + filter.Bind(id))
-	post.RequireVisible(&filter, viewer)
-	records, err := database.QueryRows(ctx, db, scanRecord, selectRecordsSQL+filter.BuildWhere(), filter.Arguments...)
-	if err != nil {
-		return record{}, fmt.Errorf("load listing %s: %w", id, err)
-	}
-	if len(records) == 0 {
-		return record{}, apierror.NewNotFound("listing", id)
-	}
-	return records[0], nil
+	return post.LoadRecord(ctx, db, viewer, api.PostTypeListing, id, selectRecordsSQL, scanRecord)
 }
 
 func loadListing(ctx context.Context, db database.Querier, viewer auth.Viewer, id uuid.UUID) (api.Listing, error) {

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EditListingScreen } from '@/features/listing/ListingForm';
+import { AccessGate } from '@/session/AccessGate';
+
+export default function EditListingRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <AccessGate access="member">
+      <EditListingScreen id={id} />
+    </AccessGate>
+  );
+}

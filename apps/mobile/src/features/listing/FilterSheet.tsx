@@ -1,0 +1,68 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
+import { Row } from '@/components/Stack';
+import { useLanguage } from '@/i18n/useLanguage';
+import { usePreferences } from '@/session/preferences';
+
+import { FilterFields, type PendingFilters } from './FilterFields';
+import { buildApiFilters, setFilters, useFilterStore } from './filterStore';
+import { useListingCount } from './queries';
+import { buildCountValues } from './ResultSummary';
+
+const COUNT_DEBOUNCE_MS = 250;
+
+/** Edits a copy of the filters. The list and the map change only when the copy is applied. */
+export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useTranslation('listing');
+  const language = useLanguage();
+  const headerCity = usePreferences((state) => state.city);
+  const appliedFilters = useFilterStore((state) => state.filters);
+  const [pending, setPending] = useState<PendingFilters>({ ...appliedFilters, city: headerCity });
+  const [resetCount, setResetCount] = useState(0);
+  const [debounced] = useDebounce(pending, COUNT_DEBOUNCE_MS);
+  const counts = useListingCount(buildApiFilters(debounced, debounced.city));
+
+  function clearFilters(): void {
+    setPending({ city: headerCity });
+    setResetCount(resetCount + 1);
+  }
+
+  function applyFilters(): void {
+    const { city, ...filters } = pending;
+    usePreferences.setState({ city });
+    setFilters(filters);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={t('filters.title')}
+      onClose={onClose}
+      footer={
+        <Row gap={8} flexWrap="wrap">
+          <Button variant="secondary" label={t('filters.clear')} onPress={clearFilters} />
+          <Button
+            flexGrow={1}
+            label={
+              counts
+                ? t('filters.show', buildCountValues(counts.count, counts.isCapped, language))
+                : t('filters.apply')
+            }
+            onPress={applyFilters}
+          />
+        </Row>
+      }
+    >
+      <FilterFields
+        key={resetCount}
+        filters={pending}
+        onChange={(changes) => setPending((current) => ({ ...current, ...changes }))}
+      />
+    </Sheet>
+  );
+}

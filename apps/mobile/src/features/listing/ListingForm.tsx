@@ -1,0 +1,115 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from '@tanstack/react-form';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createListing, type Listing, updateListing } from '@/api/generated';
+import { getListingOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { vListingInput } from '@/api/generated/valibot.gen';
+import { Button } from '@/components/Button';
+import { RecordLoader } from '@/components/DetailLayout';
+import { navigateBack } from '@/components/Screen';
+import { showToast } from '@/components/Toast';
+import { ContactFields } from '@/features/contact/ContactFields';
+import { PhotoField } from '@/features/photo/PhotoField';
+import { useSendWithPhotos } from '@/features/photo/useSendWithPhotos';
+import { FormLayout } from '@/forms/FormLayout';
+import { useApiForm } from '@/forms/useApiForm';
+import { usePreferences } from '@/session/preferences';
+
+import { FactFields } from './FactFields';
+import {
+  buildListingInput,
+  createListingValues,
+  findListingErrors,
+  type ListingValues,
+} from './formValues';
+import { LocationFields } from './LocationFields';
+import { ConditionFields, OfferFields } from './OfferFields';
+import { cacheListing } from './queries';
+
+const MAX_PHOTO_COUNT = 12;
+
+/** Creates a listing, or edits `listing`. */
+export function ListingForm({ listing }: { listing?: Listing }): ReactNode {
+  const { t } = useTranslation(['listing', 'common']);
+  const city = usePreferences((state) => state.city);
+  const sendWithPhotos = useSendWithPhotos();
+  const isUnpublished = !listing || listing.status === 'draft';
+  const { form, status } = useApiForm({
+    draftName: `listing/${listing?.id ?? 'new'}`,
+    defaultValues: createListingValues(listing, city),
+    schema: vListingInput,
+    buildInput: buildListingInput,
+    findErrors: findListingErrors,
+    sendRequest: (input, headers) =>
+      sendWithPhotos(input, (body) =>
+        listing
+          ? updateListing({ path: { id: listing.id }, body })
+          : createListing({ body, headers }),
+      ),
+    onSuccess: ({ data: saved }) => {
+      cacheListing(saved);
+      if (isUnpublished) {
+        showToast(saved.status === 'draft' ? t('form.draftSaved') : t('form.published'), 'check');
+      }
+      if (listing) {
+        navigateBack();
+      } else {
+        router.replace(`/listings/${saved.id}`);
+      }
+    },
+  });
+  const isDraftChosen = useStore(form.store, (state) => state.values.status === 'draft');
+
+  function submitWithStatus(newStatus: ListingValues['status']): void {
+    if (status.isSubmitting) return;
+    form.setFieldValue('status', newStatus, { dontRunListeners: true });
+    status.submit();
+  }
+
+  return (
+    <FormLayout
+      title={listing ? t('form.editTitle') : t('form.createTitle')}
+      status={{
+        ...status,
+        submit: () => submitWithStatus(isUnpublished ? 'active' : null),
+        isSubmitting: status.isSubmitting && !isDraftChosen,
+      }}
+      submitLabel={isUnpublished ? t('form.publish') : t('common:actions.saveChanges')}
+      secondaryAction={
+        isUnpublished && (
+          <Button
+            variant="secondary"
+            label={t('form.saveDraft')}
+            isLoading={status.isSubmitting && isDraftChosen}
+            onPress={() => submitWithStatus('draft')}
+          />
+        )
+      }
+    >
+      <form.Field name="photoKeys">
+        {(field) => (
+          <PhotoField field={field} label={t('fields.photos')} maxCount={MAX_PHOTO_COUNT} />
+        )}
+      </form.Field>
+      <OfferFields form={form} />
+      <LocationFields form={form} />
+      <FactFields form={form} />
+      <ConditionFields form={form} />
+      <ContactFields form={form} />
+    </FormLayout>
+  );
+}
+
+/** Waits for the full record: saving the list's copy would erase the description and the contact. */
+export function EditListingScreen({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation('listing');
+  const query = useQuery(getListingOptions({ path: { id } }));
+  return (
+    <RecordLoader title={t('form.editTitle')} query={query}>
+      {(listing) => <ListingForm listing={listing} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,173 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createListing, getListing, type ListingInput, listListings } from '@/api/generated';
+
+import { buildSvg, uploadIllustration } from '../dev/demo/photos';
+import type { Account } from '../dev/server/accounts';
+import { fillField, launchApp, pressControl, setAirplaneMode } from './support/app';
+import { createMember } from './support/server';
+
+let owner: Account;
+
+beforeEach(async () => {
+  owner = await createMember('Ana');
+});
+
+async function createRental(overrides: ListingInput = {}) {
+  const body: ListingInput = {
+    dealType: 'rent',
+    kind: 'apartment',
+    price: 900,
+    currency: 'USD',
+    city: 'montevideo',
+    neighborhood: 'Pocitos',
+    address: 'Av. Brasil 2800',
+    lat: -34.909,
+    lng: -56.153,
+    contactPhone: '099 123 456',
+    photoKeys: [await uploadIllustration(owner, buildSvg(''))],
+    ...overrides,
+  };
+  return (await createListing({ client: owner.client, body })).data;
+}
+
+async function expectListedPrices(expected: string[]) {
+  await waitFor(() => {
+    const prices = screen.queryAllByText(/^(US\$|\$U) [\d,]+$/);
+    expect(prices.map((price) => price.children[0])).toEqual(expected);
+  });
+}
+
+async function filterThreeRentalsByPrice() {
+  await createRental({ price: 700 });
+  await createRental({ price: 1200 });
+  await createRental({ price: 30_000, currency: 'UYU' });
+  await launchApp({ path: '/listings' });
+  await expectListedPrices(['$U 30,000', 'US$ 1,200', 'US$ 700']);
+  await pressControl('Filters');
+  await fillField('From', '500');
+  await fillField('To', '1,000');
+  await pressControl('Show 1 home');
+}
+
+test('acceptance check 4: a published rental is in Rentals, on the map and in My posts', async () => {
+  await launchApp({ path: '/listings', account: owner });
+  await screen.findByText('No homes here yet');
+  await pressControl('List a home');
+  for (const name of [/^Photo 1/, /^Photo 2/]) {
+    await pressControl('Gallery');
+    await screen.findByRole('button', { name });
+  }
+  await fillField('Monthly rent', '900');
+  await fillField('Address', 'Av. Brasil 2800');
+  await screen.findByText(/Found in Pocitos/);
+  await fillField(/^Phone/, '099 123 456');
+  await pressControl('Publish');
+  await screen.findByText('1 / 2');
+
+  await pressControl('Back');
+  await screen.findByRole('button', { name: 'Apartment in Pocitos, US$ 900 a month' });
+  await pressControl('Map');
+  await screen.findByLabelText('US$ 900');
+  act(() => router.push('/profile/posts'));
+  expect(await screen.findByText('Apartment in Pocitos')).toBeOnTheScreen();
+});
+
+test('acceptance check 5: a USD 500–1,000 filter leaves only the USD 700 rental', async () => {
+  await filterThreeRentalsByPrice();
+  await expectListedPrices(['US$ 700']);
+});
+
+test('the count in the other currency switches to that currency', async () => {
+  await filterThreeRentalsByPrice();
+  await pressControl('1 more in $U');
+  await expectListedPrices(['$U 30,000']);
+});
+
+test('a price sort keeps to one currency', async () => {
+  await createRental({ price: 700 });
+  await createRental({ price: 1200 });
+  await createRental({ price: 800, currency: 'UYU' });
+  await launchApp({ path: '/listings' });
+  await pressControl('Sort by: Newest');
+  await pressControl('Lowest price');
+  await expectListedPrices(['US$ 700', 'US$ 1,200']);
+});
+
+test('the distance sort puts the nearest rental first', async () => {
+  await createRental({ price: 700 });
+  await createRental({ price: 1200, lng: -56.06 });
+  await launchApp({ path: '/listings' });
+  await pressControl('Sort by: Newest');
+  await pressControl('Nearest');
+  await expectListedPrices(['US$ 700', 'US$ 1,200']);
+});
+
+test('the map uses the filters of the list', async () => {
+  await createRental({ price: 700, bedrooms: 1 });
+  await createRental({ price: 1200, bedrooms: 5, lat: -34.88, lng: -56.19 });
+  await launchApp({ path: '/listings' });
+  await pressControl('Bedrooms');
+  await pressControl('4+ bed');
+  await pressControl('Map');
+  await screen.findByLabelText('US$ 1,200');
+  expect(screen.queryByLabelText('US$ 700')).toBeNull();
+});
+
+test('an edit of the description leaves the price unchanged', async () => {
+  const { id } = await createRental({ price: 1200.5, commonExpenses: 30_000 });
+  await launchApp({ path: `/listings/${id}`, account: owner });
+  await pressControl('Edit');
+  await fillField('Description', 'Sunny');
+  await pressControl('Save changes');
+  await screen.findByText('About this place');
+  const { data } = await getListing({ client: owner.client, path: { id } });
+  expect(data).toMatchObject({ description: 'Sunny', price: 1200.5, commonExpenses: 30_000 });
+});
+
+test('an empty form can be saved as a draft after publishing it was refused', async () => {
+  await launchApp({ path: '/listings/new', account: owner });
+  await pressControl('Publish');
+  await screen.findByText('Add at least one photo to publish.');
+  await pressControl('Save draft');
+  expect(await screen.findByText('This is a draft. Only you can see it.')).toBeOnTheScreen();
+});
+
+test('the owner publishes a saved draft', async () => {
+  const { id } = await createRental({ status: 'draft' });
+  await launchApp({ path: `/listings/${id}`, account: owner });
+  await pressControl('Finish and publish');
+  await pressControl('Publish');
+  await screen.findByRole('button', { name: 'Mark as rented' });
+  expect((await listListings({ client: owner.client })).data.items).toMatchObject([{ id }]);
+});
+
+test('the owner marks a listing rented and relists it', async () => {
+  const { id } = await createRental();
+  await launchApp({ path: `/listings/${id}`, account: owner });
+  await pressControl('Mark as rented');
+  await screen.findByText('This home has been rented.');
+  await pressControl('Relist');
+  expect(await screen.findByRole('button', { name: 'Mark as rented' })).toBeOnTheScreen();
+});
+
+test('a deleted listing leaves the list', async () => {
+  await createRental();
+  await launchApp({ path: '/listings', account: owner });
+  await pressControl(/^Apartment in Pocitos/);
+  await pressControl('More options');
+  await pressControl('Delete');
+  await screen.findByText('Delete this listing?');
+  await pressControl('Delete');
+  expect(await screen.findByText('No homes here yet')).toBeOnTheScreen();
+});
+
+test('a listed rental opens offline and offers to load its contact details', async () => {
+  await createRental();
+  await launchApp({ path: '/listings' });
+  await expectListedPrices(['US$ 900']);
+  setAirplaneMode(true);
+  await pressControl(/^Apartment in Pocitos/);
+  expect(await screen.findByRole('button', { name: 'Load contact details' })).toBeOnTheScreen();
+});
