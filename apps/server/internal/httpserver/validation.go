@@ -120,6 +120,10 @@ func convertValidationErrors(parameterName string, err error) error {
 }
 
 func classifySchemaError(schemaError *openapi3.SchemaError) (code string, limit *float64) {
+	// A nullable reference is written as an allOf, whose error wraps the violated rule.
+	if cause, ok := errors.AsType[*openapi3.SchemaError](schemaError.Origin); ok && schemaError.SchemaField == "allOf" {
+		return classifySchemaError(cause)
+	}
 	schema := schemaError.Schema
 	switch schemaError.SchemaField {
 	case "required", "nullable":
