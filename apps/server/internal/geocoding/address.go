@@ -14,7 +14,7 @@ const (
 
 	numberSignPattern = `(?:\b(?:nro|numero|num|no|n)[.° ]*|#\s*)`
 	// unitPattern matches "501", "B-1", "Ss7", "1.2.4 y 5", "26,500" and "10 y 1/2".
-	unitPattern = numberSignPattern + `?[a-z]{0,2}-?\d+(?:[.,/]\d+)*(?: ?[a-df-x]\b)?(?: y \d+(?:/\d+)?\b| y medi[ao])?`
+	unitPattern = numberSignPattern + `?[a-z]{0,2}-?\d+(?:[.,/]\d+)*(?:[a-z]\b| [a-d]\b)?(?: y \d+(?:/\d+)?\b| y medi[ao])?`
 )
 
 var (
@@ -102,6 +102,6 @@ func rewriteRange(text string) string {
 
 // isDetachedDoor recognizes the second clause of "Rivera, 2450".
 func isDetachedDoor(street, words []word) bool {
-	hasDoor := slices.ContainsFunc(listReadings(street), func(r reading) bool { return r.door.number > 0 })
+	hasDoor := slices.ContainsFunc(listReadings(street), func(r reading) bool { return r.door.number > 0 && len(buildName(r.name).words) > 0 })
 	return !hasDoor && isNumber(words[0].text) && (len(words) == 1 || words[1].text == "bis")
 }

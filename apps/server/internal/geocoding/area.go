@@ -27,6 +27,8 @@ type area struct {
 type areaPhrase struct {
 	words    []word
 	meanings []area
+	// isGuess is set when neither a comma nor a door number precedes the name, which may then be a surname.
+	isGuess bool
 }
 
 // scope holds the area names of a query, in the order typed.
@@ -44,6 +46,10 @@ func (a area) containsFeature(target *feature) bool {
 	parent := a.feature.town
 	isSameCity := parent.getCity() != api.CityOther && parent.getCity() == target.town.getCity()
 	return parent == target.town || isSameCity || parent.center.measureDistance(target.center) <= townRadius
+}
+
+func (p areaPhrase) mayBeDepartment() bool {
+	return slices.ContainsFunc(p.meanings, func(a area) bool { return a.feature == nil })
 }
 
 func (p areaPhrase) mayBeNeighborhood() bool {
@@ -75,21 +81,42 @@ func (s scope) listFeatures(precision api.GeocodePrecision) []*feature {
 	return features
 }
 
+// listCandidates returns the first typed area that fits the others, for an address whose street is unknown.
+func (s scope) listCandidates() []candidate {
+	var candidates []candidate
+	for _, phrase := range s {
+		for _, meaning := range phrase.meanings {
+			// The center of Montevideo says nothing about an address in it.
+			if target := meaning.feature; target != nil && target.label != montevideo && s.allowsFeature(target) {
+				candidates = append(candidates, candidate{
+					feature: target, label: target.label, location: target.center, precision: target.precision,
+					isPartial: phrase.isGuess || phrase.mayBeDepartment(),
+				})
+			}
+		}
+		if len(candidates) > 0 {
+			break
+		}
+	}
+	return candidates
+}
+
 // extractScope removes the area names from clauses.
-func (s *search) extractScope(clauses []clause) (remaining []clause, areas scope) {
+func (s *search) extractScope(clauses []clause, mayGuess bool) (remaining []clause, areas scope) {
 	for index, current := range clauses {
 		// In "Colonia esq. Minas", both names are streets.
 		isStreet := current.isCrossStreet || index+1 < len(clauses) && clauses[index+1].isCrossStreet
 		position := len(areas)
 		for len(current.words) > 0 {
 			start, ok := s.findAreaSuffix(current.words, isStreet)
-			if !ok {
+			isGuess := start > 0 && !isNumber(current.words[start-1].text) && current.words[start-1].text != "bis"
+			if !ok || isGuess && !mayGuess {
 				remaining = append(remaining, current)
 				break
 			}
 			suffix := current.words[start:]
 			if meanings := s.areasByKey[buildPhraseKey(suffix)]; len(meanings) > 0 {
-				areas = slices.Insert(areas, position, areaPhrase{suffix, meanings})
+				areas = slices.Insert(areas, position, areaPhrase{suffix, meanings, isGuess})
 			}
 			current.words = current.words[:start]
 		}

@@ -1,7 +1,6 @@
 package geocoding
 
 import (
-	"cmp"
 	"slices"
 
 	"rambla/internal/api"
@@ -17,6 +16,13 @@ const (
 )
 
 const (
+	// unconfirmedTypoPenalty puts an exact name in another city before a similar name in the preferred one.
+	unconfirmedTypoPenalty = 0.4
+	// incompleteAreaPenalty reflects that people shorten the names of streets, and not those of towns.
+	incompleteAreaPenalty = 0.15
+)
+
+const (
 	maxCrossStreets = 2
 	// maxBlockLength is the distance in meters between a door and its cross street, or the two corners of a block.
 	maxBlockLength = 250
@@ -24,13 +30,12 @@ const (
 
 // candidate is a possible result.
 type candidate struct {
-	feature *feature
-	// labelSuffix is the door number or the corner.
-	labelSuffix string
-	location    point
-	precision   api.GeocodePrecision
-	score       float64
-	isPartial   bool
+	feature   *feature
+	label     string
+	location  point
+	precision api.GeocodePrecision
+	score     float64
+	isPartial bool
 }
 
 func (c candidate) isExact() bool {
@@ -41,21 +46,22 @@ func (c candidate) isExact() bool {
 type crossStreet []nameMatch
 
 func buildCrossStreet(matches []nameMatch) crossStreet {
-	matches = slices.DeleteFunc(matches, func(match nameMatch) bool { return !match.feature.isStreet() })
-	slices.SortStableFunc(matches, func(a, b nameMatch) int { return cmp.Compare(b.value, a.value) })
-	return matches
+	return slices.DeleteFunc(matches, func(match nameMatch) bool { return !match.feature.isStreet() })
 }
 
 // locateMatch returns the most precise candidates that a matched name gives.
 func (s *search) locateMatch(match nameMatch, option reading, crossStreets []crossStreet) []candidate {
 	target := match.feature
-	base := candidate{feature: target, location: target.center, precision: target.precision, score: match.value, isPartial: match.isPrefix}
+	base := candidate{feature: target, label: match.label, location: target.center, precision: target.precision, score: match.value, isPartial: match.isPrefix}
 	if target.isStreet() {
 		if located := locateOnStreet(base, option.door, crossStreets); len(located) > 0 {
 			return located
 		}
 	}
 
+	if match.hasTypo {
+		base.score -= unconfirmedTypoPenalty
+	}
 	hasDetails := option.door.number > 0 || len(crossStreets) > 0
 	switch {
 	case hasDetails && match.isWeak:
@@ -65,11 +71,15 @@ func (s *search) locateMatch(match nameMatch, option reading, crossStreets []cro
 		for _, neighborhood := range s.scope.listFeatures(api.GeocodePrecisionNeighborhood) {
 			base.location, _ = target.findNearestWithin(neighborhood.center, typedNeighborhoodRadius)
 		}
-	case hasDetails && !base.isExact():
-		// "Salto 1234" is not the town of Salto.
+	case !base.isExact() && (hasDetails || option.name[0].role == roleStreetType):
+		// Neither "Salto 1234" nor "Calle Salto" is the town of Salto.
 		return nil
+	case match.hasOmissions:
+		base.score, base.isPartial = base.score-incompleteAreaPenalty, true
 	default:
-		base.isPartial = base.isPartial || match.isWeak || match.hasOmissions
+		// With another city selected, "Centro" is probably not Montevideo's.
+		isElsewhere := target.precision == api.GeocodePrecisionNeighborhood && s.city != "" && !s.isExpectedTown(target.town)
+		base.isPartial = base.isPartial || match.isWeak || isElsewhere
 	}
 	return []candidate{base}
 }
@@ -97,7 +107,7 @@ func listDoorCandidates(street candidate, typed typedDoor) []candidate {
 	locations, isListed := street.feature.locateDoor(typed)
 	for _, location := range locations {
 		found := street
-		found.location, found.labelSuffix, found.score = location, " "+typed.String(), street.score+estimatedDoorBonus
+		found.location, found.label, found.score = location, street.label+" "+typed.String(), street.score+estimatedDoorBonus
 		if isListed {
 			found.score = street.score + listedDoorBonus
 		}
@@ -128,12 +138,12 @@ func findCornerCandidate(street candidate, crossStreets []crossStreet) (result c
 		match, corner, ok := matches.findCorner(street.feature)
 		switch {
 		case ok && !isFound:
-			result, isFound, firstLabel = street, true, match.feature.label
-			result.location, result.precision, result.labelSuffix = corner, api.GeocodePrecisionIntersection, " esq. "+firstLabel
+			result, isFound, firstLabel = street, true, match.label
+			result.location, result.precision, result.label = corner, api.GeocodePrecisionIntersection, street.label+" esq. "+firstLabel
 			result.score, result.isPartial = street.score+cornerBonus*match.value, match.isPrefix
 		case ok && corner.measureDistance(result.location) <= maxBlockLength:
 			result.location = interpolatePoint(result.location, corner, 0.5)
-			result.labelSuffix = " entre " + firstLabel + " y " + match.feature.label
+			result.label = street.label + " entre " + firstLabel + " y " + match.label
 		}
 	}
 	return result, isFound

@@ -1,6 +1,9 @@
 package geocoding
 
-import "slices"
+import (
+	"maps"
+	"slices"
+)
 
 // gazetteer is the in-memory index of the bundled and the imported features. It is immutable.
 type gazetteer struct {
@@ -20,59 +23,57 @@ type nameEntry struct {
 type nameMatch struct {
 	nameScore
 	feature *feature
+	label   string
 }
 
-// matchName returns the features that words may name, each once, in a deterministic order.
-func (g *gazetteer) matchName(words []word, expandWord func(word) map[string]similarity) []nameMatch {
-	typed := typedName{name: buildName(words)}
-	for _, word := range typed.words {
-		typed.expansions = append(typed.expansions, expandWord(word))
+// buildLabel completes a name such as "10", which the official files use for both a street and a highway.
+func (e *nameEntry) buildLabel(typed name) string {
+	switch {
+	case !e.isNumbered() || e.typeKey != "":
+		return e.feature.label
+	case typed.typeKey == highwayKey:
+		return "Ruta " + e.feature.label
+	default:
+		return "Calle " + e.feature.label
 	}
+}
+
+// matchName returns the features that typed may name, each once, in a deterministic order.
+func (g *gazetteer) matchName(typed typedName) []nameMatch {
 	var matches []nameMatch
 	indexByFeature := map[*feature]int{}
-	for _, key := range g.listSelectiveKeys(typed) {
-		for _, entry := range g.entriesByKey[key] {
-			score, isMatch := typed.scoreName(entry.name)
-			if !isMatch {
-				continue
-			}
-			if index, isKnown := indexByFeature[entry.feature]; !isKnown {
-				indexByFeature[entry.feature] = len(matches)
-				matches = append(matches, nameMatch{score, entry.feature})
-			} else if score.value > matches[index].value {
-				matches[index].nameScore = score
-			}
+	for _, entry := range g.listPlausibleEntries(typed) {
+		score, isMatch := typed.scoreName(entry.name)
+		if !isMatch {
+			continue
+		}
+		if index, isKnown := indexByFeature[entry.feature]; !isKnown {
+			indexByFeature[entry.feature] = len(matches)
+			matches = append(matches, nameMatch{score, entry.feature, entry.buildLabel(typed.name)})
+		} else if score.value > matches[index].value {
+			matches[index].nameScore = score
 		}
 	}
 	return matches
 }
 
-// listSelectiveKeys returns the keys whose names are worth scoring. A number always has to match.
-// Otherwise one typed word can be missing from the name, so the two rarest words are enough.
-func (g *gazetteer) listSelectiveKeys(typed typedName) []string {
-	type keyGroup struct {
-		keys       []string
-		entryCount int
-	}
-	var groups []keyGroup
+// listPlausibleEntries returns the names that contain the rarest typed word. That word may also be
+// the one extra word that a match allows, so it adds the shorter names that contain the next rarest.
+func (g *gazetteer) listPlausibleEntries(typed typedName) []*nameEntry {
+	var groups [][]*nameEntry
 	for index, word := range typed.words {
-		if isNumber(word.text) {
-			return []string{word.key}
-		}
-		if len(word.text) == 1 && len(typed.words) > 1 {
+		if isInitial := len(word.text) == 1 && !isNumber(word.text); isInitial && len(typed.words) > 1 {
 			continue
 		}
-		var group keyGroup
-		for key := range typed.expansions[index] {
-			group.keys, group.entryCount = append(group.keys, key), group.entryCount+len(g.entriesByKey[key])
+		var entries []*nameEntry
+		for _, key := range slices.Sorted(maps.Keys(typed.expansions[index])) {
+			entries = append(entries, g.entriesByKey[key]...)
 		}
-		groups = append(groups, group)
+		groups = append(groups, entries)
 	}
-	slices.SortStableFunc(groups, func(a, b keyGroup) int { return a.entryCount - b.entryCount })
-	var keys []string
-	for _, group := range groups[:min(len(groups), 2)] {
-		keys = append(keys, group.keys...)
+	slices.SortStableFunc(groups, func(a, b []*nameEntry) int { return len(a) - len(b) })
+	if len(groups) > 1 {
+		groups = [][]*nameEntry{groups[0], slices.DeleteFunc(groups[1], func(e *nameEntry) bool { return len(e.words) >= len(typed.words) })}
 	}
-	slices.Sort(keys)
-	return keys
+	return slices.Concat(groups...)
 }

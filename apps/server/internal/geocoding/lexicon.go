@@ -27,6 +27,7 @@ var (
 
 	countryKey     = buildNameKey("Uruguay")
 	plainStreetKey = buildNameKey("calle")
+	highwayKey     = buildNameKey("ruta")
 	waterfrontKey  = buildNameKey("rambla")
 	// avenueKeys are the street types that people omit or confuse with each other.
 	avenueKeys = strings.Fields(buildNameKey("avenida bulevar"))

@@ -6,10 +6,12 @@ import "slices"
 const (
 	omittedWordPenalty     = 0.04
 	omittedLastWordPenalty = 0.2
+	unfinishedNamePenalty  = 0.1
 	extraWordPenalty       = 0.25
 	omittedMinorPenalty    = 0.005
 	extraMinorPenalty      = 0.04
 	omittedTypePenalty     = 0.08
+	omittedAvenuePenalty   = 0.04
 	extraTypePenalty       = 0.06
 	wrongTypePenalty       = 0.2
 )
@@ -53,7 +55,8 @@ func buildName(words []word) name {
 type nameScore struct {
 	value float64
 	// isWeak is set for a typo, an extra word or a missing surname: such a match needs a door or a corner to confirm it.
-	isWeak bool
+	isWeak  bool
+	hasTypo bool
 	// isPrefix is set when the last word is half-typed.
 	isPrefix bool
 	// hasOmissions is set when a significant word was not typed.
@@ -71,6 +74,10 @@ func (t typedName) scoreName(target name) (score nameScore, isMatch bool) {
 	if t.hasConjunction && !target.hasConjunction || len(t.words) > len(target.words)+1 {
 		return score, false
 	}
+	// Ruta 10 is not Calle 10.
+	if t.isNumbered() && t.typeKey != "" && target.typeKey != t.typeKey && (target.typeKey != "" || len(target.words) > 1) {
+		return score, false
+	}
 	score.value = 1
 	isMatched := make([]bool, len(target.words))
 	extraCount, exactCount, initialCount := 0, 0, 0
@@ -85,7 +92,7 @@ func (t typedName) scoreName(target name) (score nameScore, isMatch bool) {
 			score.value, score.isWeak = score.value-extraWordPenalty, true
 			continue
 		case similarityTypo:
-			score.isWeak = true
+			score.isWeak, score.hasTypo = true, true
 		case similarityPrefix:
 			score.isPrefix = true
 		case similarityInitial:
@@ -96,10 +103,10 @@ func (t typedName) scoreName(target name) (score nameScore, isMatch bool) {
 		isMatched[targetIndex] = true
 		score.value -= similarityPenalties[closeness]
 	}
-	score.subtractOmissions(isMatched)
+	score.subtractOmissions(isMatched, t.words[len(t.words)-1].isLast)
 	score.value -= measureMinorPenalty(t.name, target)
 
-	omitsDay := isNumber(target.words[0].key) && !isMatched[0]
+	omitsDay := !isMatched[0] && len(target.words) > 1 && isNumber(target.words[0].key) && slices.Contains(monthKeys, target.words[1].key)
 	hasOnlyInitials := initialCount+extraCount == len(t.words)
 	isAnotherName := extraCount > 0 && (score.hasOmissions || exactCount == 0 || len(target.words[0].key) < minOneTypoLength && exactCount == 1)
 	return score, !omitsDay && !hasOnlyInitials && !isAnotherName
@@ -123,13 +130,17 @@ func isInitialOf(initial, full word) bool {
 	return len(initial.text) == 1 && !isNumber(initial.text) && initial.text[0] == full.text[0]
 }
 
-func (s *nameScore) subtractOmissions(isMatched []bool) {
+func (s *nameScore) subtractOmissions(isMatched []bool, endsQuery bool) {
 	for _, isTyped := range isMatched {
 		if !isTyped {
 			s.value, s.hasOmissions = s.value-omittedWordPenalty, true
 		}
 	}
-	if !isMatched[len(isMatched)-1] {
+	switch {
+	case isMatched[len(isMatched)-1]:
+	case isMatched[0] && endsQuery:
+		s.value, s.isWeak = s.value-unfinishedNamePenalty, true
+	default:
 		s.value, s.isWeak = s.value-omittedLastWordPenalty, true
 	}
 }
@@ -140,8 +151,10 @@ func measureMinorPenalty(typed, target name) float64 {
 		omittedMinorPenalty*countMissingKeys(target.minorKeys, typed.minorKeys)
 	isTargetAvenue := slices.Contains(avenueKeys, target.typeKey)
 	switch {
-	case typed.typeKey == target.typeKey, typed.isPlainStreet() && (target.isPlainStreet() || isTargetAvenue):
+	case typed.typeKey == target.typeKey, typed.isPlainStreet() && target.isPlainStreet():
 		return penalty
+	case typed.isPlainStreet() && isTargetAvenue:
+		return penalty + omittedAvenuePenalty
 	case typed.typeKey == "":
 		return penalty + omittedTypePenalty
 	case target.typeKey == "", isTargetAvenue && slices.Contains(avenueKeys, typed.typeKey):
@@ -149,6 +162,10 @@ func measureMinorPenalty(typed, target name) float64 {
 	default:
 		return penalty + wrongTypePenalty
 	}
+}
+
+func (n name) isNumbered() bool {
+	return len(n.words) == 1 && isNumber(n.words[0].text)
 }
 
 func (n name) isPlainStreet() bool {

@@ -13,7 +13,9 @@ const (
 	// preferredCityBonus outweighs a door number that exists only on a street of the same name in another town.
 	preferredCityBonus = 0.55
 	// defaultCityBonus goes to Montevideo when the query has no city. It lets the town of Colonia beat the street.
-	defaultCityBonus  = 0.45
+	defaultCityBonus = 0.45
+	// defaultCoastBonus then goes to the other bundled features, so that "Calle 20" is Punta del Este's.
+	defaultCoastBonus = 0.36
 	typedAreaBonus    = 0.15
 	bundledBonus      = 0.1
 	bundledTownBonus  = 0.05
@@ -46,7 +48,7 @@ func (s *search) rankCandidates(candidates []candidate) []api.GeocodeResult {
 	for _, found := range candidates {
 		parent := found.feature.town
 		results = append(results, api.GeocodeResult{
-			Label:        found.feature.label + found.labelSuffix,
+			Label:        found.label,
 			Lat:          roundDegrees(found.location.lat),
 			Lng:          roundDegrees(found.location.lng),
 			Precision:    found.precision,
@@ -66,10 +68,13 @@ func (s *search) scoreProminence(target *feature) float64 {
 		return preferredCityBonus + bundledTownBonus
 	}
 	score := 0.0
-	if city := target.town.getCity(); city == s.city {
+	switch city := target.town.getCity(); {
+	case city == s.city:
 		score += preferredCityBonus
-	} else if city == api.CityMontevideo && s.city == "" {
+	case s.city == "" && city == api.CityMontevideo:
 		score += defaultCityBonus
+	case s.city == "" && target.isBundled:
+		score += defaultCoastBonus
 	}
 	if target.isBundled {
 		score += bundledBonus

@@ -1,13 +1,18 @@
 package geocoding
 
 import (
+	"cmp"
 	"slices"
 
 	"rambla/internal/api"
 )
 
-// laterClausePenalty favors the start of the text, where people put the address itself.
-const laterClausePenalty = 0.3
+const (
+	// laterClausePenalty favors the start of the text, where people put the address itself.
+	laterClausePenalty = 0.3
+	// maxWeakMatches bounds the corners to try for a first name, which hundreds of streets share.
+	maxWeakMatches = 20
+)
 
 // query is a geocoding request. city and precision are optional.
 type query struct {
@@ -20,15 +25,31 @@ type query struct {
 type search struct {
 	*gazetteer
 	query
-	scope      scope
+	scope scope
+	// expansions caches expandWord, since each word is part of several readings.
 	expansions map[word]map[string]similarity
 }
 
 // geocode returns the best results for a query. The result is never nil.
 func (g *gazetteer) geocode(request query) []api.GeocodeResult {
 	s := &search{gazetteer: g, query: request, expansions: map[word]map[string]similarity{}}
-	allClauses := parseAddress(request.text)
-	clauses, areas := s.extractScope(allClauses)
+	clauses := parseAddress(request.text)
+	candidates := s.searchClauses(clauses, true)
+	if len(candidates) == 0 && slices.ContainsFunc(s.scope, func(p areaPhrase) bool { return p.isGuess }) {
+		retry := *s
+		if found := retry.searchClauses(clauses, false); slices.ContainsFunc(found, candidate.isExact) {
+			return retry.rankCandidates(found)
+		}
+	}
+	if len(candidates) == 0 {
+		candidates = s.scope.listCandidates()
+	}
+	return s.rankCandidates(candidates)
+}
+
+// searchClauses sets the scope from the area names in allClauses, and searches the rest within it.
+func (s *search) searchClauses(allClauses []clause, mayGuessAreas bool) []candidate {
+	clauses, areas := s.extractScope(allClauses, mayGuessAreas)
 	switch {
 	case len(clauses) == 0 && len(areas) > 0:
 		// In "Maldonado, Montevideo", the first name is the one to find.
@@ -55,10 +76,7 @@ func (g *gazetteer) geocode(request query) []api.GeocodeResult {
 			candidates = append(candidates, found)
 		}
 	}
-	if len(candidates) == 0 {
-		candidates = s.listAreaCandidates()
-	}
-	return s.rankCandidates(candidates)
+	return candidates
 }
 
 func (s *search) searchClause(current clause, following []clause) []candidate {
@@ -110,39 +128,31 @@ func (s *search) matchCrossStreets(words []word) []crossStreet {
 	return nil
 }
 
-// matchInScope drops weak matches outside the preferred city: among all the streets of the country,
-// almost any word is a typo of one.
+// matchInScope returns the best match first. It drops weak matches outside the preferred city:
+// among all the streets of the country, almost any word is a typo of one.
 func (s *search) matchInScope(words []word) []nameMatch {
-	return slices.DeleteFunc(s.matchWords(words), func(match nameMatch) bool {
+	matches := slices.DeleteFunc(s.matchWords(words), func(match nameMatch) bool {
 		isUnlikely := match.isWeak && !match.feature.isBundled && !s.isExpectedTown(match.feature.town)
 		return isUnlikely || !s.scope.allowsFeature(match.feature)
+	})
+	slices.SortStableFunc(matches, func(a, b nameMatch) int { return cmp.Compare(b.value, a.value) })
+	weakCount := 0
+	return slices.DeleteFunc(matches, func(match nameMatch) bool {
+		if match.isWeak && !match.feature.isBundled {
+			weakCount++
+			return weakCount > maxWeakMatches
+		}
+		return false
 	})
 }
 
 func (s *search) matchWords(words []word) []nameMatch {
-	return s.matchName(words, func(typed word) map[string]similarity {
-		if s.expansions[typed] == nil {
-			s.expansions[typed] = s.vocabulary.expandWord(typed)
+	typed := typedName{name: buildName(words)}
+	for _, word := range typed.words {
+		if s.expansions[word] == nil {
+			s.expansions[word] = s.vocabulary.expandWord(word, len(s.entriesByKey[word.key]) > 0)
 		}
-		return s.expansions[typed]
-	})
-}
-
-// listAreaCandidates returns the first typed area, for an address whose street is unknown.
-func (s *search) listAreaCandidates() []candidate {
-	if len(s.scope) == 0 {
-		return nil
+		typed.expansions = append(typed.expansions, s.expansions[word])
 	}
-	var candidates []candidate
-	for _, meaning := range s.scope[0].meanings {
-		// The center of Montevideo says nothing about an address in it.
-		if target := meaning.feature; target != nil && target.label != montevideo && s.scope.allowsFeature(target) {
-			candidates = append(candidates, candidate{feature: target, location: target.center, precision: target.precision})
-		}
-	}
-	if len(candidates) == 0 {
-		s.scope = s.scope[1:]
-		return s.listAreaCandidates()
-	}
-	return candidates
+	return s.matchName(typed)
 }

@@ -51,11 +51,15 @@ func buildVocabulary(wordsByText map[string]word) vocabulary {
 	return result
 }
 
-// expandWord returns the keys that typed may stand for.
-func (v vocabulary) expandWord(typed word) map[string]similarity {
+// expandWord returns the keys that typed may stand for. A known word can be a typo too, but not two.
+func (v vocabulary) expandWord(typed word, isKnown bool) map[string]similarity {
 	similarities := map[string]similarity{}
 	if !isNumber(typed.key) {
-		for _, key := range v.findSimilarKeys(typed.key) {
+		editLimit := 2
+		if isKnown {
+			editLimit = 1
+		}
+		for _, key := range v.findSimilarKeys(typed.key, editLimit) {
 			similarities[key] = similarityTypo
 		}
 	}
@@ -69,16 +73,17 @@ func (v vocabulary) expandWord(typed word) map[string]similarity {
 	return similarities
 }
 
-func (v vocabulary) findSimilarKeys(key string) []string {
+func (v vocabulary) findSimilarKeys(key string, editLimit int) []string {
 	var keys []string
 	letterMask := buildLetterMask(key)
-	for length := len(key) - 2; length <= len(key)+2; length++ {
-		maxEdits := countAllowedEdits(max(length, len(key)))
+	for length := len(key) - editLimit; length <= len(key)+editLimit; length++ {
+		maxEdits := min(countAllowedEdits(max(length, len(key))), editLimit)
+		// A longer key spends edits on insertions, and a shorter one on deletions.
+		maxRemoved, maxAdded := maxEdits-max(length-len(key), 0), maxEdits-max(len(key)-length, 0)
 		for _, other := range v.keysByLength[length] {
-			// One edit adds at most one letter and removes at most one, which rules out most keys cheaply.
-			if bits.OnesCount32(letterMask&^other.letterMask) <= maxEdits &&
-				bits.OnesCount32(other.letterMask&^letterMask) <= maxEdits &&
-				max(length-len(key), len(key)-length) <= maxEdits &&
+			// Comparing the sets of letters rules out most keys cheaply.
+			if bits.OnesCount32(letterMask&^other.letterMask) <= maxRemoved &&
+				bits.OnesCount32(other.letterMask&^letterMask) <= maxAdded &&
 				edlib.OSADamerauLevenshteinDistance(key, other.key) <= maxEdits {
 				keys = append(keys, other.key)
 			}
