@@ -159,6 +159,7 @@ describe('the directory', () => {
   test('"All of Uruguay" includes other cities', async () => {
     await addProvider({ name: 'Estudio Médano', city: 'punta_del_este' });
 
+    await pressControl('Where: Montevideo');
     await pressControl('All of Uruguay');
 
     expect(await screen.findByText('Estudio Médano')).toBeVisible();

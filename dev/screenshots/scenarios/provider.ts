@@ -39,7 +39,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'map',
     path: '/providers',
-    interact: (page) => pressButtons(page, 'Trusted only', 'Map', 'Hornero Relocation'),
+    interact: (page) => pressButtons(page, 'Trusted only', 'Map', 'Ombú Contadores'),
   },
   { name: 'detail', path: findProviderPath('Ceibo') },
   {

@@ -19,6 +19,9 @@ export function AttendanceBar({ event }: { event: Event }): ReactNode {
     requireAccess('attend', () => attendance.mutate(!isGoing));
   }
 
+  if (event.status === 'cancelled') {
+    return <Button variant="secondary" label={t('attendance.remove')} onPress={toggleAttendance} />;
+  }
   return (
     <Row gap={12} flexWrap="wrap">
       <Column flexGrow={1} flexBasis={110} aria-live="polite">

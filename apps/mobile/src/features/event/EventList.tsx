@@ -18,17 +18,29 @@ import { requireMember } from '@/session/requireAccount';
 
 import { EventCard } from './EventCard';
 import { EventFilterChips } from './EventFilterChips';
-import { clearEventFilters, setEventFilters, useEventFilters, useEventSearch } from './filters';
+import {
+  clearEventFilters,
+  type EventFilters,
+  setEventFilters,
+  useEventFilters,
+  useEventSearch,
+} from './filters';
 import { formatDayHeading } from './scheduleText';
 import { useCurrentMinute } from './useCurrentMinute';
 import { useUpcomingEvents } from './useUpcomingEvents';
 
+function getEmptyReason(filters: EventFilters): 'filtered' | 'notGoing' | 'none' {
+  if (filters.isNearMe || filters.isWeekend || filters.bounds) return 'filtered';
+  return filters.isGoing ? 'notGoing' : 'none';
+}
+
 export function EventList({ onShowMap }: { onShowMap(): void }): ReactNode {
-  const { t } = useTranslation('event');
+  const { t } = useTranslation(['event', 'common']);
   const language = useLanguage();
   const now = useCurrentMinute();
   const city = usePreferences((state) => state.city);
-  const { isNearMe, isWeekend, isGoing, bounds } = useEventFilters();
+  const filters = useEventFilters();
+  const { isNearMe, isGoing, bounds } = filters;
   const { params, isLocating, locationFallback } = useEventSearch();
   const overridesCity = isNearMe || isGoing || bounds !== undefined;
   const listParams = overridesCity ? { ...params, bounds } : { ...params, city };
@@ -39,6 +51,7 @@ export function EventList({ onShowMap }: { onShowMap(): void }): ReactNode {
   });
   const events = useUpcomingEvents(query.data);
   const headings = events.map((event) => formatDayHeading(event, now, language));
+  const emptyReason = getEmptyReason(filters);
 
   return (
     <PagedList
@@ -68,10 +81,16 @@ export function EventList({ onShowMap }: { onShowMap(): void }): ReactNode {
       emptyState={{
         icon: 'calendar-heart',
         tone: 'event',
-        title: t('empty.title'),
-        message: t('empty.message'),
+        title: t(`empty.${emptyReason}.title`),
+        message: t(`empty.${emptyReason}.message`),
+        ...(emptyReason !== 'none' && {
+          action: {
+            label: t('common:actions.clearFilters'),
+            variant: 'secondary',
+            onPress: clearEventFilters,
+          },
+        }),
       }}
-      onClearFilters={overridesCity || isWeekend ? clearEventFilters : undefined}
       createAction={{
         label: t('add'),
         onPress: () => requireMember('post', () => router.push('/events/new')),

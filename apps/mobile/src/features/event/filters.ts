@@ -10,7 +10,7 @@ import { useCurrentMinute } from './useCurrentMinute';
 
 export const NEARBY_RADIUS_KM = 25;
 
-interface EventFilters {
+export interface EventFilters {
   isNearMe: boolean;
   isWeekend: boolean;
   isGoing: boolean;

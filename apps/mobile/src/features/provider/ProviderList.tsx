@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { listProviders } from '@/api/generated';
 import { listProvidersQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { usePagedQuery } from '@/api/usePagedQuery';
-import { Chip, ChipRow } from '@/components/Chip';
+import { ChipRow } from '@/components/Chip';
 import { PagedList } from '@/components/PagedList';
 import { PageTitle } from '@/components/PageTitle';
 import { SearchField } from '@/components/SearchField';
-import { Row } from '@/components/Stack';
-import { SectionHeading } from '@/components/Text';
 import { LocationBanner } from '@/features/location/LocationBanner';
 import { useOrigin } from '@/features/location/useOrigin';
 import { MapAreaChip, ShowMapChip } from '@/features/map/chips';
@@ -25,10 +23,10 @@ import {
 } from './filters';
 import { ProviderCard } from './ProviderCard';
 import { ProviderFilterChips } from './ProviderFilterChips';
-import { ProviderSortButton } from './ProviderSortButton';
+import { ProviderListControls } from './ProviderListControls';
 
 export function ProviderList({ onShowMap }: { onShowMap(): void }): ReactNode {
-  const { t } = useTranslation(['provider', 'common', 'map']);
+  const { t } = useTranslation('provider');
   const selectedCity = usePreferences((state) => state.city);
   const filters = useProviderFilters();
   const { isAllCities, bounds, sort } = filters;
@@ -49,7 +47,6 @@ export function ProviderList({ onShowMap }: { onShowMap(): void }): ReactNode {
     fetchPage: (cursor, signal) => listProviders({ query: { ...params, cursor }, signal }),
     enabled: !isLoading,
   });
-  const cityLabel = city ? t(`common:cities.${city}`) : t('filters.allCities');
 
   return (
     <PagedList
@@ -69,17 +66,9 @@ export function ProviderList({ onShowMap }: { onShowMap(): void }): ReactNode {
               <MapAreaChip onClear={() => setProviderFilters({ bounds: undefined })} />
             ) : null}
             <ProviderFilterChips />
-            <Chip
-              label={t('filters.allCities')}
-              isSelected={isAllCities}
-              onPress={() => setProviderFilters({ isAllCities: !isAllCities, bounds: undefined })}
-            />
           </ChipRow>
           <LocationBanner fallback={fallback} />
-          <Row gap={8} paddingTop={8} justifyContent="space-between" flexWrap="wrap">
-            <SectionHeading>{bounds ? t('map:mapArea') : cityLabel}</SectionHeading>
-            <ProviderSortButton />
-          </Row>
+          <ProviderListControls />
         </>
       }
       renderItem={({ item }) => <ProviderCard provider={item} />}
