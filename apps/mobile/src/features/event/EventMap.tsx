@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { getEventMap } from '@/api/generated';
 import { getEventMapQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import { LocationBanner } from '@/features/location/LocationBanner';
 import { MapScreen } from '@/features/map/MapScreen';
 import { PinPreview } from '@/features/map/PinPreview';
 
@@ -17,12 +18,13 @@ function EventPreview({ id }: { id: string }): ReactNode {
 
 export function EventMap({ onShowList }: { onShowList(): void }): ReactNode {
   const area = useEventFilters().bounds;
-  const { params } = useEventSearch();
+  const { params, locationFallback } = useEventSearch();
   return (
     <MapScreen
       tone="event"
       pinIcon="calendar"
       filters={<EventFilterChips />}
+      banner={<LocationBanner fallback={locationFallback} />}
       area={area}
       onSearchArea={(bounds) => setEventFilters({ bounds })}
       onShowList={onShowList}

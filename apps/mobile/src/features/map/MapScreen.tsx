@@ -42,6 +42,8 @@ interface MapScreenProps extends PinStyle {
   fetchMarkers(bounds: string, signal: AbortSignal): Promise<{ data: MapMarkers }>;
   /** The list's filter chips. */
   filters: ReactNode;
+  /** Shown under the chips. */
+  banner?: ReactNode;
   /** The list's `bounds` filter, where the map opens. */
   area?: string;
   onSearchArea(bounds: string): void;
@@ -131,6 +133,7 @@ function ResultMap({
           <Chip icon="format-list-bulleted" label={t('list')} onPress={props.onShowList} />
           {props.filters}
         </ChipRow>
+        {props.banner}
         <MapStatus query={query} onSearchArea={() => listArea(bounds)} />
       </Column>
       <Column
