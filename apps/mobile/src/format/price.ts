@@ -5,8 +5,8 @@ import { formatNumber } from './number';
 /** Intl prints a bare "$" for the peso in Spanish and for the dollar in English. */
 const currencySymbols: Record<Currency, string> = { USD: 'US$', UYU: '$U' };
 
-const DOLLAR_PATTERN = /u\$[sd]?|us\s?\$|usd|d[oó]lar(?:es)?|dollars?/gi;
-const PESO_PATTERN = /uyu|\$uy?u?|uy\$|pesos?(?: uruguayos?)?/gi;
+const DOLLAR_PATTERN = /(?<!y)u\$[sd]?|us\s?\$|\$usd?|usd|d[oó]lar(?:es)?|dollars?/gi;
+const PESO_PATTERN = /uyu|\$u(?:yu?)?|uy\$|pesos?(?: uruguayos?)?/gi;
 /** Notes that follow an amount and do not change it, such as ".-", "/mes" and "+ GC". */
 const NOTE_PATTERN =
   /(?: |[.,]-|(?:\/|por|al|per|a) ?(?:mes|month)|mensual(?:es)?|(?:\+|m[aá]s) ?(?:g\.? ?c\.?|gastos(?: comunes)?|expensas))+$/;

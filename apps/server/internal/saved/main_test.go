@@ -1,0 +1,9 @@
+package saved_test
+
+import (
+	"testing"
+
+	"rambla/internal/database/databasetest"
+)
+
+func TestMain(m *testing.M) { databasetest.Main(m) }

@@ -1,0 +1,163 @@
+package saved_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"rambla/internal/api"
+	"rambla/internal/servertest"
+)
+
+func loadPage(client *servertest.Client, path string) api.PostSummaryPage {
+	return servertest.Decode[api.PostSummaryPage](client.Get(path), http.StatusOK)
+}
+
+func listIDs(client *servertest.Client, path string) []uuid.UUID {
+	var ids []uuid.UUID
+	for _, item := range loadPage(client, path).Items {
+		ids = append(ids, item.ID)
+	}
+	return ids
+}
+
+func listSavedIDs(client *servertest.Client) []uuid.UUID {
+	return servertest.Decode[api.SavedIds](client.Get("/me/saved/ids"), http.StatusOK).Ids
+}
+
+func savePosts(client *servertest.Client, ids ...uuid.UUID) {
+	for _, id := range ids {
+		client.Put("/me/saved/"+id.String(), nil).RequireStatus(http.StatusNoContent)
+	}
+}
+
+func createQuestion(client *servertest.Client) uuid.UUID {
+	body := servertest.Body{"title": "Cuenta en el BROU sin cédula", "body": "¿Se puede?", "topic": "banks", "city": "montevideo"}
+	return servertest.Decode[api.Question](client.Post("/questions", body), http.StatusCreated).ID
+}
+
+func TestSavingTwiceKeepsOneEntry(t *testing.T) {
+	member := servertest.Start(t).CreateMember("Ana")
+	id := createQuestion(member)
+
+	savePosts(member, id, id)
+
+	require.Equal(t, []uuid.UUID{id}, listSavedIDs(member))
+}
+
+func TestUnsavingAffectsOnlyTheCaller(t *testing.T) {
+	server := servertest.Start(t)
+	member, other := server.CreateMember("Ana"), server.CreateMember("Tom")
+	id := createQuestion(member)
+	savePosts(member, id)
+	savePosts(other, id)
+
+	member.Delete("/me/saved/" + id.String()).RequireStatus(http.StatusNoContent)
+
+	require.Empty(t, listSavedIDs(member))
+	require.Equal(t, []uuid.UUID{id}, listSavedIDs(other))
+}
+
+func TestSavedPostsArePagedByTimeOfSaving(t *testing.T) {
+	member := servertest.Start(t).CreateMember("Ana")
+	first, second, third := createQuestion(member), member.CreateClassified(nil).ID, createQuestion(member)
+	savePosts(member, second, third, first)
+
+	cursor := loadPage(member, "/me/saved?limit=2").NextCursor.MustGet()
+
+	require.Equal(t, []uuid.UUID{first, third}, listIDs(member, "/me/saved?limit=2"))
+	require.Equal(t, []uuid.UUID{second}, listIDs(member, "/me/saved?limit=2&cursor="+cursor))
+}
+
+func TestTypeFiltersBothLists(t *testing.T) {
+	member := servertest.Start(t).CreateMember("Ana")
+	questionID, adID := createQuestion(member), member.CreateClassified(nil).ID
+	savePosts(member, questionID, adID)
+
+	require.Equal(t, []uuid.UUID{adID}, listIDs(member, "/me/saved?type=classified"))
+	require.Equal(t, []uuid.UUID{questionID}, listIDs(member, "/me/posts?type=question"))
+}
+
+func TestHiddenQuestionLeavesTheSavedList(t *testing.T) {
+	server := servertest.Start(t)
+	member := server.CreateMember("Ana")
+	id := createQuestion(server.CreateMember("Tom"))
+	savePosts(member, id)
+
+	server.CreateModerator("Martín").Moderate("hide", id)
+
+	require.Empty(t, listIDs(member, "/me/saved"))
+	require.Empty(t, listSavedIDs(member))
+}
+
+func TestHiddenPostCannotBeSaved(t *testing.T) {
+	server := servertest.Start(t)
+	id := createQuestion(server.CreateMember("Tom"))
+	server.CreateModerator("Martín").Moderate("hide", id)
+
+	server.CreateMember("Ana").Put("/me/saved/"+id.String(), nil).RequireProblem(http.StatusNotFound, "not_found")
+}
+
+func TestSoldAdStaysSavedWithItsStatus(t *testing.T) {
+	server := servertest.Start(t)
+	member, seller := server.CreateMember("Ana"), server.CreateMember("Tom")
+	ad := seller.CreateClassified(nil)
+	savePosts(member, ad.ID)
+
+	seller.Patch("/classifieds/"+ad.ID.String(), servertest.Body{"status": "sold"}).RequireStatus(http.StatusOK)
+
+	require.Equal(t, "sold", loadPage(member, "/me/saved").Items[0].Status)
+}
+
+func TestBannedMemberCanSave(t *testing.T) {
+	server := servertest.Start(t)
+	member := server.CreateMember("Ana")
+	id := createQuestion(member)
+	server.Exec(`UPDATE users SET banned = true`)
+
+	savePosts(member, id)
+
+	require.Equal(t, []uuid.UUID{id}, listSavedIDs(member))
+}
+
+func TestSavedListHoldsAtMost2000Posts(t *testing.T) {
+	server := servertest.Start(t)
+	member := server.CreateMember("Ana")
+	server.Exec(`
+		WITH added AS (INSERT INTO posts (id, type) SELECT gen_random_uuid(), 'news' FROM generate_series(1, 1999) RETURNING id)
+		INSERT INTO saved_posts (user_id, post_id) SELECT $1, id FROM added`, member.UserID)
+	lastID := createQuestion(member)
+	savePosts(member, lastID, lastID)
+
+	member.Put("/me/saved/"+createQuestion(member).String(), nil).RequireProblem(http.StatusConflict, "saved_limit_reached")
+}
+
+func TestMyPostsHasOnlyTheCallersPostsNewestFirst(t *testing.T) {
+	server := servertest.Start(t)
+	member := server.CreateMember("Ana")
+	questionID, adID := createQuestion(member), member.CreateClassified(nil).ID
+	createQuestion(server.CreateMember("Tom"))
+
+	require.Equal(t, []uuid.UUID{adID, questionID}, listIDs(member, "/me/posts"))
+}
+
+func TestMyPostsLabelsAHiddenPost(t *testing.T) {
+	server := servertest.Start(t)
+	member := server.CreateMember("Ana")
+
+	server.CreateModerator("Martín").Moderate("hide", member.CreateClassified(nil).ID)
+
+	require.Equal(t, "hidden", loadPage(member, "/me/posts").Items[0].Status)
+}
+
+func TestMyPostsListsAnswersOnlyOnRequest(t *testing.T) {
+	server := servertest.Start(t)
+	member := server.CreateMember("Ana")
+	questionID := createQuestion(server.CreateMember("Tom"))
+	member.Post("/questions/"+questionID.String()+"/answers", servertest.Body{"body": "Sí, con el pasaporte."}).RequireStatus(http.StatusCreated)
+
+	require.Empty(t, listIDs(member, "/me/posts"))
+	require.Len(t, listIDs(member, "/me/posts?type=answer"), 1)
+}
