@@ -7,6 +7,7 @@ import { loadModeration } from './moderation';
 import { loadEvents } from './events';
 import { loadGuides } from './guides';
 import { loadNews } from './news';
+import { loadListings } from './listings';
 import { loadProviders } from './providers';
 import { loadQuestions } from './questions';
 
@@ -14,6 +15,7 @@ import { loadQuestions } from './questions';
 const contentLoaders: ((context: DemoContext) => Promise<void>)[] = [
   loadQuestions,
   loadClassifieds,
+  loadListings,
   loadProviders,
   loadEvents,
   loadGuides,
