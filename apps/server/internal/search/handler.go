@@ -74,7 +74,7 @@ func (h *Handler) searchSections(ctx context.Context, viewer auth.Viewer, select
 	}
 	slices.SortStableFunc(found, func(a, b sectionResults) int { return cmp.Compare(b.Hits[0].Score, a.Hits[0].Score) })
 	return slices.DeleteFunc(found, func(results sectionResults) bool {
-		return results.Hits[0].Coverage < bestCoverage*textsearch.MinRelativeCoverage
+		return !textsearch.IsComparableCoverage(results.Hits[0].Coverage, bestCoverage)
 	}), nil
 }
 

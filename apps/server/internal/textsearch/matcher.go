@@ -43,6 +43,8 @@ type matcher struct {
 	termsToWords map[int64][]termReference
 	// importances holds each query word's share of the query. They sum to 1.
 	importances []float64
+	// isMostlyKnown is false if half or more of the words are in no document and not in the dictionary.
+	isMostlyKnown bool
 }
 
 // occurrence is a word of a field that matches a word of a pattern.
@@ -121,7 +123,18 @@ func buildMatcher(section api.PostType, words []queryWord, patterns []pattern, d
 		built.patterns = append(built.patterns, current)
 	}
 	built.importances = built.computeImportances()
+	built.isMostlyKnown = built.countKnownWords()*2 > len(words)
 	return built
+}
+
+func (m *matcher) countKnownWords() int {
+	knownCount := 0
+	for index, word := range m.words {
+		if len(m.listPatterns(index)) > 0 || getDictionary().hasWord(word.text) {
+			knownCount++
+		}
+	}
+	return knownCount
 }
 
 // listPatterns returns the patterns that satisfy the query word at wordIndex.

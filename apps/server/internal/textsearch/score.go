@@ -23,12 +23,12 @@ const (
 	titleDensityBonus = 0.1
 
 	// Coverage is the summed importance of the query words that a post has.
-	minSingleWordCoverage = 0.36
-	minCoverage           = 0.25
+	minCoverage = 0.36
+	// minSupportedCoverage applies to a post with two of the words, or with one in its title.
+	minSupportedCoverage = 0.2
+	// minRelativeCoverage applies when another post has the whole query.
+	minRelativeCoverage = 0.62
 )
-
-// MinRelativeCoverage is the share of the best match's coverage below which a match is dropped.
-const MinRelativeCoverage = 0.62
 
 // match is a post that satisfies a query.
 type match struct {
@@ -70,13 +70,19 @@ func (m *matcher) rankCandidates(candidates []candidate) []match {
 	}
 	matches := make([]match, 0, len(evidenceByID))
 	for id, collected := range evidenceByID {
-		if coverage := m.computeCoverage(collected); coverage > 0 && coverage >= bestCoverage*MinRelativeCoverage {
+		if coverage := m.computeCoverage(collected); coverage > 0 && IsComparableCoverage(coverage, bestCoverage) {
 			key := rankKey{ID: id, Score: coverage * m.computeStrength(collected)}
 			matches = append(matches, match{rankKey: key, coverage: coverage, excerptID: collected.excerptID})
 		}
 	}
 	slices.SortFunc(matches, compareMatches)
 	return matches
+}
+
+// IsComparableCoverage reports whether a match is worth showing beside the one with bestCoverage.
+// The weaker that one is, the less it excludes.
+func IsComparableCoverage(coverage, bestCoverage float64) bool {
+	return coverage >= minRelativeCoverage*bestCoverage*bestCoverage
 }
 
 // compareMatches orders by window and descending score, and then newest first: post IDs are UUIDv7.
@@ -143,16 +149,18 @@ func (m *matcher) followsPreviousWord(target occurrence, occurrences []occurrenc
 
 // computeCoverage returns 0 for a post that has too little of the query to be a result.
 func (m *matcher) computeCoverage(collected *evidence) float64 {
-	coverage, subjectWordCount := 0.0, 0
+	coverage, subjectWordCount, hasTitleSubject := 0.0, 0, false
 	for index, word := range collected.words {
 		if word.bestWeight > 0 {
 			coverage += m.importances[index]
 			if !fillerWords[m.words[index].text] {
 				subjectWordCount++
+				hasTitleSubject = hasTitleSubject || word.bestWeight > bodyWeight
 			}
 		}
 	}
-	if coverage >= minSingleWordCoverage || (coverage >= minCoverage && subjectWordCount > 1) {
+	isSupported := subjectWordCount > 1 || (hasTitleSubject && m.isMostlyKnown)
+	if coverage >= minCoverage || (coverage >= minSupportedCoverage && isSupported) {
 		return coverage
 	}
 	return 0
