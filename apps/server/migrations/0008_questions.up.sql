@@ -23,8 +23,8 @@ CREATE INDEX ON questions (city, created_at, id);
 CREATE INDEX ON questions (topic, created_at, id);
 CREATE INDEX ON questions (status, created_at, id);
 CREATE INDEX ON questions (city, topic, created_at, id);
-CREATE INDEX ON questions (city, status, created_at, id);
-CREATE INDEX ON questions (topic, status, created_at, id);
+CREATE INDEX ON questions (status, city, created_at, id);
+CREATE INDEX ON questions (status, topic, created_at, id);
 CREATE INDEX ON questions (created_at, id) WHERE is_unanswered;
 CREATE INDEX ON questions (city, topic, created_at, id) WHERE is_unanswered;
 

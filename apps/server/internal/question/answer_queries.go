@@ -14,6 +14,9 @@ import (
 	"rambla/internal/post"
 )
 
+// selectAnswersSQL leaves IsUpvoted unset.
+var selectAnswersSQL = buildAnswerSelect("NULL::boolean")
+
 // answerKey is the sort key of a thread.
 type answerKey struct {
 	SortRank int32 `json:"r"`
@@ -86,31 +89,33 @@ func loadThreadRows(ctx context.Context, db database.Querier, viewer auth.Viewer
 		filter.Add("(answers.sort_rank, answers.created_at, answers.id) > (" +
 			filter.Bind(after.SortRank) + ", " + filter.Bind(after.Time) + ", " + filter.Bind(after.ID) + ")")
 	}
-	sql := buildAnswerQuery(&filter, viewer) + "ORDER BY answers.sort_rank, answers.created_at, answers.id" + page.BuildLimit()
-	return database.QueryRows(ctx, db, scanAnswer, sql, filter.Arguments...)
+	selectSQL := selectAnswersSQL
+	if viewer.IsSignedIn() {
+		// With EXISTS, PostgreSQL may read all of the viewer's upvotes to build a hash table.
+		selectSQL = buildAnswerSelect("(SELECT count(*) > 0 FROM upvotes WHERE answer_id = answers.id AND user_id = " + filter.Bind(viewer.ID) + ")")
+	}
+	return database.QueryRows(ctx, db, scanAnswer,
+		selectSQL+filter.BuildWhere()+"ORDER BY answers.sort_rank, answers.created_at, answers.id"+page.BuildLimit(), filter.Arguments...)
 }
 
 func loadAnswer(ctx context.Context, db database.Querier, viewer auth.Viewer, id uuid.UUID) (api.Answer, error) {
-	var filter database.Filter
-	filter.Add("answers.id = " + filter.Bind(id))
-	post.RequireVisible(&filter, viewer)
-	sql := buildAnswerQuery(&filter, viewer)
-	rows, _ := db.Query(ctx, sql, filter.Arguments...)
-	row, err := collectRecord(rows, scanAnswer, api.PostTypeAnswer, id)
-	return row.Answer, err
+	row, err := post.LoadRecord(ctx, db, viewer, api.PostTypeAnswer, id, selectAnswersSQL, scanAnswer)
+	if err != nil || !viewer.IsSignedIn() {
+		return row.Answer, err
+	}
+	err = db.QueryRow(ctx, `SELECT EXISTS (SELECT FROM upvotes WHERE answer_id = $1 AND user_id = $2)`, id, viewer.ID).Scan(&row.IsUpvoted)
+	if err != nil {
+		return api.Answer{}, fmt.Errorf("load upvote of answer %s: %w", id, err)
+	}
+	return row.Answer, nil
 }
 
-// buildAnswerQuery returns the SELECT statement for scanAnswer. It adds to filter.Arguments.
-func buildAnswerQuery(filter *database.Filter, viewer auth.Viewer) string {
-	isUpvoted := "NULL::boolean"
-	if viewer.IsSignedIn() {
-		// With EXISTS, PostgreSQL may read all of the viewer's upvotes to build a hash table.
-		isUpvoted = "(SELECT count(*) > 0 FROM upvotes WHERE answer_id = answers.id AND user_id = " + filter.Bind(viewer.ID) + ")"
-	}
+// buildAnswerSelect returns the SELECT and FROM clauses for scanAnswer.
+func buildAnswerSelect(isUpvotedSQL string) string {
 	return `
-		SELECT answers.id, answers.question_id, answers.body, answers.author_is_resident, answers.upvotes, ` + isUpvoted + `,
+		SELECT answers.id, answers.question_id, answers.body, answers.author_is_resident, answers.upvotes, ` + isUpvotedSQL + `,
 			answers.sort_rank, answers.created_at, posts.edited_at, ` + post.MetadataColumns + `
-		FROM answers` + post.BuildJoin("answers") + filter.BuildWhere()
+		FROM answers` + post.BuildJoin("answers")
 }
 
 func scanAnswer(row pgx.CollectableRow) (answerRow, error) {

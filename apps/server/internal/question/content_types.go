@@ -75,10 +75,7 @@ func (AnswerContentType) RefreshAggregates(ctx context.Context, tx pgx.Tx, chang
 
 // ExportRecords implements post.ContentType.
 func (AnswerContentType) ExportRecords(ctx context.Context, db database.Querier, viewer auth.Viewer) (any, error) {
-	var filter database.Filter
-	filter.Add("posts.author_id = " + filter.Bind(viewer.ID))
-	sql := buildAnswerQuery(&filter, auth.Viewer{}) + "ORDER BY posts.created_at"
-	answers, err := database.QueryRows(ctx, db, scanAnswer, sql, filter.Arguments...)
+	answers, err := database.QueryRows(ctx, db, scanAnswer, selectAnswersSQL+` WHERE posts.author_id = $1 ORDER BY posts.created_at`, viewer.ID)
 	if err != nil {
 		return nil, err
 	}

@@ -2,14 +2,12 @@ package question
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"rambla/internal/api"
-	"rambla/internal/apierror"
 	"rambla/internal/auth"
 	"rambla/internal/database"
 	"rambla/internal/pagination"
@@ -52,8 +50,11 @@ func buildListFilter(viewer auth.Viewer, params api.ListQuestionsParams) databas
 	var filter database.Filter
 	post.RequirePublic(&filter, viewer)
 	database.AddIfSet(&filter, "questions.topic =", params.Topic)
-	database.AddIfSet(&filter, "questions.status =", params.Status)
 	database.AddIfSet(&filter, "questions.city =", params.City)
+	if params.Status != nil {
+		// With "=", PostgreSQL would drop status from the ORDER BY of loadNewestPage.
+		filter.Add("questions.status = ANY(ARRAY[" + filter.Bind(*params.Status) + "])")
+	}
 	if params.Unanswered != nil && *params.Unanswered {
 		filter.Add("questions.is_unanswered")
 	}
@@ -69,8 +70,13 @@ func loadNewestPage(ctx context.Context, db database.Querier, viewer auth.Viewer
 	if page.After != nil {
 		filter.Add("(questions.created_at, questions.id) < (" + filter.Bind(page.After.Time) + ", " + filter.Bind(page.After.ID) + ")")
 	}
-	rows, err := database.QueryRows(ctx, db, scanQuestion,
-		selectQuestionsSQL+filter.BuildWhere()+"ORDER BY questions.created_at DESC, questions.id DESC"+page.BuildLimit(), filter.Arguments...)
+	sortColumns := "questions.created_at DESC, questions.id DESC"
+	if params.Status != nil {
+		// This selects an index that starts with status. Status correlates with age, so any other
+		// index reads every recent question before the first closed one.
+		sortColumns = "questions.status DESC, " + sortColumns
+	}
+	rows, err := database.QueryRows(ctx, db, scanQuestion, selectQuestionsSQL+filter.BuildWhere()+"ORDER BY "+sortColumns+page.BuildLimit(), filter.Arguments...)
 	if err != nil {
 		return api.QuestionPage{}, fmt.Errorf("list questions: %w", err)
 	}
@@ -81,23 +87,7 @@ func loadNewestPage(ctx context.Context, db database.Querier, viewer auth.Viewer
 }
 
 func loadQuestion(ctx context.Context, db database.Querier, viewer auth.Viewer, id uuid.UUID) (api.Question, error) {
-	var filter database.Filter
-	filter.Add("questions.id = " + filter.Bind(id))
-	post.RequireVisible(&filter, viewer)
-	rows, _ := db.Query(ctx, selectQuestionsSQL+filter.BuildWhere(), filter.Arguments...)
-	return collectRecord(rows, scanQuestion, api.PostTypeQuestion, id)
-}
-
-// collectRecord returns the only row of rows, or a 404.
-func collectRecord[Record any](rows pgx.Rows, scanRecord pgx.RowToFunc[Record], postType api.PostType, id uuid.UUID) (Record, error) {
-	record, err := pgx.CollectOneRow(rows, scanRecord)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return record, apierror.NewNotFound(string(postType), id)
-	}
-	if err != nil {
-		return record, fmt.Errorf("load %s %s: %w", postType, id, err)
-	}
-	return record, nil
+	return post.LoadRecord(ctx, db, viewer, api.PostTypeQuestion, id, selectQuestionsSQL, scanQuestion)
 }
 
 func scanQuestion(row pgx.CollectableRow) (api.Question, error) {

@@ -66,7 +66,7 @@ func NewHub(options Options) *Hub {
 func (h *Hub) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 	h.waitForListener(r.Context())
 	// No cookie authenticates a socket, so a page on another origin gets only a visitor's access.
-	connection, err := websocket.Accept(w, r, &websocket.AcceptOptions{InsecureSkipVerify: true})
+	connection, err := websocket.Accept(smallBufferHijacker{w}, r, &websocket.AcceptOptions{InsecureSkipVerify: true})
 	if err != nil {
 		return // Accept has written the error response.
 	}

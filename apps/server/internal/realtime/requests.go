@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/coder/websocket"
+	"golang.org/x/sync/errgroup"
 	"golang.org/x/time/rate"
 
 	"rambla/internal/api"
@@ -33,7 +34,12 @@ func (h *Hub) readRequests(client *socket) {
 		}
 		if !limiter.Allow() {
 			client.close(websocket.StatusPolicyViolation, "too many requests")
-		} else if err := h.replyToFrame(ctx, client, frame); err != nil {
+			continue
+		}
+		// A query grows its goroutine's stack several times over, and this goroutine is long-lived.
+		var handler errgroup.Group
+		handler.Go(func() error { return h.replyToFrame(ctx, client, frame) })
+		if err := handler.Wait(); err != nil {
 			h.options.Logger.ErrorContext(ctx, "socket request failed", "error", err)
 			client.close(websocket.StatusTryAgainLater, "a request failed")
 		}
