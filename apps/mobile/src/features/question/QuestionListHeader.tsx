@@ -43,6 +43,7 @@ export function QuestionListHeader(): ReactNode {
         {topicOptions.map(({ value: topic, label }) => (
           <Chip
             key={label}
+            role="radio"
             label={label}
             isSelected={topic === filters.topic}
             onPress={() => setFilters({ topic })}

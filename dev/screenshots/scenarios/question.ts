@@ -1,0 +1,118 @@
+import type { Page } from 'playwright-core';
+
+import {
+  applyModerationAction,
+  createAnswer,
+  createQuestion,
+  listAnswers,
+  listQuestions,
+} from '@/api/generated';
+
+import type { DemoContext } from '../../demo/context';
+import type { Scenario } from '../scenario';
+
+async function findQuestionId({ accounts }: DemoContext, titlePart: string): Promise<string> {
+  const { data } = await listQuestions({ client: accounts.member.client, query: { limit: 100 } });
+  return data.items.filter(({ title }) => title.includes(titlePart))[0].id;
+}
+
+function buildThreadPath(titlePart: string, suffix = ''): Scenario['path'] {
+  return async (context) => `/questions/${await findQuestionId(context, titlePart)}${suffix}`;
+}
+
+/** Creates a thread outside the default city, so that the other scenarios' lists do not show it. */
+async function createLongestThread({ accounts }: DemoContext): Promise<string> {
+  const repeatText = (length: number): string =>
+    'Apostille, translation and residency paperwork. '.repeat(70).slice(0, length);
+  const { data } = await createQuestion({
+    client: accounts.tom.client,
+    body: { title: repeatText(150), topic: 'neighborhoods', city: 'other' },
+  });
+  await createAnswer({
+    client: accounts.camila.client,
+    path: { id: data.id },
+    body: { body: `${'W'.repeat(99)} ${repeatText(2900)}` },
+  });
+  return data.id;
+}
+
+function clickButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'list', path: '/questions', account: 'member' },
+  { name: 'list-status', path: '/questions', interact: (page) => clickButton(page, 'Status') },
+  {
+    name: 'list-no-results',
+    path: '/questions',
+    async interact(page) {
+      await page.getByRole('searchbox').fill('xylophone');
+      await page.getByText('No results').waitFor();
+    },
+  },
+  { name: 'thread', path: buildThreadPath('bank account'), account: 'member' },
+  { name: 'thread-asker', path: buildThreadPath('guarantor'), account: 'member' },
+  { name: 'thread-empty-signed-out', path: buildThreadPath('pediatricians') },
+  {
+    name: 'thread-composing',
+    path: buildThreadPath('Malvín'),
+    account: 'resident',
+    interact: (page) =>
+      page
+        .getByLabel('Your answer')
+        .fill(
+          'We raised two kids in Malvín. Walk the block at night before you sign, and ask which way the windows face.',
+        ),
+  },
+  { name: 'thread-closed', path: buildThreadPath('heat a flat'), account: 'member' },
+  { name: 'thread-banned', path: buildThreadPath('inscribir'), account: 'banned' },
+  {
+    name: 'thread-longest',
+    path: async (context) => `/questions/${await createLongestThread(context)}`,
+    account: 'tom',
+  },
+  {
+    name: 'thread-hidden',
+    account: 'tom',
+    async path(context) {
+      const targetId = await createLongestThread(context);
+      await applyModerationAction({
+        client: context.accounts.moderator.client,
+        body: { action: 'hide', targetId, reason: 'spam' },
+      });
+      return `/questions/${targetId}`;
+    },
+  },
+  {
+    name: 'thread-delete',
+    path: buildThreadPath('bank account'),
+    account: 'tom',
+    async interact(page) {
+      await clickButton(page, 'More options');
+      await clickButton(page, 'Delete');
+    },
+  },
+  { name: 'ask', path: '/questions/new', account: 'member' },
+  {
+    name: 'ask-similar',
+    path: '/questions/new?topic=banks&title=Opening a bank account with a passport',
+    account: 'member',
+  },
+  {
+    name: 'ask-errors',
+    path: '/questions/new?title=Help',
+    account: 'member',
+    interact: (page) => clickButton(page, 'Post question'),
+  },
+  { name: 'edit', path: buildThreadPath('guarantor', '/edit'), account: 'member' },
+  {
+    name: 'edit-answer',
+    account: 'resident',
+    async path(context) {
+      const path = { id: await findQuestionId(context, 'bank account') };
+      const { data } = await listAnswers({ client: context.accounts.resident.client, path });
+      return `/answers/${data.items[0].id}/edit`;
+    },
+  },
+];
