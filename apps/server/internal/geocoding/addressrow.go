@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"errors"
 	"fmt"
+	"regexp"
 	"slices"
 	"strconv"
 	"strings"
@@ -36,6 +37,9 @@ const (
 	unnamedStreetMarker = "_SN_"
 )
 
+// formattedIntegerPattern matches "1.234" and "1234.0", as spreadsheets and data frames write them.
+var formattedIntegerPattern = regexp.MustCompile(`^(\d+)(?:[.,\pZ](\d{3})|[.,]00?)$`)
+
 var errIncompleteRow = errors.New("row has no street name or no coordinates")
 
 type rowParser struct {
@@ -46,9 +50,12 @@ type rowParser struct {
 }
 
 func newRowParser(header []string) (*rowParser, error) {
+	if slices.ContainsFunc(header, func(field string) bool { return strings.Contains(strings.TrimSpace(field), "\r") }) {
+		return nil, errors.New("header has a CR character; expected a CSV file with LF or CRLF line ends")
+	}
 	parser := &rowParser{fieldCount: len(header), departments: map[string]string{}}
 	for column, name := range columnNames {
-		hasName := func(field string) bool { return strings.EqualFold(strings.TrimSpace(field), name) }
+		hasName := func(field string) bool { return buildNameKey(field) == buildNameKey(name) }
 		index := slices.IndexFunc(header, hasName)
 		if index < 0 {
 			return nil, fmt.Errorf("header has no column %q; expected a CSV file whose first row names %s", name, strings.Join(columnNames[:], ", "))
@@ -98,6 +105,9 @@ func decodeField(field string) string {
 }
 
 func parseDegrees(column int, text string, minimum, maximum float64) (float32, error) {
+	if text == "" {
+		return 0, fmt.Errorf("%s is absent, although the other coordinate is present", columnNames[column])
+	}
 	degrees, err := strconv.ParseFloat(strings.Replace(text, ",", ".", 1), 64)
 	if err != nil {
 		return 0, fmt.Errorf("%s %.40q is not a number", columnNames[column], text)
@@ -109,7 +119,10 @@ func parseDegrees(column int, text string, minimum, maximum float64) (float32, e
 }
 
 func parseDoorNumber(text string) (int32, error) {
-	number, err := strconv.ParseInt(cmp.Or(strings.TrimSuffix(text, ".0"), "0"), 10, 32)
+	number, err := strconv.Atoi(cmp.Or(text, "0"))
+	if err != nil {
+		number, err = strconv.Atoi(formattedIntegerPattern.ReplaceAllString(text, "$1$2"))
+	}
 	if err != nil || number < 0 || number > maxDoorNumber {
 		return 0, fmt.Errorf("%s %.40q is not an integer from 0 to %d", columnNames[columnDoorNumber], text, maxDoorNumber)
 	}

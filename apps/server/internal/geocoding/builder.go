@@ -71,8 +71,10 @@ func (b *gazetteerBuilder) addNames(target *feature, names []string) {
 func (b *gazetteerBuilder) addArea(target *feature, names []string) {
 	b.addNames(target, names)
 	for _, name := range names {
-		key := buildNameKey(name)
-		b.areasByKey[key] = append(b.areasByKey[key], area{target.town.department, target})
+		// An imported locality can be mere punctuation.
+		if key := buildNameKey(name); key != "" {
+			b.areasByKey[key] = append(b.areasByKey[key], area{target.town.department, target})
+		}
 	}
 }
 

@@ -16,6 +16,8 @@ import (
 //go:embed data/*.csv
 var bundledTables embed.FS
 
+const minMetersPerDoorNumber = 0.2
+
 // bundledRow is a row of any bundled table.
 type bundledRow struct {
 	// names has the label, then the aliases.
@@ -109,7 +111,12 @@ func fillPath(anchors []door) []door {
 	var doors []door
 	for index, end := range anchors {
 		start := anchors[max(index-1, 0)]
-		stepCount := int(start.measureDistance(end.point) / outlineSpacing)
+		distance := start.measureDistance(end.point)
+		stepCount := int(distance / outlineSpacing)
+		// Where the numbering jumps, as Benito Blanco's does from 1300 to 3200, no door lies between.
+		if distance < minMetersPerDoorNumber*float64(end.number-start.number) {
+			stepCount = 0
+		}
 		for step := 1; step < stepCount; step++ {
 			fraction := float64(step) / float64(stepCount)
 			number := start.number + int32(math.Round(float64(end.number-start.number)*fraction))

@@ -84,6 +84,7 @@ func TestResultStatesItsPrecision(t *testing.T) {
 		"Av. Brasil y Libertad":         api.GeocodePrecisionIntersection,
 		"Av. Brasil":                    api.GeocodePrecisionStreet,
 		"Av. Brasil 99999":              api.GeocodePrecisionStreet,
+		"Benito Blanco 2268":            api.GeocodePrecisionStreet,
 		"Av. Brasil al 2800":            api.GeocodePrecisionStreet,
 		"Av. Brasil y Sarandí":          api.GeocodePrecisionStreet,
 		"Pocitos":                       api.GeocodePrecisionNeighborhood,

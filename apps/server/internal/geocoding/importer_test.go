@@ -103,6 +103,12 @@ func TestImportedDoorsGiveTheExpectedLocation(t *testing.T) {
 	}
 }
 
+func TestSpellingsOfOneStreetAreMerged(t *testing.T) {
+	server := startWithImport(t, strings.Replace(montevideoFile, "GLICINAS", "Glicinas.", 1))
+
+	requireWithinMeters(t, 2, geo.Point{Lat: -34.9011, Lng: -56.1522}, requireBestResult(t, server, "Glicinas 250"))
+}
+
 func TestLotNumbersAreNotInterpolated(t *testing.T) {
 	result := requireBestResult(t, startWithImport(t, paysanduFile), "Zubizarreta 20, Paysandú")
 
@@ -160,6 +166,8 @@ func TestEverySavedFormOfAFileImportsTheSameRows(t *testing.T) {
 		"gzip":                          compressText(t, montevideoFile),
 		"CRLF and blank rows":           strings.ReplaceAll(montevideoFile, "\n", "\r\n,,,\r\n"),
 		"semicolons and decimal commas": strings.NewReplacer(",", ";", ".", ",").Replace(montevideoFile),
+		"formatted door numbers":        strings.NewReplacer("1100", "1.100", "300", "300.0").Replace(montevideoFile),
+		"header with spaces":            strings.Replace(montevideoFile, "nombre_via", "Nombre vía", 1),
 		"padded uppercase fields":       strings.ToUpper(strings.ReplaceAll(montevideoFile, ",", " , ")),
 	} {
 		require.NoError(t, importContents(t, server, content), name)
@@ -175,6 +183,7 @@ func TestBadFileIsRefusedWithItsLineAndCause(t *testing.T) {
 		`line 1: file is empty`:                            "",
 		`line 1: header has no column "num_puerta"`:        replaceText("num_puerta", "numero"),
 		`line 1: header has column "latitud" twice`:        replaceText("nombre_inmueble", "latitud"),
+		`line 1: header has a CR character`:                strings.ReplaceAll(montevideoFile, "\n", "\r"),
 		`no row after the header`:                          header,
 		`line 5: latitud "south" is not a number`:          replaceText("-34.9002", "south"),
 		`line 5: latitud "34.9002" is outside Uruguay`:     replaceText("-34.9002", "34.9002"),
