@@ -13,6 +13,7 @@ import { Row } from '@/components/Stack';
 import { sizes } from '@/theme/tokens';
 
 import { ErrorText } from './FieldFrame';
+import { KeyboardClearanceContext } from './keyboardClearance';
 import type { FormStatus } from './useApiForm';
 
 /** Room under the focused field for its hint or error. */
@@ -37,6 +38,7 @@ export function FormLayout({
 }: FormLayoutProps): ReactNode {
   const { t } = useTranslation();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [extraClearance, setExtraClearance] = useState(0);
 
   function confirmDiscard(): void {
     confirmAction({
@@ -62,7 +64,7 @@ export function FormLayout({
       <OfflineBar />
       <KeyboardAwareScrollView
         style={{ flex: 1 }}
-        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        bottomOffset={footerHeight + FIELD_CLEARANCE + extraClearance}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           padding: sizes.pageGutter,
@@ -78,7 +80,7 @@ export function FormLayout({
             action={{ label: t('form.discardDraft'), onPress: confirmDiscard }}
           />
         )}
-        {children}
+        <KeyboardClearanceContext value={setExtraClearance}>{children}</KeyboardClearanceContext>
       </KeyboardAwareScrollView>
       <Footer onHeightChange={setFooterHeight}>
         {status.errorMessage ? <ErrorText message={status.errorMessage} /> : null}

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard } from 'react-native';
+import { ActivityIndicator, Keyboard, useWindowDimensions } from 'react-native';
 
 import type { City, GeocodeResult } from '@/api/generated';
 import { Icon } from '@/components/Icon';
@@ -9,6 +9,7 @@ import { Input } from '@/components/Input';
 import { Column } from '@/components/Stack';
 import { PinPicker } from '@/features/map/PinPicker';
 import { FieldFrame, type FieldProps, getFieldError } from '@/forms/FieldFrame';
+import { KeyboardClearanceContext } from '@/forms/keyboardClearance';
 import { formatCounter } from '@/forms/TextField';
 import type { Coordinates } from '@/services/map';
 import { useColors } from '@/theme/useColors';
@@ -19,8 +20,14 @@ import {
   type AddressValue,
   buildGeocodedPin,
   completeAddressText,
+  shouldReplacePin,
 } from './addressValue';
 import { type GeocodeState, useGeocodeResults } from './useGeocodeResults';
+
+/** Three suggestions. */
+const SUGGESTIONS_HEIGHT = 140;
+/** What the keyboard, the bars and the input take, so that a short screen keeps the input in view. */
+const RESERVED_HEIGHT = 600;
 
 interface AddressFieldProps extends FieldProps<AddressValue> {
   /** Preferred for a street name that several towns have. It also centers the empty map. */
@@ -39,7 +46,7 @@ function describePin(
     return t(`precision.${pin.precision}`, { neighborhood: pin.neighborhood });
   }
   if (pin) {
-    return t(`pin.${pin.source}`);
+    return results.length > 0 ? t('pin.kept') : t(`pin.${pin.source}`);
   }
   if (status === 'success') {
     return results.length > 0 ? t('status.ambiguous') : t('status.unknown');
@@ -67,6 +74,8 @@ export function AddressField({
   const { field, label } = frameProps;
   const { text, pin } = field.state.value;
   const { t } = useTranslation('geocoding');
+  const setKeyboardClearance = use(KeyboardClearanceContext);
+  const spareHeight = Math.max(useWindowDimensions().height - RESERVED_HEIGHT, 0);
   const [isSuggesting, setIsSuggesting] = useState(false);
   // The map keeps the previous pin during a search, so that it does not zoom out at each keystroke.
   const [previousPin, setPreviousPin] = useState(pin);
@@ -76,10 +85,11 @@ export function AddressField({
 
   const geocoding = useGeocodeResults(text, { city: preferredCity, enabled: isSuggesting || !pin });
   const { results, status } = geocoding;
-  const certainMatch = status === 'success' && results[0]?.partial === false ? results[0] : null;
+  const bestMatch = status === 'success' ? results.at(0) : undefined;
   const visiblePin = pin ?? (status === 'loading' ? previousPin : null);
+  const keptPin = pin?.source === 'geocoder' ? null : pin;
   // The only result needs no tap once it has set the pin.
-  const isResolved = results.length === 1 && !results[0].partial && pin?.source !== 'user';
+  const isResolved = results.length === 1 && !results[0].partial && !keptPin;
 
   function applyMatch(match: GeocodeResult, newText: string): void {
     setLastMatch({ city: match.city, preferredCity });
@@ -87,15 +97,15 @@ export function AddressField({
     onMatch?.(match);
   }
 
-  const applyCertainMatch = useEffectEvent((match: GeocodeResult) => applyMatch(match, text));
+  const applyBestMatch = useEffectEvent((match: GeocodeResult) => applyMatch(match, text));
   useEffect(() => {
-    if (certainMatch && !pin) applyCertainMatch(certainMatch);
-  }, [certainMatch, pin]);
+    if (bestMatch && shouldReplacePin(pin, bestMatch)) applyBestMatch(bestMatch);
+  }, [bestMatch, pin]);
 
   function changeText(newText: string): void {
     setIsSuggesting(true);
     setPreviousPin(visiblePin);
-    field.handleChange({ text: newText, pin: pin?.source === 'user' ? pin : null });
+    field.handleChange({ text: newText, pin: keptPin });
   }
 
   function selectSuggestion(match: GeocodeResult): void {
@@ -122,7 +132,9 @@ export function AddressField({
           enterKeyHint="done"
           isInvalid={Boolean(getFieldError(field))}
           onChangeText={changeText}
-          onSubmitEditing={() => setIsSuggesting(false)}
+          onFocus={() => setKeyboardClearance(Math.min(SUGGESTIONS_HEIGHT, spareHeight))}
+          onBlur={() => setKeyboardClearance(0)}
+          onEndEditing={() => setIsSuggesting(false)}
           trailing={<StatusIcon hasPin={pin !== null} isLoading={status === 'loading'} />}
         />
       </FieldFrame>

@@ -1,13 +1,16 @@
 import type { FieldError, GeocodeResult } from '@/api/generated';
 import type { Coordinates } from '@/services/map';
 
+/** About 300 m. */
+const MAX_ADJUSTMENT_DEGREES = 0.003;
+
 /** The form value of an `AddressField`. */
 export interface AddressValue {
   text: string;
   pin: AddressPin | null;
 }
 
-/** Editing the text discards a pin unless the user has placed it. */
+/** A `record` pin comes from the post being edited, and may have been placed by hand. */
 export type AddressPin = Coordinates &
   (
     | { source: 'user' | 'record' }
@@ -40,6 +43,14 @@ export function findAddressErrors({ text, pin }: AddressValue): FieldError[] {
 
 export function buildGeocodedPin({ lat, lng, precision, neighborhood }: GeocodeResult): AddressPin {
   return { lat, lng, precision, neighborhood, source: 'geocoder' };
+}
+
+/** Whether `match` sets the pin without a tap. A saved pin gives way only to a door or a corner elsewhere. */
+export function shouldReplacePin(pin: AddressPin | null, match: GeocodeResult): boolean {
+  if (match.partial) return false;
+  if (pin?.source !== 'record') return pin === null;
+  const isExact = match.precision === 'address' || match.precision === 'intersection';
+  return isExact && Math.hypot(pin.lat - match.lat, pin.lng - match.lng) > MAX_ADJUSTMENT_DEGREES;
 }
 
 /** A suggestion completes the text, unless that would drop a number, such as the apartment's. */
