@@ -46,8 +46,8 @@ async function filterThreeRentalsByPrice() {
   await launchApp({ path: '/listings' });
   await expectListedPrices(['$U 30,000', 'US$ 1,200', 'US$ 700']);
   await pressControl('Filters');
-  await fillField('From', '500');
-  await fillField('To', '1,000');
+  await fillField('Minimum price', '500');
+  await fillField('Maximum price', '1,000');
   await pressControl('Show 1 home');
 }
 

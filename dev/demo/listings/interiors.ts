@@ -131,11 +131,10 @@ export function drawStudy(palette: Palette): string[] {
   return [
     drawEmptyRoom(palette),
     drawCityWindow(52, palette),
-    drawRect([14, 140, 10, 84], colors.wood, 4),
-    drawRect([22, 176, 164, 34], colors.cream, 8),
-    drawRect([28, 162, 42, 18], colors.white, 8),
-    drawRect([72, 170, 118, 42], main, 10),
-    strokePath('M180 214v10', colors.wood, 6),
+    drawRect([42, 178, 158, 28], colors.white, 8),
+    drawRect([48, 163, 40, 17], accent, 8),
+    drawRect([92, 172, 110, 34], main, 10),
+    strokePath('M40 156v68M40 208h164M204 186v38', colors.wood, 7),
     repeatShape(6, (index) =>
       drawRect(
         [250 + index * 12, 62 + (index % 3) * 5, 10, 30 - (index % 3) * 5],

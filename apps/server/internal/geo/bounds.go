@@ -44,6 +44,18 @@ func (b Bounds) String() string {
 	return strings.Join(parts, ",")
 }
 
+func (b Bounds) measureLongerSide() float64 {
+	return max(b.North-b.South, b.East-b.West)
+}
+
+func (b Bounds) intersects(other Bounds) bool {
+	return b.South <= other.North && other.South <= b.North && b.West <= other.East && other.West <= b.East
+}
+
+func (b Bounds) extendTo(other Bounds) Bounds {
+	return Bounds{min(b.South, other.South), min(b.West, other.West), max(b.North, other.North), max(b.East, other.East)}
+}
+
 // isOrderedWithin is false if low or high is NaN.
 func isOrderedWithin(low, high, limit float64) bool {
 	return -limit <= low && low <= high && high <= limit

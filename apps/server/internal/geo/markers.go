@@ -28,7 +28,8 @@ type MarkerSource struct {
 }
 
 // LoadMarkers groups every row that matches filter into the cells of a grid over bounds, or over
-// the matches if bounds is nil. A cell with one match is a pin and a cell with more is a cluster.
+// the matches if bounds is nil, and merges the cells whose markers would overlap. A group with one
+// match is a pin and a group with more is a cluster.
 // filter must hold the visibility and area conditions, and may refer to the posts table.
 func LoadMarkers(ctx context.Context, db database.Querier, filter *database.Filter, bounds *Bounds, source MarkerSource) (api.MapMarkers, error) {
 	fromSQL := " FROM " + source.Table + " JOIN posts ON posts.id = " + source.Table + ".id" + filter.BuildWhere()
@@ -48,11 +49,11 @@ func LoadMarkers(ctx context.Context, db database.Querier, filter *database.Filt
 		%s GROUP BY floor(lat / %[5]s), floor(lng / %[5]s) ORDER BY min(lat), min(lng)`,
 		source.qualifyColumn(source.TitleColumn), source.qualifyColumn(source.PriceColumn), source.qualifyColumn(source.CurrencyColumn),
 		fromSQL, filter.Bind(chooseCellDegrees(*bounds)))
-	cells, err := database.QueryRows(ctx, db, scanCell, sql, filter.Arguments...)
+	groups, err := database.QueryRows(ctx, db, scanGroup, sql, filter.Arguments...)
 	if err != nil {
 		return api.MapMarkers{}, fmt.Errorf("load markers of %s: %w", source.Table, err)
 	}
-	return buildMarkers(cells), nil
+	return buildMarkers(mergeOverlapping(groups, *bounds)), nil
 }
 
 func (s MarkerSource) qualifyColumn(column string) string {
@@ -64,32 +65,24 @@ func (s MarkerSource) qualifyColumn(column string) string {
 
 // chooseCellDegrees returns a power of two, so that the grid stays the same while a map is panned.
 func chooseCellDegrees(bounds Bounds) float64 {
-	longerSide := max(bounds.North-bounds.South, bounds.East-bounds.West)
-	return math.Exp2(math.Ceil(math.Log2(max(longerSide/maxCellsPerSide, minCellDegrees))))
+	return math.Exp2(math.Ceil(math.Log2(max(bounds.measureLongerSide()/maxCellsPerSide, minCellDegrees))))
 }
 
-type cell struct {
-	count  int
-	extent Bounds
-	// pin is at the centroid of the matches. Its other fields are meaningful only if count is 1.
-	pin api.MapPin
+func scanGroup(row pgx.CollectableRow) (group, error) {
+	var g group
+	err := row.Scan(&g.count, &g.pin.Lat, &g.pin.Lng, &g.extent.South, &g.extent.West, &g.extent.North, &g.extent.East,
+		&g.pin.ID, &g.pin.Title, &g.pin.Price, &g.pin.Currency)
+	return g, err
 }
 
-func scanCell(row pgx.CollectableRow) (cell, error) {
-	var c cell
-	err := row.Scan(&c.count, &c.pin.Lat, &c.pin.Lng, &c.extent.South, &c.extent.West, &c.extent.North, &c.extent.East,
-		&c.pin.ID, &c.pin.Title, &c.pin.Price, &c.pin.Currency)
-	return c, err
-}
-
-func buildMarkers(cells []cell) api.MapMarkers {
+func buildMarkers(groups []group) api.MapMarkers {
 	markers := api.MapMarkers{Pins: []api.MapPin{}, Clusters: []api.MapCluster{}}
-	for _, c := range cells {
-		markers.Total += c.count
-		if c.count == 1 {
-			markers.Pins = append(markers.Pins, c.pin)
+	for _, g := range groups {
+		markers.Total += g.count
+		if g.count == 1 {
+			markers.Pins = append(markers.Pins, g.pin)
 		} else {
-			markers.Clusters = append(markers.Clusters, api.MapCluster{Lat: c.pin.Lat, Lng: c.pin.Lng, Count: c.count, Bounds: c.extent.String()})
+			markers.Clusters = append(markers.Clusters, api.MapCluster{Lat: g.pin.Lat, Lng: g.pin.Lng, Count: g.count, Bounds: g.extent.String()})
 		}
 	}
 	return markers

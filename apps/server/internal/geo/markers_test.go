@@ -62,3 +62,21 @@ func TestCoincidentMatchesAreOneCluster(t *testing.T) {
 func TestNoMatchesGiveNoMarkers(t *testing.T) {
 	require.Equal(t, api.MapMarkers{Pins: []api.MapPin{}, Clusters: []api.MapCluster{}}, loadMarkers(t, createRecords(t), nil))
 }
+
+func TestOverlappingMarkersMergeAcrossACellEdge(t *testing.T) {
+	db := createRecords(t, geo.Point{Lat: -34.9, Lng: -56.001}, geo.Point{Lat: -34.9, Lng: -55.999})
+	markers := loadMarkers(t, db, &geo.Bounds{South: -35, West: -56.1, North: -34.8, East: -55.9})
+	require.Empty(t, markers.Pins)
+	require.Len(t, markers.Clusters, 1)
+	require.InDelta(t, -56, markers.Clusters[0].Lng, 1e-9)
+}
+
+func TestCrowdedMapKeepsManyMarkersAtEveryZoom(t *testing.T) {
+	db := createRecords(t, generatePoints(600)...)
+	for span := 0.02; span < 0.04; span += 0.001 {
+		markers := loadMarkers(t, db, &geo.Bounds{
+			South: montevideo.Lat - span, West: montevideo.Lng - span, North: montevideo.Lat + span, East: montevideo.Lng + span,
+		})
+		require.GreaterOrEqual(t, len(markers.Pins)+len(markers.Clusters), 16, "span %v", span)
+	}
+}

@@ -4,8 +4,6 @@ import (
 	"cmp"
 	"strings"
 
-	"github.com/oapi-codegen/nullable"
-
 	"rambla/internal/api"
 	"rambla/internal/apierror"
 	"rambla/internal/contact"
@@ -33,14 +31,14 @@ func applyInput(listing api.Listing, input api.ListingInput) (api.Listing, error
 }
 
 func mergeFields(listing *api.Listing, input api.ListingInput) {
-	mergeValue(&listing.Status, (*api.ListingStatus)(input.Status))
-	mergeValue(&listing.CommonExpensesCurrency, input.CommonExpensesCurrency)
-	mergeValue(&listing.AcceptedGuarantees, input.AcceptedGuarantees)
-	mergeValue(&listing.Furnished, input.Furnished)
-	mergeValue(&listing.PetsAllowed, input.PetsAllowed)
-	mergeValue(&listing.Neighborhood, input.Neighborhood)
-	mergeValue(&listing.Address, input.Address)
-	mergeValue(&listing.PhotoKeys, input.PhotoKeys)
+	database.MergeValue(&listing.Status, (*api.ListingStatus)(input.Status))
+	database.MergeValue(&listing.CommonExpensesCurrency, input.CommonExpensesCurrency)
+	database.MergeValue(&listing.AcceptedGuarantees, input.AcceptedGuarantees)
+	database.MergeValue(&listing.Furnished, input.Furnished)
+	database.MergeValue(&listing.PetsAllowed, input.PetsAllowed)
+	database.MergeValue(&listing.Neighborhood, input.Neighborhood)
+	database.MergeValue(&listing.Address, input.Address)
+	database.MergeValue(&listing.PhotoKeys, input.PhotoKeys)
 
 	listing.DealType = cmp.Or(input.DealType, listing.DealType)
 	listing.Kind = cmp.Or(input.Kind, listing.Kind)
@@ -49,28 +47,16 @@ func mergeFields(listing *api.Listing, input api.ListingInput) {
 	listing.City = cmp.Or(input.City, listing.City)
 	listing.Description = cmp.Or(input.Description, listing.Description)
 
-	mergeNullable(&listing.Price, input.Price)
-	mergeNullable(&listing.CommonExpenses, input.CommonExpenses)
-	mergeNullable(&listing.LeaseTerm, input.LeaseTerm)
-	mergeNullable(&listing.Bedrooms, input.Bedrooms)
-	mergeNullable(&listing.Bathrooms, input.Bathrooms)
-	mergeNullable(&listing.AreaM2, input.AreaM2)
-	mergeNullable(&listing.Lat, input.Lat)
-	mergeNullable(&listing.Lng, input.Lng)
-	mergeNullable(&listing.ContactPhone, input.ContactPhone)
-	mergeNullable(&listing.ContactEmail, input.ContactEmail)
-}
-
-func mergeValue[T any](target, value *T) {
-	if value != nil {
-		*target = *value
-	}
-}
-
-func mergeNullable[T any](target **T, field nullable.Nullable[T]) {
-	if field.IsSpecified() {
-		*target = database.ToPointer(field)
-	}
+	database.MergeNullable(&listing.Price, input.Price)
+	database.MergeNullable(&listing.CommonExpenses, input.CommonExpenses)
+	database.MergeNullable(&listing.LeaseTerm, input.LeaseTerm)
+	database.MergeNullable(&listing.Bedrooms, input.Bedrooms)
+	database.MergeNullable(&listing.Bathrooms, input.Bathrooms)
+	database.MergeNullable(&listing.AreaM2, input.AreaM2)
+	database.MergeNullable(&listing.Lat, input.Lat)
+	database.MergeNullable(&listing.Lng, input.Lng)
+	database.MergeNullable(&listing.ContactPhone, input.ContactPhone)
+	database.MergeNullable(&listing.ContactEmail, input.ContactEmail)
 }
 
 // normalizeLeaseFields gives a rental its default price period, and removes a sale's lease fields.

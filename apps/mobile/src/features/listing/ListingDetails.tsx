@@ -48,7 +48,7 @@ function Heading({ listing }: { listing: Listing }): ReactNode {
         {formatTitle(listing, language)}
       </Text>
       {address ? (
-        <Text variant="caption" color="textMuted" selectable>
+        <Text variant="caption" color="textMuted" userSelect="text">
           {address}
         </Text>
       ) : null}
@@ -101,7 +101,7 @@ export function ListingDetails({ listing }: { listing: Listing }): ReactNode {
       {description ? (
         <Column gap={6} marginTop={4}>
           <SectionHeading>{t('detail.about')}</SectionHeading>
-          <GlossaryText text={description} selectable />
+          <GlossaryText text={description} userSelect="text" />
         </Column>
       ) : null}
       {lat !== undefined && lng !== undefined && (

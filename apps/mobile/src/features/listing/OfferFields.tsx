@@ -39,10 +39,15 @@ export function OfferFields({ form }: { form: Form<ListingValues> }): ReactNode 
         <form.Field name="leaseTerm">
           {(field) => (
             <ChoiceField
-              field={field}
+              field={{
+                state: field.state,
+                // Pressing the selected term clears it.
+                handleChange: (term) => field.handleChange(term === leaseTerm ? null : term),
+              }}
               label={t('fields.leaseTerm')}
               hint={leaseTerm ? t(`leaseTermHints.${leaseTerm}`) : undefined}
-              options={[...options.leaseTerms, { value: null, label: t('form.notStated') }]}
+              options={options.leaseTerms}
+              isOptional
             />
           )}
         </form.Field>

@@ -5,7 +5,7 @@ import { type GenericSchema, safeParse } from 'valibot';
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/ListRow';
-import { Row } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { FormField } from '@/forms/FieldFrame';
 
@@ -27,9 +27,14 @@ export function StepperRow({ field, icon, label, schema }: StepperRowProps): Rea
   return (
     <Row minHeight={56} paddingLeft={14} paddingRight={4}>
       <IconTile icon={icon} tone="listing" />
-      <Text weight="semibold" flex={1} marginLeft={12}>
-        {label}
-      </Text>
+      <Column flex={1} marginLeft={12}>
+        <Text weight="semibold">{label}</Text>
+        {value === null && (
+          <Text variant="caption" color="textMuted">
+            {t('form.notStated')}
+          </Text>
+        )}
+      </Column>
       <IconButton
         icon="minus-circle-outline"
         color="questionText"
@@ -37,14 +42,8 @@ export function StepperRow({ field, icon, label, schema }: StepperRowProps): Rea
         onPress={() => field.handleChange(value ? value - 1 : null)}
         {...(value === null && DISABLED_STYLE)}
       />
-      <Text
-        variant="cardTitle"
-        minWidth={24}
-        textAlign="center"
-        aria-live="polite"
-        aria-label={`${label}: ${value ?? t('form.notStated')}`}
-      >
-        {value ?? '–'}
+      <Text variant="cardTitle" minWidth={24} textAlign="center" aria-live="polite">
+        {value}
       </Text>
       <IconButton
         icon="plus-circle-outline"
