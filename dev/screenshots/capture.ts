@@ -39,7 +39,10 @@ function trackRequests(page: Page): () => Promise<void> {
     // A loading state holds its request open, so a pending request delays the capture only so long.
     while (Date.now() - lastActivityTime < (pendingCount > 0 ? IDLE_TIMEOUT_MS : IDLE_TIME_MS)) {
       await page.waitForTimeout(50);
-      await page.evaluate('new Promise((resolve) => requestIdleCallback(resolve))');
+      // After a click that draws no further frame, Chromium may never start an idle period.
+      await page.evaluate(
+        'new Promise((resolve) => requestIdleCallback(resolve, { timeout: 200 }))',
+      );
     }
   };
 }
