@@ -6,7 +6,6 @@ import (
 	"maps"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"rambla/internal/api"
@@ -36,14 +35,10 @@ func (h *Handler) ExportMyData(ctx context.Context, _ api.ExportMyDataRequestObj
 }
 
 func (h *Handler) collectExporters() map[string]Exporter {
-	exporters := map[string]Exporter{"blockedUserIds": exportBlockedIDs}
+	exporters := map[string]Exporter{}
 	maps.Copy(exporters, h.Exporters)
 	for postType, contentType := range h.Posts {
 		exporters[string(postType)] = contentType.ExportRecords
 	}
 	return exporters
-}
-
-func exportBlockedIDs(_ context.Context, _ database.Querier, viewer auth.Viewer) (any, error) {
-	return append([]uuid.UUID{}, viewer.BlockedIDs...), nil
 }

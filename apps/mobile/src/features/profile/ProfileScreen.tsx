@@ -11,6 +11,7 @@ import { ScrollPage } from '@/components/ScrollPage';
 import { Text } from '@/components/Text';
 import { ContactRow, useOperator } from '@/features/legal/operator';
 import { useLegalPages } from '@/features/legal/pages';
+import { AnswerCounts } from '@/features/question/AnswerCounts';
 import { useCurrentUser, useIsModerator } from '@/session/store';
 
 import { AccountGroup } from './AccountGroup';
@@ -73,6 +74,7 @@ export function ProfileScreen(): ReactNode {
       <ScrollPage key={user?.id}>
         {user ? <MemberCard user={user} /> : <VisitorCard />}
         {user?.banned && <Banner tone="danger" icon="cancel" message={t('common:errors.banned')} />}
+        {user && <AnswerCounts />}
         {user && <ActivityGroup />}
         <PreferencesGroup isSignedIn={user !== null} />
         {user && <AccountGroup user={user} />}
