@@ -4,7 +4,6 @@ package post
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -52,25 +51,34 @@ func Scan(row pgx.CollectableRow) (Post, error) {
 
 // Load returns a post that the viewer may open, or a 404.
 func Load(ctx context.Context, db database.Querier, viewer auth.Viewer, postType api.PostType, id uuid.UUID) (Post, error) {
+	return loadAfterBatch(ctx, db, &pgx.Batch{}, viewer, postType, id)
+}
+
+// loadAfterBatch runs the statements of batch and then Load's query, in one round trip.
+func loadAfterBatch(ctx context.Context, db database.Querier, batch *pgx.Batch, viewer auth.Viewer, postType api.PostType, id uuid.UUID) (Post, error) {
 	var filter database.Filter
 	filter.Add("posts.id = " + filter.Bind(id))
 	RequireVisible(&filter, viewer)
-	rows, _ := db.Query(ctx, "SELECT "+Columns+" FROM posts"+filter.BuildWhere(), filter.Arguments...)
-	found, err := pgx.CollectOneRow(rows, Scan)
-	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+	var found []Post
+	batch.Queue("SELECT "+Columns+" FROM posts"+filter.BuildWhere(), filter.Arguments...).Query(func(rows pgx.Rows) (err error) {
+		found, err = pgx.CollectRows(rows, Scan)
+		return err
+	})
+	if err := db.SendBatch(ctx, batch).Close(); err != nil {
 		return Post{}, fmt.Errorf("load %s %s: %w", postType, id, err)
 	}
-	if err != nil || (postType != AnyType && found.Type != postType) {
+	if len(found) == 0 || (postType != AnyType && found[0].Type != postType) {
 		return Post{}, apierror.NewNotFound(string(postType), id)
 	}
-	return found, nil
+	return found[0], nil
 }
+
+const lockRowSQL = `SELECT FROM posts WHERE id = (SELECT coalesce(parent_id, id) FROM posts WHERE id = $1) FOR NO KEY UPDATE`
 
 // LockRow takes the lock that orders all writes to a thread or to a provider: the parent's row if
 // the post has one. It checks neither visibility nor existence.
 func LockRow(ctx context.Context, tx pgx.Tx, id uuid.UUID) error {
-	_, err := tx.Exec(ctx, `SELECT FROM posts WHERE id = (SELECT coalesce(parent_id, id) FROM posts WHERE id = $1) FOR NO KEY UPDATE`, id)
-	if err != nil {
+	if _, err := tx.Exec(ctx, lockRowSQL, id); err != nil {
 		return fmt.Errorf("lock post %s: %w", id, err)
 	}
 	return nil
@@ -78,10 +86,9 @@ func LockRow(ctx context.Context, tx pgx.Tx, id uuid.UUID) error {
 
 // Lock is LockRow and then Load, for a transaction that changes the post, its children or its counters.
 func Lock(ctx context.Context, tx pgx.Tx, viewer auth.Viewer, postType api.PostType, id uuid.UUID) (Post, error) {
-	if err := LockRow(ctx, tx, id); err != nil {
-		return Post{}, err
-	}
-	return Load(ctx, tx, viewer, postType, id)
+	var batch pgx.Batch
+	batch.Queue(lockRowSQL, id)
+	return loadAfterBatch(ctx, tx, &batch, viewer, postType, id)
 }
 
 // LockOwned is Lock for an edit or a deletion. It returns a 403 unless the viewer owns the post.

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"rambla/internal/api"
+	"rambla/internal/post"
 	"rambla/internal/servertest"
 )
 
@@ -121,4 +122,19 @@ func TestAnswerCountsCoverPublicAnswers(t *testing.T) {
 	f.setHidden(f.createAnswer("C").ID, true)
 	counts := servertest.Decode[api.AnswerCounts](f.answerer.Get("/me/answer-counts"), http.StatusOK)
 	require.Equal(t, api.AnswerCounts{AnswerCount: 2, AcceptedCount: 1}, counts)
+}
+
+func TestAnswerThatWaitsForTheLockIsRefusedIfTheQuestionWasHiddenMeanwhile(t *testing.T) {
+	f := createFixture(t)
+	tx, err := f.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	require.NoError(t, registry.Hide(t.Context(), tx, post.Post{ID: f.question.ID, Type: api.PostTypeQuestion}, "spam"))
+	responses := make(chan *servertest.Response, 1)
+	go func() { responses <- f.postAnswer(f.answerer, "Yes.") }()
+	for isWaiting := false; !isWaiting && len(responses) == 0; {
+		require.NoError(t, f.Pool.QueryRow(t.Context(),
+			`SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')`).Scan(&isWaiting))
+	}
+	require.NoError(t, tx.Commit(t.Context()))
+	(<-responses).RequireStatus(http.StatusNotFound)
 }
