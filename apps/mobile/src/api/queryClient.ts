@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { onlineManager, QueryClient } from '@tanstack/react-query';
 import {
+  type Persister,
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
@@ -33,10 +34,11 @@ export const queryClient = new QueryClient({
   },
 });
 
-let unsubscribePersister: (() => void) | undefined;
+let activePersistence: { persister: Persister; unsubscribe(): void } | undefined;
 
 export function stopCachePersistence(): void {
-  unsubscribePersister?.();
+  activePersistence?.unsubscribe();
+  activePersistence = undefined;
 }
 
 export function buildCacheKey(session: Session | null): string {
@@ -50,12 +52,14 @@ export async function switchQueryCache(session: Session | null): Promise<void> {
   const key = buildCacheKey(session);
   // A throttled write or a slow read can finish after the next account change.
   const isCurrentAccount = (): boolean => key === buildCacheKey(getSession());
+  const isWritable = (): boolean =>
+    isCurrentAccount() && activePersistence?.persister === persister;
   const persister = createAsyncStoragePersister({
     key,
     serialize: serializeCache,
     storage: {
       getItem: () => AsyncStorage.getItem(key).then((value) => (isCurrentAccount() ? value : null)),
-      setItem: (_, value) => (isCurrentAccount() ? AsyncStorage.setItem(key, value) : undefined),
+      setItem: (_, value) => (isWritable() ? AsyncStorage.setItem(key, value) : undefined),
       removeItem: () => AsyncStorage.removeItem(key),
     },
   });
@@ -64,9 +68,10 @@ export async function switchQueryCache(session: Session | null): Promise<void> {
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
   if (isCurrentAccount()) {
     stopCachePersistence();
-    unsubscribePersister = persistQueryClientSubscribe({
+    const unsubscribe = persistQueryClientSubscribe({
       ...options,
       dehydrateOptions: { shouldDehydrateQuery: isPersistable },
     });
+    activePersistence = { persister, unsubscribe };
   }
 }
