@@ -2,6 +2,12 @@ import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
   { name: 'member', path: '/', account: 'member' },
+  {
+    name: 'nearby',
+    path: '/',
+    account: 'tom',
+    prepare: (page) => page.addInitScript("localStorage.setItem('dev/location', 'granted')"),
+  },
   { name: 'visitor', path: '/' },
   {
     name: 'news',

@@ -32,10 +32,9 @@ interface ChecklistSummary {
 
 export function useChecklistSummary(checklist: Guide[]): ChecklistSummary {
   const arrival = useArrival();
-  const steps = listStepsByPriority(
-    checklist,
-    arrival !== undefined && arrival.monthsSinceArrival > 0,
-  );
+  // During the arrival month, the trip may still be ahead.
+  const hasArrived = arrival !== undefined && arrival.monthsSinceArrival > 0;
+  const steps = listStepsByPriority(checklist, hasArrived);
   const step = useChecklistStore((state) => steps.find(({ id }) => !isStepCompleted(state, id)));
   const guide = step && checklist.find((candidate) => candidate.steps.includes(step));
   return {

@@ -33,6 +33,7 @@ export function GuideRow({ guide, isExpanded, onPress }: GuideRowProps): ReactNo
   const { completedCount, stepCount } = useGuideProgress(guide);
   const isExpandable = isExpanded !== undefined;
   const expansionIcon = isExpanded ? 'chevron-up' : 'chevron-down';
+  const progressColor = completedCount === stepCount ? 'successText' : 'guideText';
   const progressText =
     completedCount > 0
       ? t('progress', { completedCount, count: stepCount })
@@ -56,7 +57,7 @@ export function GuideRow({ guide, isExpanded, onPress }: GuideRowProps): ReactNo
       <Column flex={1} gap={2}>
         <Text variant="cardTitle">{guide.title}</Text>
         {!isExpandable && guide.summary ? (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Text variant="caption" color="textMuted" numberOfLines={3}>
             {guide.summary}
           </Text>
         ) : null}
@@ -64,7 +65,7 @@ export function GuideRow({ guide, isExpanded, onPress }: GuideRowProps): ReactNo
           <Text
             variant="caption"
             weight="semibold"
-            color={completedCount > 0 ? 'guideText' : 'textMuted'}
+            color={completedCount > 0 ? progressColor : 'textMuted'}
           >
             {progressText}
           </Text>

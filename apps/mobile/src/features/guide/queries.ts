@@ -37,7 +37,7 @@ const draftGuidesOptions = queryOptions({
 
 /** Downloads every published guide at launch, whichever screen opens, so that all read offline. */
 export function useGuidePrefetch(): void {
-  useQuery({ ...publishedGuidesOptions, notifyOnChangeProps: [] });
+  useQuery({ ...publishedGuidesOptions, refetchOnMount: 'always', notifyOnChangeProps: [] });
 }
 
 function useLocalizer(): (guides: Guide[]) => Guide[] {

@@ -3,8 +3,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type City, listNews, type NewsItem } from '@/api/generated';
-import { getNewsItemQueryKey, listNewsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
-import { seedQuery } from '@/api/seedQuery';
+import { listNewsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { usePagedQuery } from '@/api/usePagedQuery';
 import { Card, TouchableCard } from '@/components/Card';
 import { Chip, ChipRow } from '@/components/Chip';
@@ -34,11 +33,7 @@ const NewsCard = memo(function NewsCard({ record, isFeatured }: NewsCardProps): 
   const language = useLanguage();
   const item = localizeNewsItem(record, language);
   const age = formatAge(item.publishedAt, language);
-
-  function openItem(): void {
-    seedQuery(getNewsItemQueryKey({ path: { id: record.id } }), record);
-    router.push(`/news/${record.id}`);
-  }
+  const openItem = (): void => router.push(`/news/${item.id}`);
 
   if (!isFeatured) {
     return (
@@ -52,8 +47,8 @@ const NewsCard = memo(function NewsCard({ record, isFeatured }: NewsCardProps): 
       {item.imageKey ? <Photo photoKey={item.imageKey} size="card" aspectRatio={16 / 9} /> : null}
       <Column gap={6} padding={14}>
         <Text variant="price">{item.headline}</Text>
-        <Text color="textMuted" numberOfLines={2}>
-          {item.body}
+        <Text color="textMuted" numberOfLines={3}>
+          {item.body.split('\n')[0]}
         </Text>
         <NewsByline item={item} dateText={age} />
       </Column>
