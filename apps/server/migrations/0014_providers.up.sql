@@ -15,14 +15,16 @@ CREATE TABLE providers (
     -- Set while the provider is trusted.
     verified_at  timestamptz,
     rating_avg   double precision,
+    -- Puts unrated providers last.
+    rating_order double precision NOT NULL GENERATED ALWAYS AS (coalesce(rating_avg, 0)) STORED,
     rating_count integer NOT NULL DEFAULT 0,
     star_counts  integer[] NOT NULL DEFAULT '{0,0,0,0,0}',
     created_at   timestamptz NOT NULL DEFAULT now(),
     CHECK ((rating_avg IS NULL) = (rating_count = 0))
 );
-CREATE INDEX ON providers (coalesce(rating_avg, 0), rating_count, id);
-CREATE INDEX ON providers (city, coalesce(rating_avg, 0), rating_count, id);
-CREATE INDEX ON providers (city, category, coalesce(rating_avg, 0), rating_count, id);
+CREATE INDEX ON providers (rating_order, rating_count, id);
+CREATE INDEX ON providers (city, rating_order, rating_count, id);
+CREATE INDEX ON providers (city, category, rating_order, rating_count, id);
 CREATE INDEX ON providers USING gist (point(lng, lat));
 CREATE INDEX ON providers USING gist (to_position(lat, lng));
 

@@ -17,8 +17,9 @@ CREATE TABLE events (
     created_at  timestamptz NOT NULL DEFAULT now(),
     CHECK (end_at > start_at)
 );
-CREATE INDEX ON events (start_at, id) WHERE NOT is_archived;
-CREATE INDEX ON events (city, start_at, id) WHERE NOT is_archived;
+-- With end_at in these two, the endsAfter filter skips earlier events without reading their rows.
+CREATE INDEX ON events (start_at, id, end_at) WHERE NOT is_archived;
+CREATE INDEX ON events (city, start_at, id, end_at) WHERE NOT is_archived;
 CREATE INDEX ON events USING gist (point(lng, lat)) WHERE NOT is_archived;
 CREATE INDEX ON events USING gist (to_position(lat, lng)) WHERE NOT is_archived;
 

@@ -32,7 +32,8 @@ func (ContentType) LoadSummaries(ctx context.Context, db database.Querier, _ api
 func (ContentType) ExportRecords(ctx context.Context, db database.Querier, viewer auth.Viewer) (any, error) {
 	var filter database.Filter
 	filter.Add("posts.author_id = " + filter.Bind(viewer.ID))
-	organized, err := queryEvents(ctx, db, viewer, &filter, "ORDER BY events.start_at")
+	sql := buildSelect(&filter, viewer) + filter.BuildWhere() + "ORDER BY events.start_at"
+	organized, err := database.QueryRows(ctx, db, scanEvent, sql, filter.Arguments...)
 	if err != nil {
 		return nil, fmt.Errorf("export events of user %s: %w", viewer.ID, err)
 	}

@@ -33,7 +33,8 @@ func loadEvent(ctx context.Context, db database.Querier, viewer auth.Viewer, id 
 	var filter database.Filter
 	filter.Add("events.id = " + filter.Bind(id))
 	post.RequireVisible(&filter, viewer)
-	events, err := queryEvents(ctx, db, viewer, &filter, "")
+	sql := buildSelect(&filter, viewer) + filter.BuildWhere()
+	events, err := database.QueryRows(ctx, db, scanEvent, sql, filter.Arguments...)
 	if err != nil {
 		return api.Event{}, fmt.Errorf("load event %s: %w", id, err)
 	}
@@ -43,14 +44,13 @@ func loadEvent(ctx context.Context, db database.Querier, viewer auth.Viewer, id 
 	return events[0], nil
 }
 
-// queryEvents returns the events that match filter. trailingSQL holds the ORDER BY and LIMIT clauses.
-func queryEvents(ctx context.Context, db database.Querier, viewer auth.Viewer, filter *database.Filter, trailingSQL string) ([]api.Event, error) {
-	sql := `
+// buildSelect returns the query that scanEvent reads, without a WHERE clause. It binds an argument in filter.
+func buildSelect(filter *database.Filter, viewer auth.Viewer) string {
+	return `
 		SELECT events.id, events.title, events.description, events.start_at, events.end_at, events.venue, events.address,
 			events.city, events.lat, events.lng, events.image_key, events.status, events.created_at, events.going_count,
 			` + buildGoingCondition(filter, viewer) + `, ` + post.MetadataColumns + `
-		FROM events` + post.BuildJoin("events") + filter.BuildWhere() + trailingSQL
-	return database.QueryRows(ctx, db, scanEvent, sql, filter.Arguments...)
+		FROM events` + post.BuildJoin("events")
 }
 
 func buildGoingCondition(filter *database.Filter, viewer auth.Viewer) string {

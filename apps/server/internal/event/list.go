@@ -45,10 +45,17 @@ func List(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, params ap
 	if err != nil {
 		return api.EventPage{}, err
 	}
-	if after := page.After; after != nil {
-		filter.Add("(events.start_at, events.id) > (" + filter.Bind(after.Time) + ", " + filter.Bind(after.ID) + ")")
+	query := geo.SortedQuery{
+		Table: "events", SelectSQL: buildSelect(filter, viewer), IndexCondition: "NOT events.is_archived",
+		OrderBy: "events.start_at, events.id", PageSize: page.Limit,
 	}
-	events, err := queryEvents(ctx, pool, viewer, filter, "ORDER BY events.start_at, events.id"+page.BuildLimit())
+	if params.EndsAfter != nil {
+		query.IndexCondition += " AND events.end_at > " + filter.Bind(params.EndsAfter)
+	}
+	if after := page.After; after != nil {
+		query.IndexCondition += " AND (events.start_at, events.id) > (" + filter.Bind(after.Time) + ", " + filter.Bind(after.ID) + ")"
+	}
+	events, err := geo.QuerySorted(ctx, pool, area, filter, query, scanEvent)
 	if err != nil {
 		return api.EventPage{}, fmt.Errorf("list events: %w", err)
 	}

@@ -48,6 +48,30 @@ func TestNearbyRadiusSeparatesEventsAt24Point9And25Point1Km(t *testing.T) {
 	require.InDelta(t, 24.9, *items[0].DistanceKm, 0.001)
 }
 
+func TestNearbyEventsArePagedInStartOrder(t *testing.T) {
+	server, organizer := startWithOrganizer(t)
+	for index, title := range []string{"First", "Second", "Third"} {
+		createEvent(organizer, buildSchedule(title, time.Duration(index), 9))
+	}
+	const query = "lat=-34.9&lng=-56.15&radiusKm=25&limit=1"
+
+	cursor := listEvents(server.Visitor, query).NextCursor.MustGet()
+
+	require.Equal(t, []string{"Second"}, listTitles(server.Visitor, query+"&cursor="+cursor))
+}
+
+func TestNearbyEventIsFoundAfterManyEarlierDistantOnes(t *testing.T) {
+	server, organizer := startWithOrganizer(t)
+	createEvent(organizer, buildSchedule("Before", 0, 9))
+	createEvent(organizer, buildSchedule("After", 5, 9))
+	server.Exec(`
+		WITH distant AS (INSERT INTO posts (id, type) SELECT gen_random_uuid(), 'event' FROM generate_series(1, 2000) RETURNING id)
+		INSERT INTO events (id, title, start_at, end_at, venue, city, lat, lng)
+		SELECT id, 'Distant', now() + interval '1 hour', now() + interval '2 hours', 'Salto', 'other', -31.4, -57.9 FROM distant`)
+
+	require.Equal(t, []string{"Before", "After"}, listTitles(server.Visitor, "lat=-34.9&lng=-56.15&radiusKm=25"))
+}
+
 func TestListFilters(t *testing.T) {
 	server, organizer := startWithOrganizer(t)
 	markGoing(organizer, createEvent(organizer, buildSchedule("Tango lesson", 1, 3)))

@@ -95,20 +95,23 @@ func (h *Handler) listInOrder(ctx context.Context, filter *database.Filter, area
 	if params.Sort != nil && *params.Sort == api.ProviderSortDistance {
 		return h.listByDistance(ctx, filter, area, params)
 	}
-	return h.listByRating(ctx, filter, params)
+	return h.listByRating(ctx, filter, area, params)
 }
 
-func (h *Handler) listByRating(ctx context.Context, filter *database.Filter, params api.ListProvidersParams) (api.ProviderPage, error) {
+func (h *Handler) listByRating(ctx context.Context, filter *database.Filter, area geo.Area, params api.ListProvidersParams) (api.ProviderPage, error) {
 	page, err := pagination.Parse[ratingKey](params.Cursor, params.Limit)
 	if err != nil {
 		return api.ProviderPage{}, err
 	}
-	if after := page.After; after != nil {
-		filter.Add(fmt.Sprintf("(coalesce(rating_avg, 0), rating_count, providers.id) < (coalesce(%s::float8, 0), %s, %s)",
-			filter.Bind(after.Average), filter.Bind(after.Count), filter.Bind(after.ID)))
+	query := geo.SortedQuery{
+		Table: "providers", SelectSQL: selectProvidersSQL, IndexCondition: "true",
+		OrderBy: "rating_order DESC, rating_count DESC, providers.id DESC", PageSize: page.Limit,
 	}
-	providers, err := database.QueryRows(ctx, h.Pool, scanProvider, selectProvidersSQL+filter.BuildWhere()+
-		"ORDER BY coalesce(rating_avg, 0) DESC, rating_count DESC, providers.id DESC"+page.BuildLimit(), filter.Arguments...)
+	if after := page.After; after != nil {
+		query.IndexCondition = fmt.Sprintf("(rating_order, rating_count, providers.id) < (coalesce(%s::float8, 0), %s, %s)",
+			filter.Bind(after.Average), filter.Bind(after.Count), filter.Bind(after.ID))
+	}
+	providers, err := geo.QuerySorted(ctx, h.Pool, area, filter, query, scanProvider)
 	items, nextCursor := pagination.Trim(page, providers, func(provider api.Provider) ratingKey {
 		return ratingKey{Average: database.ToPointer(provider.RatingAvg), Count: int32(provider.RatingCount), ID: provider.ID}
 	})

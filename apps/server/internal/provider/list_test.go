@@ -18,7 +18,9 @@ func TestListIsOrderedByAverageThenCountWithUnratedLast(t *testing.T) {
 	f.createRatedProvider("One five", 5)
 	f.createRatedProvider("Newer unrated")
 
-	require.Equal(t, []string{"Two fives", "One five", "One star", "Newer unrated", "Unrated"}, f.listNames(""))
+	for _, query := range []string{"", "bounds=-35,-57,-34,-56"} {
+		require.Equal(t, []string{"Two fives", "One five", "One star", "Newer unrated", "Unrated"}, f.listNames(query), query)
+	}
 }
 
 func TestListIsOrderedByDistance(t *testing.T) {
