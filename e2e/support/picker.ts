@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { pressControl } from './app';
 
 /** Sets a `PickerField`. Its picker is a hidden view on Android and is in a sheet on iOS. */
 export async function choosePickerOption(label: string, value: string) {
-  await pressControl(new RegExp(`^${label}: `));
+  // The Android dialog opens through a native command, which Jest lacks.
+  if (Platform.OS === 'ios') await pressControl(new RegExp(`^${label}: `));
   const picker = await screen.findByTestId(`picker-${label}`, { includeHiddenElements: true });
   fireEvent(picker, 'valueChange', value);
   screen.queryAllByRole('button', { name: 'Done' }).forEach((button) => fireEvent.press(button));

@@ -25,7 +25,7 @@ const MAX_HERO_HEIGHT = 220;
 /** The hero takes the height that the form leaves. */
 const FORM_HEIGHT = 620;
 /** Room under the focused field for the submit button. */
-const KEYBOARD_CLEARANCE = 132;
+const KEYBOARD_CLEARANCE = 180;
 
 export function AuthHeading({ title, message }: { title: string; message: string }): ReactNode {
   return (

@@ -1,20 +1,18 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
 import { signIn } from '@/api/generated';
 import { vSignInInput } from '@/api/generated/valibot.gen';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { PasswordField } from '@/forms/TextField';
 import { useApiForm } from '@/forms/useApiForm';
 import { useServices } from '@/services';
 import type { SignInReason } from '@/session/requireAccount';
 
 import { AuthHeading, AuthLayout, SubmitButton } from './AuthLayout';
-import { EmailField } from './credentialFields';
+import { CredentialFields } from './credentialFields';
 import { GoogleButton } from './GoogleButton';
 import { TermsNotice } from './TermsNotice';
 import { useAuthFlow } from './useAuthFlow';
@@ -24,7 +22,6 @@ export function SignInScreen(): ReactNode {
   const { reason = 'continue' } = useLocalSearchParams<{ reason?: SignInReason }>();
   const { continueWithSession } = useAuthFlow();
   const { googleSignIn } = useServices();
-  const passwordRef = useRef<TextInput>(null);
   const { form, status } = useApiForm({
     defaultValues: { email: '', password: '' },
     schema: vSignInInput,
@@ -43,28 +40,7 @@ export function SignInScreen(): ReactNode {
         title={t([`signIn.titles.${reason}`, 'signIn.titles.continue'])}
         message={reason === 'expired' ? t('signIn.expiredMessage') : t('signIn.message')}
       />
-      <form.Field name="email">
-        {(field) => (
-          <EmailField
-            field={field}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => passwordRef.current?.focus()}
-          />
-        )}
-      </form.Field>
-      <form.Field name="password">
-        {(field) => (
-          <PasswordField
-            ref={passwordRef}
-            field={field}
-            label={t('fields.password')}
-            autoComplete="current-password"
-            returnKeyType="go"
-            onSubmitEditing={status.submit}
-          />
-        )}
-      </form.Field>
+      <CredentialFields form={form} onSubmit={status.submit} />
       <Button
         isCompact
         variant="link"
