@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { GeocodeResult } from '@/api/generated';
 import { closeSheet } from '@/components/ActionSheet';
 import { Input } from '@/components/Input';
-import { ListRow } from '@/components/ListRow';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { AddressSuggestions } from '@/features/geocoding/AddressSuggestions';
 import { useGeocodeResults } from '@/features/geocoding/useGeocodeResults';
 
 import { useTownStore } from './town';
@@ -30,14 +30,7 @@ export function TownSearch(): ReactNode {
         value={text}
         onChangeText={setText}
       />
-      {results.map((town) => (
-        <ListRow
-          key={town.label}
-          icon="map-marker-outline"
-          label={town.label}
-          onPress={() => chooseTown(town)}
-        />
-      ))}
+      {results.length > 0 && <AddressSuggestions results={results} onSelect={chooseTown} />}
       {results.length === 0 && <Text color="textMuted">{t(`location.townStatus.${status}`)}</Text>}
     </Column>
   );

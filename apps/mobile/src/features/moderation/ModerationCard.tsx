@@ -86,7 +86,7 @@ export const ModerationCard = memo(function ModerationCard({
             {formatAge(item.createdAt, language)}
           </Text>
         </Row>
-        {post && <PostSummaryCard summary={post} />}
+        {post && <PostSummaryCard summary={post} showsExcerpt />}
         {!post && targetType !== 'user' && (
           <IconLabel icon="delete-outline" label={t('queue.removed', { type: typeLabel })} />
         )}
