@@ -1,99 +1,67 @@
-import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
-
 import type { DemoContext } from '../demo/context';
+import { findOverflowingTexts } from './overflow';
+import type { Phone } from './phone';
+import { findRoute } from './routes';
 import type { Scenario } from './scenario';
+import { contentStates, stateCaptures, type StateName } from './states';
 
-const IDLE_TIME_MS = 450;
-const IDLE_TIMEOUT_MS = 4_000;
-
-const phoneViewport = { width: 390, height: 844 };
-
-export const variants = {
-  light: { viewport: phoneViewport, locale: 'en-US' },
-  dark: { viewport: phoneViewport, locale: 'en-US', colorScheme: 'dark' },
-  spanish: { viewport: phoneViewport, locale: 'es-UY' },
-  small: { viewport: { width: 320, height: 569 }, locale: 'en-US' },
-} satisfies Record<string, BrowserContextOptions>;
-
-export type VariantName = keyof typeof variants;
-
-export interface CaptureEnvironment {
-  browser: Browser;
-  previewUrl: string;
+export interface CaptureRun {
   demo: DemoContext;
+  states: StateName[];
+  /** The routes that have been put in `states`. */
+  capturedRoutes: Set<string>;
 }
 
-/** Returns a function that waits until the page has made no request for IDLE_TIME_MS. */
-function trackRequests(page: Page): () => Promise<void> {
-  let pendingCount = 0;
-  let lastActivityTime = 0;
-  function recordActivity(change: number): void {
-    pendingCount += change;
-    lastActivityTime = Date.now();
-  }
-  page.on('request', () => recordActivity(1));
-  page.on('requestfinished', () => recordActivity(-1));
-  page.on('requestfailed', () => recordActivity(-1));
-  return async () => {
-    recordActivity(0);
-    // A loading state holds its request open, so a pending request delays the capture only so long.
-    while (Date.now() - lastActivityTime < (pendingCount > 0 ? IDLE_TIMEOUT_MS : IDLE_TIME_MS)) {
-      await page.waitForTimeout(50);
-      // After a click that draws no further frame, Chromium may never start an idle period.
-      await page.evaluate(
-        'new Promise((resolve) => requestIdleCallback(resolve, { timeout: 200 }))',
-      );
-    }
-  };
+interface CaptureResult {
+  filePaths: string[];
+  faults: string[];
 }
 
-/** Writes a screenshot to `filePath` and returns the faults that the page showed. */
+/** Writes `pathPrefix.png`, and `pathPrefix.STATE.png` if the scenario is its route's first. */
 export async function captureScenario(
-  { browser, previewUrl, demo }: CaptureEnvironment,
+  { demo, states, capturedRoutes }: CaptureRun,
+  phone: Phone,
   scenario: Scenario,
-  variant: VariantName,
-  filePath: string,
-): Promise<string[]> {
-  const account = scenario.account && demo.accounts[scenario.account];
-  const storedValues = {
-    'dev/apiUrl': demo.server.url,
-    ...(account && { 'dev/token': account.token, user: JSON.stringify(account.user) }),
-  };
-  const localStorage = Object.entries(storedValues).map(([name, value]) => ({ name, value }));
-  const context = await browser.newContext({
-    ...variants[variant],
-    deviceScaleFactor: 2,
-    reducedMotion: 'reduce',
-    timezoneId: 'America/Montevideo',
-    storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
-  });
-  // A development bundle connects to Metro, which is not running.
-  await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
-  const page = await context.newPage();
-  const waitUntilIdle = trackRequests(page);
+  pathPrefix: string,
+): Promise<CaptureResult> {
+  const filePaths: string[] = [];
   const faults: string[] = [];
-  page.on('pageerror', (error) => faults.push(error.message));
-  page.on('console', (message) => {
-    // Chromium logs every refused request, which the error states cause on purpose.
-    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
-      faults.push(message.text());
-  });
-  try {
-    const urlPath = typeof scenario.path === 'string' ? scenario.path : await scenario.path(demo);
-    await scenario.prepare?.(page, demo);
-    await page.goto(previewUrl + urlPath);
-    await page.getByRole('button').first().waitFor();
-    await waitUntilIdle();
-    if (scenario.interact) {
-      await scenario.interact(page, demo);
-      await waitUntilIdle();
-    }
-    if (await page.evaluate('document.documentElement.scrollWidth > innerWidth'))
-      faults.push('horizontal overflow');
-  } catch (error) {
-    faults.push(String(error));
+
+  async function saveScreenshot(filePath: string): Promise<void> {
+    await phone.page.screenshot({ path: filePath });
+    filePaths.push(filePath);
+    const overflows = (await findOverflowingTexts(phone.page)).map(
+      (text) => `horizontal overflow: ${text}`,
+    );
+    faults.push(...[...phone.takeErrors(), ...overflows].map((fault) => `${filePath}: ${fault}`));
   }
-  await page.screenshot({ path: filePath });
-  await context.close();
-  return faults;
+
+  try {
+    const path = typeof scenario.path === 'string' ? scenario.path : await scenario.path(demo);
+    const launch = { path, account: scenario.account && demo.accounts[scenario.account] };
+    await scenario.prepare?.(phone.page, demo);
+    await phone.launchApp(launch);
+    if (scenario.interact) {
+      await scenario.interact(phone.page, demo);
+      await phone.waitUntilIdle();
+    }
+    await saveScreenshot(`${pathPrefix}.png`);
+    if (!scenario.interact && !capturedRoutes.has(findRoute(path))) {
+      capturedRoutes.add(findRoute(path));
+      for (const state of states) {
+        const lacksContent =
+          states.includes('loading') && !filePaths.includes(`${pathPrefix}.loading.png`);
+        if (lacksContent && contentStates.includes(state)) continue;
+        await stateCaptures[state]({
+          phone,
+          launch,
+          saveScreenshot: () => saveScreenshot(`${pathPrefix}.${state}.png`),
+        });
+      }
+    }
+  } catch (error) {
+    faults.push(`${pathPrefix}: ${String(error)}`);
+    await saveScreenshot(`${pathPrefix}.failure.png`);
+  }
+  return { filePaths, faults };
 }

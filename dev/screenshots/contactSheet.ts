@@ -2,8 +2,8 @@ import path from 'node:path';
 
 import sharp, { type OverlayOptions } from 'sharp';
 
-const COLUMN_COUNT = 4;
-const CAPTURES_PER_SHEET = 8;
+const COLUMN_COUNT = 6;
+const CAPTURES_PER_SHEET = 12;
 const CELL = { width: 390, height: 844, gap: 16, captionHeight: 28 };
 
 async function buildCell(filePath: string, index: number): Promise<OverlayOptions[]> {

@@ -30,7 +30,8 @@ export async function buildPreview(): Promise<void> {
 
 export async function servePreview(): Promise<{ url: string; stop(): void }> {
   const server = express()
-    .use(express.static(previewDirectory, { dotfiles: 'allow' }))
+    .get('/blank', (_, response) => response.send(''))
+    .use(express.static(previewDirectory, { dotfiles: 'allow', maxAge: '1h' }))
     .use((_, response) => response.sendFile('index.html', { root: previewDirectory }))
     .listen(0, '127.0.0.1');
   await once(server, 'listening');

@@ -3,7 +3,10 @@ import type { Page } from 'playwright-core';
 import type { DemoAccountName } from '../demo/accounts';
 import type { DemoContext } from '../demo/context';
 
-/** One screen in one state. Each file in `scenarios/` exports an array of them as `scenarios`. */
+/**
+ * One screen in one state. Each file in `scenarios/` exports an array of them as `scenarios`.
+ * A route's first scenario without `interact` is also put in each state of `states.ts`.
+ */
 export interface Scenario {
   /** Unique in its file. */
   name: string;

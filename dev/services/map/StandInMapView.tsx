@@ -84,7 +84,7 @@ export function StandInMapView({
   const camera = fitCamera(getVisibleBounds(restingCamera, offset), size);
 
   return (
-    <View style={styles.map} onLayout={updateSize}>
+    <View testID="map" style={styles.map} onLayout={updateSize}>
       <Terrain camera={camera} isDark={isDark} />
       <View
         accessible
