@@ -1,11 +1,4 @@
-import type { Page } from 'playwright-core';
-
 import type { Scenario } from '../scenario';
-
-async function submitSearch(page: Page, text: string): Promise<void> {
-  await page.getByRole('searchbox').fill(text);
-  await page.getByRole('searchbox').press('Enter');
-}
 
 export const scenarios: Scenario[] = [
   { name: 'start', path: '/search' },
@@ -14,29 +7,19 @@ export const scenarios: Scenario[] = [
     path: '/search',
     async interact(page) {
       for (const text of ['garantía de alquiler', 'pediatrician', 'bus card', '']) {
-        await submitSearch(page, text);
+        await page.getByRole('searchbox').fill(text);
+        await page.getByRole('searchbox').press('Enter');
       }
     },
   },
-  { name: 'results', path: '/search', interact: (page) => submitSearch(page, 'ID card') },
-  {
-    name: 'results-with-photos',
-    path: '/search',
-    interact: (page) => submitSearch(page, 'pocitos'),
-  },
+  { name: 'results', path: '/search?q=proof of address' },
+  { name: 'results-with-photos', path: '/search?q=muebles' },
   {
     name: 'section',
-    path: '/search',
-    async interact(page) {
-      await submitSearch(page, 'muebles');
-      await page.getByRole('button', { name: 'See all: Buy & sell' }).click();
-    },
+    path: '/search?q=ID card',
+    interact: (page) => page.getByRole('button', { name: 'See all: Guides' }).click(),
   },
-  {
-    name: 'no-results',
-    path: '/search',
-    interact: (page) => submitSearch(page, 'trombone tuning'),
-  },
+  { name: 'no-results', path: '/search?q=trombone tuning' },
   {
     name: 'similar-posts',
     path: '/questions/new?title=How do I open a bank account',

@@ -41,9 +41,7 @@ func TestHitShowsTheMatchingAnswer(t *testing.T) {
 
 func TestTypeSelectsSections(t *testing.T) {
 	f := newFixture(t)
-	for searchType := range pathsByType {
-		f.publishPost(searchType, bankTitle)
-	}
+	f.publishInEverySection(bankTitle)
 
 	page := searchPage(f.Visitor, "BROU", "&type=question&type=guide")
 
@@ -52,9 +50,7 @@ func TestTypeSelectsSections(t *testing.T) {
 
 func TestCityKeepsGuidesAndNationalNews(t *testing.T) {
 	f := newFixture(t)
-	for searchType := range pathsByType {
-		f.publishPost(searchType, bankTitle)
-	}
+	f.publishInEverySection(bankTitle)
 
 	page := searchPage(f.Visitor, "BROU", "&city=punta_del_este")
 

@@ -73,6 +73,12 @@ func (f fixture) publishPost(searchType api.SearchType, text string) uuid.UUID {
 	return id
 }
 
+func (f fixture) publishInEverySection(text string) {
+	for searchType := range pathsByType {
+		f.publishPost(searchType, text)
+	}
+}
+
 func (f fixture) moderatePost(action string, id uuid.UUID) {
 	f.moderator.Post("/moderation/actions", servertest.Body{"action": action, "targetId": id, "reason": "spam"}).RequireStatus(http.StatusOK)
 }

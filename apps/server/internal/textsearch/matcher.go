@@ -57,7 +57,7 @@ type occurrence struct {
 func compileMatcher(ctx context.Context, pool *pgxpool.Pool, section api.PostType, text string) (*matcher, error) {
 	words := parseQuery(text)
 	if len(words) == 0 {
-		return buildMatcher(section, nil, nil, nil), nil
+		return &matcher{section: section}, nil
 	}
 	if err := UpdateVocabulary(ctx, pool); err != nil {
 		return nil, err
@@ -124,6 +124,13 @@ func buildMatcher(section api.PostType, words []queryWord, patterns []pattern, d
 	}
 	built.importances = built.computeImportances()
 	built.isMostlyKnown = built.countKnownWords()*2 > len(words)
+	isKnownAsTyped := func(word queryWord) bool {
+		return countDocuments(word.readings[0].stems.hashTerms(section)) > 0 || getDictionary().hasWord(word.text)
+	}
+	// Among unknown words, a completion or a correction that fits is a coincidence.
+	if !built.isMostlyKnown && !slices.ContainsFunc(words, isKnownAsTyped) {
+		return &matcher{section: section}
+	}
 	return built
 }
 

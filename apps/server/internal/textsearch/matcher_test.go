@@ -48,6 +48,7 @@ func TestQueryMatchesNothing(t *testing.T) {
 	f.addQuestion("¿Es caro el 100% (o más) de la cédula?", "Quiero casarme y vengo de Cuba.")
 	for name, query := range map[string]string{
 		"nonsense":                         "xqzv wrtplk",
+		"correction beside nonsense":       "xqzv cebula",
 		"LIKE wildcard":                    "%",
 		"parenthesis":                      "(",
 		"operators":                        `' & | ! :* \ _ $1`,

@@ -10,8 +10,8 @@ import (
 
 const (
 	titleWeight          = 1.0
+	keywordWeight        = 0.85
 	bodyWeight           = 0.6
-	keywordWeight        = 0.55
 	acceptedAnswerWeight = 0.55
 	answerWeight         = 0.35
 
@@ -24,7 +24,7 @@ const (
 
 	// Coverage is the summed importance of the query words that a post has.
 	minCoverage = 0.36
-	// minSupportedCoverage applies to a post with two of the words, or with one in its title.
+	// minSupportedCoverage applies to a post with two of the words, or with one in its title or keywords.
 	minSupportedCoverage = 0.2
 	// minRelativeCoverage applies when another post has the whole query.
 	minRelativeCoverage = 0.62

@@ -14,6 +14,7 @@ func TestBetterMatchComesFirst(t *testing.T) {
 		better, worse Document
 	}{
 		{"title before body", "garrafa", Document{Title: "Garrafa"}, Document{Title: "Cocina", Body: "Garrafa"}},
+		{"keyword before body", "muebles", Document{Title: "Sofá", Keywords: []string{"furniture"}}, Document{Title: "Flete", Body: "Muebles"}},
 		{"same word before synonym", "heladera", Document{Title: "Heladera"}, Document{Title: "Fridge"}},
 		{"synonym before completion", "car", Document{Title: "Auto"}, Document{Title: "Carrasco"}},
 		{"consecutive before scattered", "plaza Cagancha", Document{Title: "Feria plaza Cagancha"}, Document{Title: "Plaza feria Cagancha"}},

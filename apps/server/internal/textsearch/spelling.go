@@ -53,6 +53,8 @@ func rateCorrection(typed, word string) float64 {
 		return 0
 	case soundDistance == 0:
 		return 0.95
+	case typed[0] != word[0] && spellingDistance > 1 && typedLength < longWordLength:
+		return 0
 	case typedLength == minCorrectableLength && (spellingDistance > 1 || typed[0] != word[0]):
 		return 0
 	case min(soundDistance, spellingDistance) == 1:

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -19,7 +20,8 @@ import { useRecentSearches } from './useRecentSearches';
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation('search');
-  const [text, setText] = useState('');
+  const { q = '' } = useLocalSearchParams();
+  const [text, setText] = useState(String(q));
   const [{ type, city }, setFilters] = useState<{ type?: SearchType; city?: City }>({});
   const recentSearches = useRecentSearches();
   const cityOptions = useCityOptions();

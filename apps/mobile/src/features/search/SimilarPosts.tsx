@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 
+import type { SearchHit } from '@/api/generated';
 import { DividedRows, SectionCard } from '@/components/Card';
 
+import { splitHighlights } from './highlighting';
 import { SearchHitRow } from './SearchHitRow';
 import { useSearch } from './useSearch';
 
@@ -11,17 +13,23 @@ const DEBOUNCE_MS = 400;
 const MIN_TITLE_LENGTH = 4;
 const HITS_PER_TYPE = 2;
 
+function hasTitleMatch({ post, highlights }: SearchHit): boolean {
+  return splitHighlights(post.title, highlights).some((segment) => segment.isHighlighted);
+}
+
 /** Renders nothing while loading or after a failure, because the form works without it. */
 function SimilarPostsCard({ text }: { text: string }): ReactNode {
   const { t } = useTranslation('search');
   const { data } = useSearch({ q: text, type: ['question', 'guide'], limit: HITS_PER_TYPE });
-  if (!data?.items.length) {
+  // A row shows only the title, so a match elsewhere earns a row only if it is the best one.
+  const hits = data?.items.filter((hit, index) => index === 0 || hasTitleMatch(hit)) ?? [];
+  if (hits.length === 0) {
     return null;
   }
   return (
     <SectionCard tone="guide" icon="lightbulb-on-outline" title={t('similarTitle')}>
       <DividedRows>
-        {data.items.map((hit) => (
+        {hits.map((hit) => (
           <SearchHitRow key={hit.id} hit={hit} isCompact />
         ))}
       </DividedRows>
