@@ -16,11 +16,14 @@ import (
 	"rambla/internal/textsearch"
 )
 
+// activeCondition is the predicate of the table's partial indexes, so it cannot be a bound argument.
+const activeCondition = "listings.status = 'active'"
+
 var errCurrencyRequired = apierror.NewInvalidField("currency", "required", "is required to filter or sort by price")
 
 // RequireListed restricts a query on listings to those on the market.
 func RequireListed(filter *database.Filter) {
-	filter.Add("listings.status = 'active'")
+	filter.Add(activeCondition)
 }
 
 // ApplyFilters restricts a query on listings to the active ones that match filters. It returns a
@@ -57,7 +60,7 @@ func ApplyFilters(filter *database.Filter, filters api.ListingFilters) error {
 type selection struct {
 	viewer  auth.Viewer
 	filters api.ListingFilters
-	// area holds the viewer's location, which is not part of filters because it is never stored.
+	// area adds the viewer's location to filters.Bounds. Filters may be stored, and that location may not.
 	area geo.Area
 	// textQuery is nil without search text.
 	textQuery *textsearch.Query
@@ -82,7 +85,7 @@ func parseSelection(ctx context.Context, params any) (selection, error) {
 	if textsearch.HasText(fields.Q) {
 		result.textQuery = &textsearch.Query{Text: *fields.Q, Type: api.PostTypeListing, Table: "listings", Viewer: result.viewer}
 	}
-	result.area, err = geo.ParseArea(fields.Lat, fields.Lng, fields.RadiusKm, nil)
+	result.area, err = geo.ParseArea(fields.Lat, fields.Lng, fields.RadiusKm, fields.Bounds)
 	return result, err
 }
 
@@ -90,7 +93,7 @@ func parseSelection(ctx context.Context, params any) (selection, error) {
 func (s selection) buildFieldFilter() (database.Filter, error) {
 	var filter database.Filter
 	post.RequirePublic(&filter, s.viewer)
-	s.area.Apply(&filter, "listings")
+	geo.Area{Origin: s.area.Origin, RadiusKm: s.area.RadiusKm}.Apply(&filter, "listings")
 	err := ApplyFilters(&filter, s.filters)
 	return filter, err
 }

@@ -95,8 +95,9 @@ func TestSortOrdersHoldAcrossPages(t *testing.T) {
 		"sort=price_desc&currency=USD": collectIDs(second, first, third),
 		distanceSortQuery:              collectIDs(first, third, second),
 	} {
-		query += "&limit=1"
-		require.Equal(t, expected, collectRemainingIDs(server.Visitor, query, getPage(server.Visitor, query)), query)
+		for _, pageQuery := range []string{query + "&limit=1", query + "&limit=1&dealType=rent&bounds=-35,-57,-34,-56"} {
+			require.Equal(t, expected, collectRemainingIDs(server.Visitor, pageQuery, getPage(server.Visitor, pageQuery)), pageQuery)
+		}
 	}
 }
 

@@ -51,15 +51,11 @@ func (h *Handler) GetListingMarkers(ctx context.Context, request api.GetListingM
 	if err != nil {
 		return nil, err
 	}
-	viewport, err := geo.ParseArea(nil, nil, nil, selected.filters.Bounds)
-	if err != nil {
-		return nil, err
-	}
 	filter, err := selected.buildFilter(ctx, h.Pool)
 	if err != nil {
 		return nil, err
 	}
 	source := geo.MarkerSource{Table: "listings", PriceColumn: "price", CurrencyColumn: "currency"}
-	markers, err := geo.LoadMarkers(ctx, h.Pool, &filter, viewport.Bounds, source)
+	markers, err := geo.LoadMarkers(ctx, h.Pool, &filter, selected.area.Bounds, source)
 	return api.GetListingMarkers200JSONResponse(markers), err
 }
