@@ -1,17 +1,15 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createEvent, type Event, updateEvent } from '@/api/generated';
 import { getEventQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { vEventInput } from '@/api/generated/valibot.gen';
-import { queryClient } from '@/api/queryClient';
-import { navigateBack } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { AddressField } from '@/features/geocoding/AddressField';
 import { ImageField } from '@/features/photo/PhotoField';
 import { useSendWithPhotos } from '@/features/photo/useSendWithPhotos';
 import { useCityOptions } from '@/features/post/options';
+import { showSubmittedPost } from '@/features/post/showSubmittedPost';
 import { FormLayout } from '@/forms/FormLayout';
 import { PickerField } from '@/forms/PickerField';
 import { TextField } from '@/forms/TextField';
@@ -42,13 +40,9 @@ export function EventForm({ event }: { event?: Event }): ReactNode {
         event ? updateEvent({ path: { id: event.id }, body }) : createEvent({ body, headers }),
       ),
     onSuccess: ({ data }) => {
-      queryClient.setQueryData(getEventQueryKey({ path: { id: data.id } }), data);
-      if (event) {
-        navigateBack();
-      } else {
-        showToast(t('form.published'));
-        router.replace(`/events/${data.id}`);
-      }
+      const queryKey = getEventQueryKey({ path: { id: data.id } });
+      showSubmittedPost({ type: 'event', record: data, queryKey, isNew: !event });
+      if (!event) showToast(t('form.published'));
     },
   });
 

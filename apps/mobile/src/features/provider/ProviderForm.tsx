@@ -1,16 +1,14 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createProvider, type Provider, updateProvider } from '@/api/generated';
 import { getProviderQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { vProviderInput } from '@/api/generated/valibot.gen';
-import { queryClient } from '@/api/queryClient';
 import { Banner } from '@/components/Banner';
-import { navigateBack } from '@/components/Screen';
 import { PhoneField } from '@/features/contact/PhoneField';
 import { WebsiteField } from '@/features/contact/WebsiteField';
 import { findAddressErrors } from '@/features/geocoding/addressValue';
+import { showSubmittedPost } from '@/features/post/showSubmittedPost';
 import { ChoiceField, MultipleChoiceField } from '@/forms/ChoiceField';
 import { FormLayout } from '@/forms/FormLayout';
 import { TextField } from '@/forms/TextField';
@@ -40,12 +38,8 @@ export function ProviderForm({ provider }: { provider?: Provider }): ReactNode {
         ? updateProvider({ path: { id: provider.id }, body })
         : createProvider({ body, headers }),
     onSuccess: ({ data }) => {
-      queryClient.setQueryData(getProviderQueryKey({ path: { id: data.id } }), data);
-      if (provider) {
-        navigateBack();
-      } else {
-        router.replace(`/providers/${data.id}`);
-      }
+      const queryKey = getProviderQueryKey({ path: { id: data.id } });
+      showSubmittedPost({ type: 'provider', record: data, queryKey, isNew: !provider });
     },
   });
 
