@@ -39,6 +39,12 @@ export function formatStartTime(
   return appendZoneLabel(convertToUruguayTime(startAt).time, startAt, language);
 }
 
+/** Formats as "Sat 16 Jan, 17:00". */
+export function formatStart(startAt: string, language: Language): string {
+  const date = formatEventDate(startAt, SHORT_DATE_PATTERN, language);
+  return `${date}, ${formatStartTime({ startAt }, language)}`;
+}
+
 /** Formats as "17:00–19:00", or as "17:00 – Sun 17 Jan 19:00" for an event of a day or more. */
 export function formatTimeRange(schedule: Schedule, language: Language): string {
   const { startAt, endAt } = schedule;

@@ -1,10 +1,9 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 
 import type { PostSummary } from '@/api/generated';
+import { formatStart } from '@/features/event/scheduleText';
 import { formatPrice } from '@/format/price';
-import { dateLocales, formatAge } from '@/format/time';
+import { formatAge } from '@/format/time';
 import { useLanguage } from '@/i18n/useLanguage';
 
 /** A listing has no title of its own; it is named after its kind and neighborhood. */
@@ -27,8 +26,6 @@ export function useSummaryPrice({ type, price, currency }: PostSummary): string 
 export function useSummaryDetails({ type, city, startAt, createdAt }: PostSummary): string {
   const { t } = useTranslation();
   const language = useLanguage();
-  const time = startAt
-    ? format(startAt, 'EEE d MMM, HH:mm', { locale: dateLocales[language], in: tz('-03:00') })
-    : formatAge(createdAt, language);
+  const time = startAt ? formatStart(startAt, language) : formatAge(createdAt, language);
   return [city && t(`cities.${city}`), type !== 'guide' && time].filter(Boolean).join(' · ');
 }
