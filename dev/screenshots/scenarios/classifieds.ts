@@ -1,7 +1,6 @@
-import type { Page } from 'playwright-core';
-
 import type { DemoContext } from '../../demo/context';
 import { runSql } from '../../server/database';
+import { pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
 
 function findAdPath(title: string, suffix = ''): (context: DemoContext) => Promise<string> {
@@ -15,14 +14,6 @@ function findAdPath(title: string, suffix = ''): (context: DemoContext) => Promi
   };
 }
 
-function pressButtons(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
-  return async (page) => {
-    for (const name of names) {
-      await page.getByRole('button', { name, exact: true }).click();
-    }
-  };
-}
-
 const newAd = { path: '/classifieds/new', account: 'member' } as const;
 
 export const scenarios: Scenario[] = [
@@ -31,7 +22,7 @@ export const scenarios: Scenario[] = [
     name: 'filters',
     path: '/classifieds',
     async interact(page) {
-      await pressButtons('Filters')(page);
+      await pressButtons(page, 'Filters');
       await page.getByLabel('Maximum price').fill('10 mil');
     },
   },
@@ -46,7 +37,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'viewer',
     path: findAdPath('Three-seat sofa'),
-    interact: pressButtons('Enlarge photo 1 of 2'),
+    interact: (page) => pressButtons(page, 'Enlarge photo 1 of 2', 'Next photo'),
   },
   { name: 'own', path: findAdPath('Oil heater, 1500 W'), account: 'member' },
   { name: 'sold', path: findAdPath('Pine bookcase, three shelves') },
@@ -57,7 +48,7 @@ export const scenarios: Scenario[] = [
     ...newAd,
     async interact(page) {
       await page.getByLabel('Price', { exact: true }).fill('1.20.5');
-      await pressButtons('Publish')(page);
+      await pressButtons(page, 'Publish');
       await page.getByText(/Add a phone or an email/).scrollIntoViewIfNeeded();
     },
   },
@@ -65,24 +56,24 @@ export const scenarios: Scenario[] = [
     name: 'upload-failed',
     ...newAd,
     async interact(page) {
-      await Promise.all([page.waitForResponse('**/v1/photos'), pressButtons('Gallery')(page)]);
+      await Promise.all([page.waitForResponse('**/v1/photos'), pressButtons(page, 'Gallery')]);
       await page.route('**/v1/photos', (route) => route.fulfill({ status: 429 }));
-      await pressButtons('Gallery')(page);
+      await pressButtons(page, 'Gallery');
       await page.getByText('Not sent').waitFor();
       await page.route('**/v1/photos', () => undefined);
-      await pressButtons('Gallery')(page);
+      await pressButtons(page, 'Gallery');
     },
   },
   {
     name: 'photo-menu',
     ...newAd,
-    interact: pressButtons('Gallery', 'Camera', 'Take photo', /^Photo 2/),
+    interact: (page) => pressButtons(page, 'Gallery', 'Camera', 'Take photo', /^Photo 2/),
   },
-  { name: 'camera', ...newAd, interact: pressButtons('Camera') },
+  { name: 'camera', ...newAd, interact: (page) => pressButtons(page, 'Camera') },
   {
     name: 'camera-denied',
     ...newAd,
     prepare: (page) => page.addInitScript("localStorage.setItem('dev/cameraPermission', 'denied')"),
-    interact: pressButtons('Camera'),
+    interact: (page) => pressButtons(page, 'Camera'),
   },
 ];

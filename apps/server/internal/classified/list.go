@@ -4,6 +4,8 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/jackc/pgx/v5"
+
 	"rambla/internal/api"
 	"rambla/internal/apierror"
 	"rambla/internal/auth"
@@ -37,8 +39,14 @@ func (h *Handler) ListClassifieds(ctx context.Context, request api.ListClassifie
 	if page.After != nil {
 		filter.Add("(classifieds.created_at, classifieds.id) < (" + filter.Bind(page.After.Time) + ", " + filter.Bind(page.After.ID) + ")")
 	}
+	arguments := filter.Arguments
+	if params.Currency != nil {
+		// A wide price range is best read in date order and a narrow one by price. A cached generic
+		// plan would sort every ad in a wide range, so this query is planned for its own bounds.
+		arguments = append([]any{pgx.QueryExecModeCacheDescribe}, arguments...)
+	}
 	ads, err := database.QueryRows(ctx, h.Pool, scanClassified,
-		selectListItemsSQL+filter.BuildWhere()+"ORDER BY classifieds.created_at DESC, classifieds.id DESC"+page.BuildLimit(), filter.Arguments...)
+		selectListItemsSQL+filter.BuildWhere()+"ORDER BY classifieds.created_at DESC, classifieds.id DESC"+page.BuildLimit(), arguments...)
 	if err != nil {
 		return nil, fmt.Errorf("list classifieds: %w", err)
 	}

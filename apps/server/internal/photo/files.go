@@ -14,9 +14,9 @@ const (
 	directoryMode = 0o750
 	// temporarySuffix marks the directory of an upload in progress.
 	temporarySuffix    = ".tmp"
-	maxParallelDecodes = 3
-	// minDecodeWeight is the share of Store.decodeBudget that even a small image takes.
-	minDecodeWeight = maxPixelCount / maxParallelDecodes
+	maxParallelDecodes = 2
+	// largePixelCount is just above the 1600 x 2133 of a portrait photo from the app. A larger image is decoded alone.
+	largePixelCount = 3_500_000
 )
 
 // buildPhotoPath returns the directory that holds the sizes of one photo.
@@ -63,12 +63,16 @@ func (s *Store) convertUpload(ctx context.Context, uploadPath string) (map[int][
 	if err != nil {
 		return nil, err
 	}
-	weight := max(pixelCount, minDecodeWeight)
-	if err := s.decodeBudget.Acquire(ctx, weight); err != nil {
+	isLarge := pixelCount > largePixelCount
+	slotCount := int64(1)
+	if isLarge {
+		slotCount = maxParallelDecodes
+	}
+	if err := s.decodeSlots.Acquire(ctx, slotCount); err != nil {
 		return nil, err
 	}
-	defer s.decodeBudget.Release(weight)
-	if pixelCount > minDecodeWeight {
+	defer s.decodeSlots.Release(slotCount)
+	if isLarge {
 		// Otherwise the next large decode allocates before these buffers are collected, which doubles the peak.
 		defer runtime.GC()
 	}

@@ -69,6 +69,11 @@ func claimDimensions(file []byte, width, height uint16) []byte {
 	return file
 }
 
+func repeatScan(file []byte, scanCount int) []byte {
+	start, end := bytes.Index(file, []byte{0xff, 0xda}), len(file)-2
+	return slices.Concat(file[:start], bytes.Repeat(file[start:end], scanCount), file[end:])
+}
+
 // uploadFile returns the path of the stored photo.
 func uploadFile(client *servertest.Client, content []byte) string {
 	return "/photos/" + servertest.Decode[api.PhotoUpload](client.UploadFile(content), http.StatusCreated).Key

@@ -22,10 +22,18 @@ const (
 )
 
 const (
-	maxPixelCount = 16 << 20
+	maxPixelCount = 13_000_000
+	maxSideLength = 20_000
 	maxFullHeight = 3 * fullWidth
 	fullQuality   = 80
 	maxCardBytes  = 40_000
+)
+
+const (
+	jpegStartMarker = "\xff\xd8"
+	jpegScanMarker  = "\xff\xda"
+	// A scan of a few bytes makes the decoder visit the whole image. Encoders write about ten.
+	maxJPEGScanCount = 250
 )
 
 // cardEncodings are tried in order until one fits in maxCardBytes.
@@ -48,17 +56,33 @@ func readPixelCount(path string) (int64, error) {
 		return 0, apierror.New(http.StatusBadRequest, "photo_unsupported", "file is not an RGB or grayscale JPEG or PNG")
 	case err != nil || pixelCount == 0:
 		return 0, errCorrupt
-	case pixelCount > maxPixelCount:
-		return 0, apierror.New(http.StatusBadRequest, "photo_too_many_pixels", "file has %d x %d pixels; the limit is %d in total", header.Width, header.Height, maxPixelCount)
+	// The resampler's tables grow with the length of a side.
+	case pixelCount > maxPixelCount || max(header.Width, header.Height) > maxSideLength:
+		return 0, apierror.New(http.StatusBadRequest, "photo_too_many_pixels", "file has %d x %d pixels; the limits are %d in total and %d a side", header.Width, header.Height, maxPixelCount, maxSideLength)
 	}
 	return pixelCount, nil
 }
 
-// encodeSizes returns an upright JPEG for each stored width. Only pixels are copied, never metadata.
-func encodeSizes(path string) (map[int][]byte, error) {
-	original, err := imaging.Open(path, imaging.AutoOrientation(true))
+func decodeUpright(path string) (image.Image, error) {
+	content, err := os.ReadFile(path)
+	if err != nil {
+		return nil, err
+	}
+	if bytes.HasPrefix(content, []byte(jpegStartMarker)) && bytes.Count(content, []byte(jpegScanMarker)) > maxJPEGScanCount {
+		return nil, errCorrupt
+	}
+	decoded, err := imaging.Decode(bytes.NewReader(content), imaging.AutoOrientation(true))
 	if err != nil {
 		return nil, errCorrupt
+	}
+	return decoded, nil
+}
+
+// encodeSizes returns a JPEG for each stored width. Only pixels are copied, never metadata.
+func encodeSizes(path string) (map[int][]byte, error) {
+	original, err := decodeUpright(path)
+	if err != nil {
+		return nil, err
 	}
 	current := imaging.Fit(original, fullWidth, maxFullHeight, imaging.CatmullRom)
 	filesByWidth := map[int][]byte{}

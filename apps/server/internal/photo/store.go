@@ -21,8 +21,8 @@ import (
 type Store struct {
 	pool      *pgxpool.Pool
 	directory string
-	// decodeBudget bounds the number of pixels being decoded at once.
-	decodeBudget *semaphore.Weighted
+	// decodeSlots bounds the memory that decoded images take.
+	decodeSlots *semaphore.Weighted
 }
 
 // NewStore creates directory if it is missing and checks that it is writable.
@@ -30,7 +30,7 @@ func NewStore(pool *pgxpool.Pool, directory string) (*Store, error) {
 	if err := checkWritable(directory); err != nil {
 		return nil, fmt.Errorf("PHOTO_DIRECTORY %q is not writable: %w", directory, err)
 	}
-	return &Store{pool: pool, directory: directory, decodeBudget: semaphore.NewWeighted(maxPixelCount)}, nil
+	return &Store{pool: pool, directory: directory, decodeSlots: semaphore.NewWeighted(maxParallelDecodes)}, nil
 }
 
 func (s *Store) saveUpload(ctx context.Context, uploaderID uuid.UUID, upload io.Reader) (string, error) {

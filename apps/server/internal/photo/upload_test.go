@@ -103,6 +103,8 @@ func TestBadFileIsRefusedWithItsCauseAndLeavesNothing(t *testing.T) {
 		{noise[:20], http.StatusBadRequest, "photo_corrupt"},
 		{noise[:len(noise)/2], http.StatusBadRequest, "photo_corrupt"},
 		{claimDimensions(buildJPEG(t, 8, 8), 30_000, 30_000), http.StatusBadRequest, "photo_too_many_pixels"},
+		{buildJPEG(t, 20_001, 1), http.StatusBadRequest, "photo_too_many_pixels"},
+		{repeatScan(buildJPEG(t, 8, 8), 251), http.StatusBadRequest, "photo_corrupt"},
 		{make([]byte, 5<<20+1), http.StatusRequestEntityTooLarge, "photo_too_large"},
 	} {
 		member.UploadFile(example.content).RequireProblem(example.expectedStatus, example.expectedCode)
@@ -115,6 +117,10 @@ func TestFileOfExactly5MBIsAccepted(t *testing.T) {
 	copy(paddedFile, buildJPEG(t, 8, 8))
 
 	servertest.Start(t).CreateMember("Ana").UploadFile(paddedFile).RequireStatus(http.StatusCreated)
+}
+
+func TestJPEGWithManyScansIsAccepted(t *testing.T) {
+	servertest.Start(t).CreateMember("Ana").UploadFile(repeatScan(buildJPEG(t, 8, 8), 100)).RequireStatus(http.StatusCreated)
 }
 
 func TestIncompleteMultipartBodyIsRefused(t *testing.T) {

@@ -15,12 +15,6 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { ClassifiedPrice, usePriceText } from './ClassifiedPrice';
 import type { DayGroup } from './dayGroups';
 import { categoryIcons } from './options';
-import { seedClassified } from './queries';
-
-function openAd(ad: Classified): void {
-  seedClassified(ad);
-  router.push(`/classifieds/${ad.id}`);
-}
 
 interface ClassifiedCardProps {
   ad: Classified;
@@ -41,7 +35,7 @@ export const ClassifiedCard = memo(function ClassifiedCard({
       {heading && <SectionHeading marginTop={2}>{t(`dayGroups.${heading}`)}</SectionHeading>}
       <TouchableCard
         label={[ad.title, priceText, ...details].join(', ')}
-        onPress={() => openAd(ad)}
+        onPress={() => router.push(`/classifieds/${ad.id}`)}
         flexDirection="row"
       >
         <Photo

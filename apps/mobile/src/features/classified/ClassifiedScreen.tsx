@@ -6,6 +6,7 @@ import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
+import { IconLabel } from '@/components/IconLabel';
 import { PhotoDetailLayout } from '@/components/PhotoDetailLayout';
 import { SkeletonBlock } from '@/components/Skeleton';
 import { Column, Row } from '@/components/Stack';
@@ -18,7 +19,7 @@ import { HiddenBanner } from '@/features/post/HiddenBanner';
 import { useStatusBadge } from '@/features/post/statusBadge';
 import { formatAge } from '@/format/time';
 import { useLanguage } from '@/i18n/useLanguage';
-import { useIsCurrentUser } from '@/session/store';
+import { useCurrentUser, useIsCurrentUser } from '@/session/store';
 import { sizes } from '@/theme/tokens';
 
 import { ClassifiedActions, OwnerButtons } from './ClassifiedActions';
@@ -28,16 +29,21 @@ import { useClassified } from './queries';
 
 function SellerCard({ ad }: { ad: Classified }): ReactNode {
   const { t } = useTranslation();
-  const addresses =
-    ad.status === 'sold' ? [] : [ad.contactPhone && formatPhone(ad.contactPhone), ad.contactEmail];
+  const isForSale = ad.status !== 'sold';
   return (
     <Card flexDirection="row" alignItems="center" gap={12} padding={14}>
       <Avatar name={ad.author?.displayName} size={44} />
-      <Column flex={1}>
+      <Column flex={1} gap={4}>
         <Text variant="cardTitle">{ad.author?.displayName ?? t('formerMember')}</Text>
-        <Text variant="caption" color="textMuted" userSelect="text">
-          {[t(`cities.${ad.city}`), ...addresses].filter(Boolean).join(' · ')}
-        </Text>
+        <Row flexWrap="wrap" columnGap={12} rowGap={2}>
+          <IconLabel icon="map-marker-outline" label={t(`cities.${ad.city}`)} />
+          {isForSale && ad.contactPhone ? (
+            <IconLabel icon="phone-outline" label={formatPhone(ad.contactPhone)} />
+          ) : null}
+          {isForSale && ad.contactEmail ? (
+            <IconLabel icon="email-outline" label={ad.contactEmail} />
+          ) : null}
+        </Row>
       </Column>
     </Card>
   );
@@ -77,10 +83,10 @@ function ClassifiedDetails({ ad }: { ad: Classified }): ReactNode {
 export function ClassifiedScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation(['classified', 'common']);
   const query = useClassified(id);
-  const isOwner = useIsCurrentUser(query.data?.author);
+  const user = useCurrentUser();
 
   function renderFooter(ad: Classified): ReactNode {
-    if (isOwner) return <OwnerButtons ad={ad} />;
+    if (user && user.id === ad.author?.id) return <OwnerButtons ad={ad} />;
     if (ad.status === 'sold') {
       return <Banner tone="news" icon="tag-off-outline" message={t('detail.sold')} />;
     }

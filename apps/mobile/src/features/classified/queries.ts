@@ -7,8 +7,7 @@ import {
   listClassifiedsQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/api/queryClient';
-import { seedQuery } from '@/api/seedQuery';
-import { type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
+import { findListedItem, type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
 
 export function useClassifieds(query: ListClassifiedsData['query']): PagedQuery<Classified> {
   return usePagedQuery({
@@ -17,21 +16,17 @@ export function useClassifieds(query: ListClassifiedsData['query']): PagedQuery<
   });
 }
 
-/** Until the ad loads, its screen shows this copy, which has no description or contact details. */
-export function seedClassified(listedAd: Classified): void {
-  seedQuery(getClassifiedQueryKey({ path: { id: listedAd.id } }), listedAd);
-}
-
+/** Until it loads, the data is the list's copy, without the description and the contact details. */
 export function useClassified(id: string): UseQueryResult<Classified> {
-  return useQuery(getClassifiedOptions({ path: { id } }));
-}
-
-/** Ignores a list's copy, since a form would erase the fields that it lacks. */
-export function useCompleteClassified(id: string): UseQueryResult<Classified | undefined> {
   return useQuery({
     ...getClassifiedOptions({ path: { id } }),
-    select: (ad) => (ad.description === undefined ? undefined : ad),
+    placeholderData: () => findListedItem<Classified>(listClassifiedsQueryKey(), id),
   });
+}
+
+/** Never gives a list's copy, since a form would erase the fields that it lacks. */
+export function useCompleteClassified(id: string): UseQueryResult<Classified> {
+  return useQuery(getClassifiedOptions({ path: { id } }));
 }
 
 export function cacheClassified(ad: Classified): void {

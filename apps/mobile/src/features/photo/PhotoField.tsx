@@ -34,7 +34,7 @@ function SourceTile({ icon, ...action }: Action & { icon: IconName }): ReactNode
         backgroundColor="questionTint"
       >
         <Icon name={icon} size={26} color="questionText" />
-        <Text variant="caption" weight="bold" color="questionText" maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" weight="bold" color="questionText" maxFontSizeMultiplier={1.3}>
           {action.label}
         </Text>
       </Touchable>

@@ -37,7 +37,7 @@ export function PhotoPager({
       defaultIndex={defaultIndex}
       loop={false}
       scrollEnabled={photoKeys.length > 1}
-      renderWindowSize={3}
+      renderWindowSize={2}
       style={{ width, flex: 1 }}
       onConfigurePanGesture={configureSwipe}
       onSnapToItem={onIndexChange}

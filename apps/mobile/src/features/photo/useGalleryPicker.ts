@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { showToast } from '@/components/Toast';
 import { type Draft, openDraft } from '@/forms/drafts';
@@ -36,10 +36,15 @@ async function recoverPhotos(gallery: Gallery, pathname: string): Promise<string
 export function useGalleryPicker(onPick: (uris: string[]) => void): (maxCount: number) => void {
   const { gallery } = useServices();
   const pathname = usePathname();
+  // The picker closes before it has copied the files, so the form can change before the result arrives.
+  const latestOnPick = useRef(onPick);
+  useEffect(() => {
+    latestOnPick.current = onPick;
+  });
 
   function deliverResult(result: Promise<string[]>): void {
     result.then(
-      (uris) => uris.length > 0 && onPick(uris),
+      (uris) => uris.length > 0 && latestOnPick.current(uris),
       () => showToast(i18n.t('photo:unreadable'), 'alert-circle-outline'),
     );
   }

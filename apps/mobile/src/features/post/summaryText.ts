@@ -8,11 +8,11 @@ import { useLanguage } from '@/i18n/useLanguage';
 
 /** A listing has no title of its own; it is named after its kind and neighborhood. */
 export function useSummaryTitle({ type, title, category }: PostSummary): string {
-  const { t } = useTranslation(['saved', 'common']);
+  const { t } = useTranslation(['listing', 'common']);
   if (type !== 'listing') return title;
-  const kinds = new Map(Object.entries(t('listingKinds', { returnObjects: true })));
+  const kinds = new Map(Object.entries(t('kinds', { returnObjects: true })));
   const kind = kinds.get(category ?? '') ?? t('common:postTypes.listing');
-  return title ? t('listingTitle', { kind, neighborhood: title }) : kind;
+  return title ? t('title', { kind, location: title }) : kind;
 }
 
 export function useSummaryPrice({ type, price, currency }: PostSummary): string | undefined {
