@@ -398,6 +398,36 @@ components:
           type: object
           description: One entry per post type, and one per other kind of record, such as saved.
           additionalProperties: true
+    AlertInput:
+      type: object
+      additionalProperties: false
+      required: [filters]
+      properties:
+        filters:
+          $ref: '#/components/schemas/ListingFilters'
+    Alert:
+      type: object
+      required: [id, filters, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        filters:
+          $ref: '#/components/schemas/ListingFilters'
+        createdAt:
+          type: string
+          format: date-time
+    AlertPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Alert'
+        nextCursor:
+          type: string
+          nullable: true
     NewPassword:
       type: string
       minLength: 8
@@ -1789,6 +1819,108 @@ components:
         nextCursor:
           type: string
           nullable: true
+    NotificationKind:
+      type: string
+      enum:
+        - answer_created
+        - answer_accepted
+        - question_created
+        - event_changed
+        - event_cancelled
+        - post_hidden
+        - post_restored
+        - provider_approved
+        - listing_matched
+        - queue_item_added
+    Notification:
+      type: object
+      required: [id, kind, isRead, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/NotificationKind'
+        post:
+          $ref: '#/components/schemas/PostSummary'
+        isRead:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+    NotificationPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        nextCursor:
+          type: string
+          nullable: true
+    NotificationCount:
+      type: object
+      required: [unreadCount]
+      properties:
+        unreadCount:
+          type: integer
+    NotificationEvent:
+      description: Sent to the sockets that authenticated as the recipient.
+      type: object
+      required: [type, unreadCount]
+      properties:
+        type:
+          type: string
+          enum: [notifications.updated]
+        unreadCount:
+          type: integer
+    NotificationSettings:
+      type: object
+      required: [disabledKinds, helpTopics, helpCities, mailEnabled]
+      properties:
+        disabledKinds:
+          type: array
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/NotificationKind'
+        helpTopics:
+          type: array
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/Topic'
+          description: A resident hears of new questions on these.
+        helpCities:
+          type: array
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/City'
+          description: Empty means every city.
+        mailEnabled:
+          type: boolean
+    NotificationSettingsPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        disabledKinds:
+          type: array
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/NotificationKind'
+        helpTopics:
+          type: array
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/Topic'
+          description: A resident hears of new questions on these.
+        helpCities:
+          type: array
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/City'
+          description: Empty means every city.
+        mailEnabled:
+          type: boolean
     PhotoKey:
       type: string
       maxLength: 64
@@ -2208,6 +2340,7 @@ components:
         - $ref: '#/components/schemas/QuestionRemovalEvent'
         - $ref: '#/components/schemas/AnswerEvent'
         - $ref: '#/components/schemas/AnswerRemovalEvent'
+        - $ref: '#/components/schemas/NotificationEvent'
     SocketReply:
       description: Each request gets one reply, in order.
       type: object
@@ -2399,6 +2532,55 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/AccountExport'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/alerts:
+    get:
+      operationId: listAlerts
+      summary: List all of the viewer's rental alerts, newest first.
+      tags: [alert]
+      x-access: account
+      responses:
+        '200':
+          description: The only page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertPage'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createAlert
+      summary: Be notified of new listings that match the filters. Equal filters return the existing alert.
+      tags: [alert]
+      x-access: account
+      x-rate-limit: post
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AlertInput'
+      responses:
+        '201':
+          description: The alert.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Alert'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/alerts/{id}:
+    delete:
+      operationId: deleteAlert
+      summary: Remove an alert.
+      tags: [alert]
+      x-access: account
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: The viewer has no such alert now.
         default:
           $ref: '#/components/responses/Error'
   /auth/sign-up:
@@ -3438,6 +3620,106 @@ paths:
       responses:
         '204':
           description: Deleted.
+        default:
+          $ref: '#/components/responses/Error'
+  /me/notifications:
+    get:
+      operationId: listNotifications
+      summary: List the viewer's notifications, newest first.
+      tags: [notification]
+      x-access: account
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of notifications.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/notifications/count:
+    get:
+      operationId: countNotifications
+      summary: Count the viewer's unread notifications, up to 100.
+      tags: [notification]
+      x-access: account
+      responses:
+        '200':
+          description: The unread count.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationCount'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/notifications/read:
+    put:
+      operationId: markAllNotificationsRead
+      summary: Mark every notification as read.
+      tags: [notification]
+      x-access: account
+      responses:
+        '200':
+          description: The unread count.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationCount'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/notifications/{id}/read:
+    put:
+      operationId: markNotificationRead
+      summary: Mark one notification as read.
+      tags: [notification]
+      x-access: account
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The unread count.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationCount'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/notification-settings:
+    get:
+      operationId: getNotificationSettings
+      summary: Read the viewer's notification settings.
+      tags: [notification]
+      x-access: account
+      responses:
+        '200':
+          description: The settings.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateNotificationSettings
+      summary: Change notification settings. Mail needs a confirmed address.
+      tags: [notification]
+      x-access: account
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationSettingsPatch'
+      responses:
+        '200':
+          description: The settings.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
         default:
           $ref: '#/components/responses/Error'
   /photos:

@@ -14,6 +14,7 @@ import (
 	"rambla/internal/apierror"
 	"rambla/internal/auth"
 	"rambla/internal/database"
+	"rambla/internal/notification"
 	"rambla/internal/photo"
 	"rambla/internal/post"
 	"rambla/internal/textsearch"
@@ -62,6 +63,9 @@ func (h *Handler) UpdateEvent(ctx context.Context, request api.UpdateEventReques
 		}
 		updated, err := loadEvent(ctx, tx, viewer, request.ID)
 		if err != nil {
+			return api.Event{}, err
+		}
+		if err := notifyAttendees(ctx, tx, viewer, previous, updated); err != nil {
 			return api.Event{}, err
 		}
 		return updated, recordEdit(ctx, tx, previous, updated)
@@ -125,6 +129,18 @@ func applyPatch(ctx context.Context, tx pgx.Tx, viewer auth.Viewer, event api.Ev
 		return fmt.Errorf("update event %s: %w", event.ID, err)
 	}
 	return photo.AttachImage(ctx, tx, viewer, event.ID, "imageKey", imageKey)
+}
+
+func notifyAttendees(ctx context.Context, tx pgx.Tx, organizer auth.Viewer, previous, updated api.Event) error {
+	isCancelled := updated.Status == api.EventStatusCancelled
+	if reflect.DeepEqual(previous, updated) || (isCancelled && previous.Status == updated.Status) {
+		return nil
+	}
+	kind := api.NotificationKindEventChanged
+	if isCancelled {
+		kind = api.NotificationKindEventCancelled
+	}
+	return notification.Enqueue(ctx, tx, notification.Event{Kind: kind, PostID: &updated.ID, ActorID: &organizer.ID})
 }
 
 // recordEdit applies the effects of a change to anything but the status.

@@ -3,10 +3,12 @@ package httpserver
 import (
 	"context"
 	"net/http"
+	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"rambla/internal/account"
+	"rambla/internal/alert"
 	"rambla/internal/api"
 	"rambla/internal/auth"
 	"rambla/internal/classified"
@@ -20,6 +22,7 @@ import (
 	"rambla/internal/mail"
 	"rambla/internal/moderation"
 	"rambla/internal/news"
+	"rambla/internal/notification"
 	"rambla/internal/photo"
 	"rambla/internal/post"
 	"rambla/internal/provider"
@@ -31,24 +34,28 @@ import (
 	"rambla/internal/textsearch"
 )
 
+const dispatchInterval = 250 * time.Millisecond
+
 // The aliases give the embedded fields of apiHandlers distinct names.
 type (
-	moderationHandler = moderation.Handler
-	authHandler       = auth.Handler
-	accountHandler    = account.Handler
-	legalHandler      = legal.Handler
-	eventHandler      = event.Handler
-	geocodingHandler  = geocoding.Handler
-	guideHandler      = guide.Handler
-	homeHandler       = home.Handler
-	newsHandler       = news.Handler
-	listingHandler    = listing.Handler
-	photoHandler      = photo.Handler
-	providerHandler   = provider.Handler
-	questionHandler   = question.Handler
-	savedHandler      = saved.Handler
-	searchHandler     = search.Handler
-	classifiedHandler = classified.Handler
+	alertHandler        = alert.Handler
+	notificationHandler = notification.Handler
+	moderationHandler   = moderation.Handler
+	authHandler         = auth.Handler
+	accountHandler      = account.Handler
+	legalHandler        = legal.Handler
+	eventHandler        = event.Handler
+	geocodingHandler    = geocoding.Handler
+	guideHandler        = guide.Handler
+	homeHandler         = home.Handler
+	newsHandler         = news.Handler
+	listingHandler      = listing.Handler
+	photoHandler        = photo.Handler
+	providerHandler     = provider.Handler
+	questionHandler     = question.Handler
+	savedHandler        = saved.Handler
+	searchHandler       = search.Handler
+	classifiedHandler   = classified.Handler
 )
 
 // apiHandlers implements api.StrictServerInterface through the features' handlers.
@@ -66,6 +73,8 @@ type apiHandlers struct {
 	*providerHandler
 	*questionHandler
 	*savedHandler
+	*alertHandler
+	*notificationHandler
 	*searchHandler
 	*classifiedHandler
 	*moderationHandler
@@ -101,9 +110,17 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 	}
 	events := &event.Handler{Pool: pool, Posts: posts}
 	questions := &question.Handler{Pool: pool, Posts: posts}
+	notifications := &notification.Handler{Pool: pool, Posts: posts}
+	digests := &notification.DigestSender{Pool: pool, Posts: posts, PublicURL: options.Config.PublicURL}
+	dispatcher := &notification.Dispatcher{Pool: pool, Finders: notification.BuildRecipientFinders(), BatchSize: 50}
+	alertDispatcher := &notification.Dispatcher{Pool: pool, BatchSize: 1, Finders: map[api.NotificationKind]notification.RecipientFinder{
+		api.NotificationKindListingMatched: alert.FindSubscribers,
+	}}
+	eventLoaders := question.BuildEventLoaders()
+	eventLoaders[notification.CountEventType] = notification.LoadCountMessage
 	hub := realtime.NewHub(realtime.Options{
 		Pool: pool, Sessions: sessions, Logger: options.Logger,
-		Loaders: question.BuildEventLoaders(), HeartbeatInterval: realtime.DefaultHeartbeatInterval,
+		Loaders: eventLoaders, HeartbeatInterval: realtime.DefaultHeartbeatInterval,
 	})
 
 	handlers := apiHandlers{
@@ -113,22 +130,27 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 		},
 		accountHandler: &account.Handler{
 			Pool: pool, Posts: posts, Photos: photos, Logger: options.Logger,
-			Exporters: map[string]account.Exporter{"saved": saved.ExportRecords, "reports": moderation.ExportReports, "blocks": moderation.ExportBlocks},
+			Exporters: map[string]account.Exporter{
+				"saved": saved.ExportRecords, "reports": moderation.ExportReports, "blocks": moderation.ExportBlocks,
+				"alerts": alert.ExportRecords, "notificationSettings": notification.ExportSettings,
+			},
 		},
-		legalHandler:      &legal.Handler{Operator: api.Operator{Name: options.Config.OperatorName, ContactEmail: options.Config.ContactEmail}},
-		eventHandler:      events,
-		geocodingHandler:  &geocoding.Handler{Pool: pool},
-		guideHandler:      &guide.Handler{Pool: pool, Posts: posts},
-		homeHandler:       &home.Handler{Pool: pool},
-		newsHandler:       &news.Handler{Pool: pool, Posts: posts},
-		listingHandler:    &listing.Handler{Pool: pool, Posts: posts},
-		photoHandler:      &photo.Handler{Store: photos, Logger: options.Logger},
-		providerHandler:   &provider.Handler{Pool: pool, Posts: posts},
-		questionHandler:   questions,
-		moderationHandler: &moderation.Handler{Pool: pool, Posts: posts},
-		savedHandler:      &saved.Handler{Pool: pool, Posts: posts},
-		searchHandler:     &search.Handler{Pool: pool, Posts: posts},
-		classifiedHandler: &classified.Handler{Pool: pool, Posts: posts},
+		legalHandler:        &legal.Handler{Operator: api.Operator{Name: options.Config.OperatorName, ContactEmail: options.Config.ContactEmail}},
+		eventHandler:        events,
+		geocodingHandler:    &geocoding.Handler{Pool: pool},
+		guideHandler:        &guide.Handler{Pool: pool, Posts: posts},
+		homeHandler:         &home.Handler{Pool: pool},
+		newsHandler:         &news.Handler{Pool: pool, Posts: posts},
+		listingHandler:      &listing.Handler{Pool: pool, Posts: posts},
+		photoHandler:        &photo.Handler{Store: photos, Logger: options.Logger},
+		providerHandler:     &provider.Handler{Pool: pool, Posts: posts},
+		questionHandler:     questions,
+		moderationHandler:   &moderation.Handler{Pool: pool, Posts: posts},
+		alertHandler:        &alert.Handler{Pool: pool},
+		notificationHandler: notifications,
+		savedHandler:        &saved.Handler{Pool: pool, Posts: posts},
+		searchHandler:       &search.Handler{Pool: pool, Posts: posts},
+		classifiedHandler:   &classified.Handler{Pool: pool, Posts: posts},
 	}
 
 	mux := http.NewServeMux()
@@ -140,10 +162,16 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 
 	return application{
 		handler: mux,
-		workers: []func(context.Context) error{hub.Run, mailWorker.Run, vocabularyWorker.Run},
+		workers: []func(context.Context) error{
+			hub.Run, mailWorker.Run, vocabularyWorker.Run,
+			jobs.NewPoller(options.Logger, "notifications", dispatchInterval, dispatcher.DispatchEvents),
+			jobs.NewPoller(options.Logger, "alerts", dispatchInterval, alertDispatcher.DispatchEvents),
+		},
 		scheduledJobs: []jobs.Job{
 			{Name: "close_inactive_questions", Schedule: "40 * * * *", Run: questions.CloseInactive},
 			{Name: "delete_expired_sessions", Schedule: "10 6 * * *", Run: sessions.DeleteExpired},
+			{Name: "enqueue_digests", Schedule: "*/5 * * * *", Run: digests.EnqueueDigests},
+			{Name: "delete_expired_notifications", Schedule: "30 6 * * *", Run: notifications.DeleteExpired},
 			{Name: "delete_expired_mail", Schedule: "40 * * * *", Run: mailWorker.DeleteExpired},
 			{Name: "delete_orphan_photos", Schedule: "20 * * * *", Run: photos.DeleteOrphans},
 			{Name: "archive_ended_events", Schedule: "*/10 * * * *", Run: events.ArchiveEnded},

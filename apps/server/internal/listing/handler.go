@@ -12,6 +12,7 @@ import (
 	"rambla/internal/api"
 	"rambla/internal/auth"
 	"rambla/internal/database"
+	"rambla/internal/notification"
 	"rambla/internal/photo"
 	"rambla/internal/post"
 	"rambla/internal/textsearch"
@@ -97,6 +98,11 @@ func editListing(ctx context.Context, tx pgx.Tx, viewer auth.Viewer, id uuid.UUI
 	}
 	if err := textsearch.Index(ctx, tx, buildDocument(edited)); err != nil {
 		return false, err
+	}
+	if edited.Status == api.ListingStatusActive && stored.listing.Status != edited.Status {
+		if err := notification.Enqueue(ctx, tx, notification.Event{Kind: api.NotificationKindListingMatched, PostID: &id, ActorID: &viewer.ID}); err != nil {
+			return false, err
+		}
 	}
 	edited.Status = stored.listing.Status
 	return !reflect.DeepEqual(edited, stored.listing), nil

@@ -12,6 +12,7 @@ import (
 	"rambla/internal/api"
 	"rambla/internal/auth"
 	"rambla/internal/database"
+	"rambla/internal/notification"
 	"rambla/internal/post"
 	"rambla/internal/provider"
 )
@@ -72,6 +73,9 @@ func (d *decision) hidePost(ctx context.Context, id uuid.UUID) error {
 	if err := d.posts.Hide(ctx, d.tx, locked, cmp.Or(d.reason, commonReason)); err != nil {
 		return err
 	}
+	if err := d.notifyAuthor(ctx, api.NotificationKindPostHidden, id); err != nil {
+		return err
+	}
 	return d.logAction(ctx, api.ModerationActionHide, newPostTarget(locked))
 }
 
@@ -84,6 +88,9 @@ func (d *decision) restorePost(ctx context.Context, id uuid.UUID) error {
 		return err
 	}
 	if err := d.posts.Restore(ctx, d.tx, locked); err != nil {
+		return err
+	}
+	if err := d.notifyAuthor(ctx, api.NotificationKindPostRestored, id); err != nil {
 		return err
 	}
 	return d.logAction(ctx, api.ModerationActionRestore, newPostTarget(locked))
@@ -125,7 +132,16 @@ func (d *decision) approveProvider(ctx context.Context, action api.ModerationAct
 	if err := provider.Approve(ctx, d.tx, id, isTrusted); err != nil {
 		return err
 	}
+	if !locked.IsPublished {
+		if err := d.notifyAuthor(ctx, api.NotificationKindProviderApproved, id); err != nil {
+			return err
+		}
+	}
 	return d.logAction(ctx, action, newPostTarget(locked))
+}
+
+func (d *decision) notifyAuthor(ctx context.Context, kind api.NotificationKind, postID uuid.UUID) error {
+	return notification.Enqueue(ctx, d.tx, notification.Event{Kind: kind, PostID: &postID, ActorID: &d.moderator.ID})
 }
 
 func (d *decision) logAction(ctx context.Context, action api.ModerationAction, logged target) error {

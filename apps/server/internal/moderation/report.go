@@ -12,6 +12,7 @@ import (
 	"rambla/internal/apierror"
 	"rambla/internal/auth"
 	"rambla/internal/database"
+	"rambla/internal/notification"
 	"rambla/internal/post"
 )
 
@@ -48,6 +49,9 @@ func (h *Handler) reportPost(ctx context.Context, tx pgx.Tx, viewer auth.Viewer,
 	if err != nil || openCount < autoHideReportCount {
 		return report, err
 	}
+	if err := notification.Enqueue(ctx, tx, notification.Event{Kind: api.NotificationKindPostHidden, PostID: &reported.ID}); err != nil {
+		return report, err
+	}
 	return report, h.Posts.Hide(ctx, tx, reported, commonReason)
 }
 
@@ -64,6 +68,9 @@ func insertReport(ctx context.Context, tx pgx.Tx, reporterID uuid.UUID, reported
 		ORDER BY created_at DESC`, reporterID, reported.ID)
 	report, err := pgx.CollectOneRow(rows, pgx.RowToStructByName[api.Report])
 	if errors.Is(err, pgx.ErrNoRows) {
+		if err := notifyOfFirstReport(ctx, tx, reporterID, reported); err != nil {
+			return api.Report{}, err
+		}
 		rows, _ = tx.Query(ctx, `
 			INSERT INTO reports (reporter_id, target_id, target_type, subject_id, reason, note, post_id)
 			VALUES ($1, $2, $3, $4, $5, nullif($6, ''), (SELECT id FROM posts WHERE id = $2))
@@ -74,6 +81,19 @@ func insertReport(ctx context.Context, tx pgx.Tx, reporterID uuid.UUID, reported
 		return api.Report{}, fmt.Errorf("report %s %s: %w", reported.Type, reported.ID, err)
 	}
 	return report, nil
+}
+
+// notifyOfFirstReport tells the moderators, unless the target is already in their queue.
+func notifyOfFirstReport(ctx context.Context, tx pgx.Tx, reporterID uuid.UUID, reported target) error {
+	openCount, _, err := summarizeOpenReports(ctx, tx, reported.ID)
+	if err != nil || openCount > 0 {
+		return err
+	}
+	event := notification.Event{Kind: api.NotificationKindQueueItemAdded, ActorID: &reporterID}
+	if reported.Type != api.TargetTypeUser {
+		event.PostID = &reported.ID
+	}
+	return notification.Enqueue(ctx, tx, event)
 }
 
 func summarizeOpenReports(ctx context.Context, tx pgx.Tx, targetID uuid.UUID) (openCount int, commonReason string, err error) {

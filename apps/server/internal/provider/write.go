@@ -15,6 +15,7 @@ import (
 	"rambla/internal/auth"
 	"rambla/internal/contact"
 	"rambla/internal/database"
+	"rambla/internal/notification"
 	"rambla/internal/post"
 	"rambla/internal/textsearch"
 )
@@ -24,7 +25,12 @@ func (h *Handler) CreateProvider(ctx context.Context, request api.CreateProvider
 	viewer := auth.GetViewer(ctx)
 	input := post.Input{Type: api.PostTypeProvider, AuthorID: viewer.ID, IdempotencyKey: request.Params.IdempotencyKey, RequestBody: request.Body}
 	provider, err := database.QueryTransaction(ctx, h.Pool, func(tx pgx.Tx) (api.Provider, error) {
-		id, err := post.Insert(ctx, tx, input, func(id uuid.UUID) error { return insertProvider(ctx, tx, id, request.Body) })
+		id, err := post.Insert(ctx, tx, input, func(id uuid.UUID) error {
+			if err := insertProvider(ctx, tx, id, request.Body); err != nil {
+				return err
+			}
+			return notifyModerators(ctx, tx, viewer, id)
+		})
 		if err != nil {
 			return api.Provider{}, err
 		}
@@ -97,6 +103,9 @@ func editProvider(ctx context.Context, tx pgx.Tx, viewer auth.Viewer, id uuid.UU
 		if err := revokeApproval(ctx, tx, id); err != nil {
 			return err
 		}
+		if err := notifyModerators(ctx, tx, viewer, id); err != nil {
+			return err
+		}
 	}
 	if err := post.MarkEdited(ctx, tx, id); err != nil {
 		return err
@@ -142,4 +151,8 @@ func indexProvider(ctx context.Context, tx pgx.Tx, provider api.Provider) error 
 		ID: provider.ID, Type: api.PostTypeProvider, Title: provider.Name, Body: provider.Description,
 		Keywords: []string{string(provider.Category), provider.Neighborhood},
 	})
+}
+
+func notifyModerators(ctx context.Context, tx pgx.Tx, submitter auth.Viewer, id uuid.UUID) error {
+	return notification.Enqueue(ctx, tx, notification.Event{Kind: api.NotificationKindQueueItemAdded, PostID: &id, ActorID: &submitter.ID})
 }

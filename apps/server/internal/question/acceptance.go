@@ -11,6 +11,7 @@ import (
 	"rambla/internal/apierror"
 	"rambla/internal/auth"
 	"rambla/internal/database"
+	"rambla/internal/notification"
 	"rambla/internal/post"
 	"rambla/internal/textsearch"
 )
@@ -69,6 +70,11 @@ func setAcceptedAnswer(ctx context.Context, tx pgx.Tx, question post.Post, answe
 	}
 	if err := textsearch.SetAcceptedAnswer(ctx, tx, question.ID, answerID); err != nil {
 		return err
+	}
+	if answerID != nil {
+		if err := notification.Enqueue(ctx, tx, notification.Event{Kind: api.NotificationKindAnswerAccepted, PostID: answerID, ActorID: question.AuthorID}); err != nil {
+			return err
+		}
 	}
 	return publishIfPublic(ctx, tx, question.IsPublic, buildQuestionEvent(question.ID))
 }

@@ -12,6 +12,7 @@ import (
 	"rambla/internal/apierror"
 	"rambla/internal/auth"
 	"rambla/internal/database"
+	"rambla/internal/notification"
 	"rambla/internal/post"
 	"rambla/internal/realtime"
 	"rambla/internal/textsearch"
@@ -79,6 +80,9 @@ func insertAnswer(ctx context.Context, tx pgx.Tx, viewer auth.Viewer, id, questi
 		return api.Answer{}, fmt.Errorf("insert answer to question %s: %w", questionID, err)
 	}
 	if err := textsearch.Index(ctx, tx, textsearch.Document{ID: id, Type: api.PostTypeAnswer, Body: body}); err != nil {
+		return api.Answer{}, err
+	}
+	if err := notification.Enqueue(ctx, tx, notification.Event{Kind: api.NotificationKindAnswerCreated, PostID: &id, ActorID: &viewer.ID}); err != nil {
 		return api.Answer{}, err
 	}
 	return answer, realtime.Publish(ctx, tx, buildAnswerEvent(api.AnswerEventTypeAnswerCreated, questionID, id), buildQuestionEvent(questionID))

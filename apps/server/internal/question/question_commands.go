@@ -11,6 +11,7 @@ import (
 	"rambla/internal/api"
 	"rambla/internal/auth"
 	"rambla/internal/database"
+	"rambla/internal/notification"
 	"rambla/internal/post"
 	"rambla/internal/textsearch"
 )
@@ -22,7 +23,12 @@ func (h *Handler) CreateQuestion(ctx context.Context, request api.CreateQuestion
 		id, err := post.Insert(ctx, tx, post.Input{
 			Type: api.PostTypeQuestion, AuthorID: viewer.ID, IsPublished: true,
 			IdempotencyKey: request.Params.IdempotencyKey, RequestBody: request.Body,
-		}, func(id uuid.UUID) error { return insertQuestion(ctx, tx, id, request.Body) })
+		}, func(id uuid.UUID) error {
+			if err := notification.Enqueue(ctx, tx, notification.Event{Kind: api.NotificationKindQuestionCreated, PostID: &id, ActorID: &viewer.ID}); err != nil {
+				return err
+			}
+			return insertQuestion(ctx, tx, id, request.Body)
+		})
 		if err != nil {
 			return api.Question{}, err
 		}

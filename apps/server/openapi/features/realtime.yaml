@@ -30,6 +30,7 @@ components:
         - $ref: '#/components/schemas/QuestionRemovalEvent'
         - $ref: '#/components/schemas/AnswerEvent'
         - $ref: '#/components/schemas/AnswerRemovalEvent'
+        - $ref: '#/components/schemas/NotificationEvent'
     SocketReply:
       description: Each request gets one reply, in order.
       type: object
