@@ -4,6 +4,7 @@ import { type DemoAccounts, demoAccounts } from './accounts';
 import { loadClassifieds } from './classifieds';
 import type { DemoContext } from './context';
 import { loadModeration } from './moderation';
+import { loadSubscriptions } from './notifications';
 import { loadEvents } from './events';
 import { loadGuides } from './guides';
 import { loadNews } from './news';
@@ -13,6 +14,7 @@ import { loadQuestions } from './questions';
 
 /** They run in order, so a loader can use what the ones before it created. */
 const contentLoaders: ((context: DemoContext) => Promise<void>)[] = [
+  loadSubscriptions,
   loadQuestions,
   loadClassifieds,
   loadListings,

@@ -13,6 +13,7 @@ import { FocusedStatusBar } from '@/components/Screen';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { NotificationBell } from '@/features/notification/NotificationBell';
 import { useCityOptions } from '@/features/post/options';
 import { SearchButton } from '@/features/search/SearchButton';
 import { usePreferences } from '@/session/preferences';
@@ -98,6 +99,7 @@ export function Header(): ReactNode {
           <CitySelector />
         </Row>
         <SearchButton />
+        <NotificationBell />
         <Touchable
           label={t('header.profile')}
           onPress={() => router.push('/profile')}

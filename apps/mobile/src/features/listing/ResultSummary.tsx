@@ -8,6 +8,7 @@ import { IconLabel } from '@/components/IconLabel';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { AlertButton } from '@/features/alert/AlertButton';
 import { formatNumber } from '@/format/number';
 import { useLanguage } from '@/i18n/useLanguage';
 import { sizes } from '@/theme/tokens';
@@ -83,6 +84,7 @@ export function ResultSummary({ filters }: { filters: ListingFilters }): ReactNo
     <Row columnGap={10} flexWrap="wrap" marginTop={-7} marginBottom={-12}>
       <ResultCount filters={filters} />
       <Row gap={14} marginLeft="auto">
+        <AlertButton filters={filters} />
         <SortButton />
       </Row>
     </Row>
