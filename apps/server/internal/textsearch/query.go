@@ -4,7 +4,9 @@ import "slices"
 
 const (
 	maxQueryWordCount = 24
-	minPrefixLength   = 2
+	// maxStemRepetitions bounds the patterns that one word of a document can match.
+	maxStemRepetitions = 2
+	minPrefixLength    = 2
 	// inflectionWeight applies when two words share only their Spanish stem.
 	inflectionWeight = 0.8
 	synonymWeight    = 0.78
@@ -42,11 +44,16 @@ func parseQuery(text string) []queryWord {
 		content = tokens // A lone stop word can be the start of a content word.
 	}
 	var words []queryWord
+	countsByStem := map[string]int{}
 	for _, current := range content[:min(len(content), maxQueryWordCount)] {
+		wordStems := getDictionary().stemQueryWord(current.word)
+		if countsByStem[wordStems.english]++; countsByStem[wordStems.english] > maxStemRepetitions {
+			continue
+		}
 		words = append(words, queryWord{
 			text:     current.word,
 			isPrefix: current.end == len(text) && isAlphabetic(current.word) && countLetters(current.word) >= minPrefixLength,
-			readings: []reading{{stems: getDictionary().stemQueryWord(current.word), weight: 1}},
+			readings: []reading{{stems: wordStems, weight: 1}},
 		})
 	}
 	return words

@@ -10,6 +10,10 @@ import (
 	"rambla/internal/api"
 )
 
+func TestRepeatedWordIsParsedOnlyTwice(t *testing.T) {
+	require.Len(t, parseQuery(strings.Repeat("card cards ", 10)), maxStemRepetitions)
+}
+
 // FuzzParseQuery takes any text through parsing, correction, expansion, planning, ranking and
 // excerpting, against one document that holds the same text.
 func FuzzParseQuery(f *testing.F) {
