@@ -3,7 +3,6 @@ package guide
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -29,6 +28,13 @@ var selectGuidesSQL = `
 		guides.phase, guides.audience, guides.related_question_ids, guides.last_reviewed_at, guides.created_at,
 		CASE WHEN posts.is_published THEN 'published' ELSE 'draft' END, ` + post.MetadataColumns + `
 	FROM guides` + post.BuildJoin("guides")
+
+var listQuery = pagination.TimeQuery[api.Guide]{
+	Table: "guides", SelectSQL: selectGuidesSQL, IsOldestFirst: true, ScanRow: scanGuide,
+	GetKey: func(guide api.Guide) pagination.TimeKey {
+		return pagination.TimeKey{Time: guide.CreatedAt, ID: guide.ID}
+	},
+}
 
 // ListGuides implements GET /guides.
 func (h *Handler) ListGuides(ctx context.Context, request api.ListGuidesRequestObject) (api.ListGuidesResponseObject, error) {
@@ -61,22 +67,8 @@ func listGuides(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, par
 		items, nextCursor, err := textsearch.ListPage(ctx, pool, query, filter, params.Cursor, params.Limit, selectGuidesSQL, scanGuide)
 		return api.GuidePage{Items: items, NextCursor: nextCursor}, err
 	}
-	page, err := pagination.Parse[pagination.TimeKey](params.Cursor, params.Limit)
-	if err != nil {
-		return api.GuidePage{}, err
-	}
-	if page.After != nil {
-		filter.Add("(guides.created_at, guides.id) > (" + filter.Bind(page.After.Time) + ", " + filter.Bind(page.After.ID) + ")")
-	}
-	rows, err := database.QueryRows(ctx, pool, scanGuide,
-		selectGuidesSQL+filter.BuildWhere()+"ORDER BY guides.created_at, guides.id"+page.BuildLimit(), filter.Arguments...)
-	if err != nil {
-		return api.GuidePage{}, fmt.Errorf("list guides: %w", err)
-	}
-	items, nextCursor := pagination.Trim(page, rows, func(guide api.Guide) pagination.TimeKey {
-		return pagination.TimeKey{Time: guide.CreatedAt, ID: guide.ID}
-	})
-	return api.GuidePage{Items: items, NextCursor: nextCursor}, nil
+	items, nextCursor, err := listQuery.ListPage(ctx, pool, filter, params.Cursor, params.Limit)
+	return api.GuidePage{Items: items, NextCursor: nextCursor}, err
 }
 
 func (h *Handler) loadGuide(ctx context.Context, db database.Querier, viewer auth.Viewer, id uuid.UUID) (api.Guide, error) {

@@ -3,7 +3,6 @@ package news
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -27,6 +26,13 @@ var selectItemsSQL = `
 	SELECT news.id, news.headline, news.body, news.language, news.translation, news.image_key, news.city,
 		news.created_at, ` + post.MetadataColumns + ` FROM news` + post.BuildJoin("news")
 
+var listQuery = pagination.TimeQuery[api.NewsItem]{
+	Table: "news", SelectSQL: selectItemsSQL, ScanRow: scanItem,
+	GetKey: func(item api.NewsItem) pagination.TimeKey {
+		return pagination.TimeKey{Time: item.PublishedAt, ID: item.ID}
+	},
+}
+
 // ListNews implements GET /news.
 func (h *Handler) ListNews(ctx context.Context, request api.ListNewsRequestObject) (api.ListNewsResponseObject, error) {
 	page, err := List(ctx, h.Pool, auth.GetViewer(ctx), request.Params)
@@ -49,22 +55,8 @@ func List(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, params ap
 		items, nextCursor, err := textsearch.ListPage(ctx, pool, query, filter, params.Cursor, params.Limit, selectItemsSQL, scanItem)
 		return api.NewsPage{Items: items, NextCursor: nextCursor}, err
 	}
-	page, err := pagination.Parse[pagination.TimeKey](params.Cursor, params.Limit)
-	if err != nil {
-		return api.NewsPage{}, err
-	}
-	if page.After != nil {
-		filter.Add("(news.created_at, news.id) < (" + filter.Bind(page.After.Time) + ", " + filter.Bind(page.After.ID) + ")")
-	}
-	rows, err := database.QueryRows(ctx, pool, scanItem,
-		selectItemsSQL+filter.BuildWhere()+"ORDER BY news.created_at DESC, news.id DESC"+page.BuildLimit(), filter.Arguments...)
-	if err != nil {
-		return api.NewsPage{}, fmt.Errorf("list news: %w", err)
-	}
-	items, nextCursor := pagination.Trim(page, rows, func(item api.NewsItem) pagination.TimeKey {
-		return pagination.TimeKey{Time: item.PublishedAt, ID: item.ID}
-	})
-	return api.NewsPage{Items: items, NextCursor: nextCursor}, nil
+	items, nextCursor, err := listQuery.ListPage(ctx, pool, filter, params.Cursor, params.Limit)
+	return api.NewsPage{Items: items, NextCursor: nextCursor}, err
 }
 
 func loadItem(ctx context.Context, db database.Querier, viewer auth.Viewer, id uuid.UUID) (api.NewsItem, error) {

@@ -39,6 +39,7 @@ export const ChecklistGuide = memo(function ChecklistGuide({
               alignItems="center"
               gap={8}
               minHeight={sizes.minTouchTarget}
+              paddingVertical={6}
             >
               <Text flex={1}>{step.title}</Text>
               <Icon name="chevron-right" color="textMuted" />

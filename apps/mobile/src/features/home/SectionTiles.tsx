@@ -31,6 +31,7 @@ export function SectionTiles(): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const quarterWidth = (width - 2 * sizes.pageGutter - 3 * TILE_GAP) / 4;
   const maxFontSize = quarterWidth / LABEL_WIDTH_EM / fontScale;
+  const isNarrow = maxFontSize < fontSizes.caption;
   return (
     <Row flexWrap="wrap" alignItems="stretch" gap={TILE_GAP}>
       {tiles.map(({ name, path, icon, tone }) => (
@@ -50,12 +51,12 @@ export function SectionTiles(): ReactNode {
         >
           <Icon name={icon} size={24} color={`${tone}Text`} />
           <Text
-            variant={maxFontSize < fontSizes.caption ? 'overline' : 'caption'}
+            variant={isNarrow ? 'overline' : 'caption'}
             weight="bold"
             color={`${tone}Text`}
             textAlign="center"
           >
-            {t(`tiles.${name}`)}
+            {isNarrow && name === 'emergency' ? t('tiles.emergencyShort') : t(`tiles.${name}`)}
           </Text>
         </Touchable>
       ))}
