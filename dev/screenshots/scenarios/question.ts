@@ -13,7 +13,11 @@ import type { Scenario } from '../scenario';
 
 async function findQuestionId({ accounts }: DemoContext, titlePart: string): Promise<string> {
   const { data } = await listQuestions({ client: accounts.member.client, query: { limit: 100 } });
-  return data.items.filter(({ title }) => title.includes(titlePart))[0].id;
+  const question = data.items.find(({ title }) => title.includes(titlePart));
+  if (!question) {
+    throw new Error(`no demo question title contains "${titlePart}"`);
+  }
+  return question.id;
 }
 
 function buildThreadPath(titlePart: string, suffix = ''): Scenario['path'] {
@@ -112,7 +116,7 @@ export const scenarios: Scenario[] = [
     async path(context) {
       const path = { id: await findQuestionId(context, 'bank account') };
       const { data } = await listAnswers({ client: context.accounts.resident.client, path });
-      return `/answers/${data.items[0].id}/edit`;
+      return `/answers/${data.items[0]?.id}/edit`;
     },
   },
 ];
