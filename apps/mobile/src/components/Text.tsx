@@ -1,4 +1,4 @@
-import { type GetProps, Text as TamaguiText } from '@tamagui/core';
+import { type GetProps, styled, Text as TamaguiText } from '@tamagui/core';
 import type { ReactNode } from 'react';
 
 import type { fontSizes } from '@/theme/tokens';
@@ -17,7 +17,10 @@ const fontsByVariant = {
   overline: 'bodyBold',
 } as const satisfies Record<TextVariant, string>;
 
-export type TextProps = GetProps<typeof TamaguiText> & {
+/** Tamagui resolves the variants of its Text, `numberOfLines` among them, only through `styled`. */
+const TextFrame = styled(TamaguiText, { color: 'text' });
+
+export type TextProps = GetProps<typeof TextFrame> & {
   variant?: TextVariant;
   weight?: keyof typeof fontsByWeight;
 };
@@ -25,8 +28,7 @@ export type TextProps = GetProps<typeof TamaguiText> & {
 /** All text goes through this component, which gives it a bundled font. */
 export function Text({ variant = 'body', weight, ...props }: TextProps): ReactNode {
   return (
-    <TamaguiText
-      color="text"
+    <TextFrame
       fontFamily={weight ? fontsByWeight[weight] : fontsByVariant[variant]}
       fontSize={variant}
       lineHeight={variant}
