@@ -40,6 +40,7 @@ var (
 		{regexp.MustCompile(`(\d|bis) ?/ ?[a-z]?\d+`), "$1"},
 		{regexp.MustCompile(`\b1e?ro\b`), "1"},
 		{regexp.MustCompile(`(\b|\d)(?:(?:esquina|esq|casi|entre|con|corner(?: of)?|and|between)\b[., ]*|e/)`), "$1&"},
+		{regexp.MustCompile(`, ?y\b`), "&"},
 		{regexp.MustCompile(`\ben\b`), ","},
 	}
 	rangePattern  = regexp.MustCompile(`(\d+) ?- ?(\d+)\b( de\b)?`)

@@ -96,7 +96,10 @@ func (b *gazetteerBuilder) addStreet(names []string, parent *town) *feature {
 		b.addNames(street, []string{"Rambla"})
 	}
 	for _, name := range names {
-		b.streets[streetKey{parent, buildNameKey(name)}] = street
+		// An alias can be a former name that another street still has.
+		if key := (streetKey{parent, buildNameKey(name)}); name == street.label || b.streets[key] == nil {
+			b.streets[key] = street
+		}
 	}
 	return street
 }

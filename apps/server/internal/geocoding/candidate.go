@@ -52,7 +52,8 @@ func buildCrossStreet(matches []nameMatch) crossStreet {
 // locateMatch returns the most precise candidates that a matched name gives.
 func (s *search) locateMatch(match nameMatch, option reading, crossStreets []crossStreet) []candidate {
 	target := match.feature
-	base := candidate{feature: target, label: match.label, location: target.center, precision: target.precision, score: match.value, isPartial: match.isPrefix}
+	base := candidate{feature: target, label: match.label, location: target.center, precision: target.precision, score: match.value}
+	base.isPartial = match.isPrefix || s.city != "" && !target.isBundled && !s.isExpectedTown(target.town)
 	if target.isStreet() {
 		if located := locateOnStreet(base, option.door, crossStreets); len(located) > 0 {
 			return located
@@ -67,7 +68,8 @@ func (s *search) locateMatch(match nameMatch, option reading, crossStreets []cro
 	case hasDetails && match.isWeak:
 		return nil
 	case target.isStreet():
-		base.isPartial = base.isPartial || match.isWeak || !s.isExpectedTown(target.town)
+		isHighway := option.name[0].key == highwayKey
+		base.isPartial = base.isPartial || match.isWeak || isHighway || !s.isExpectedTown(target.town)
 		for _, neighborhood := range s.scope.listFeatures(api.GeocodePrecisionNeighborhood) {
 			base.location, _ = target.findNearestWithin(neighborhood.center, typedNeighborhoodRadius)
 		}
@@ -140,7 +142,7 @@ func findCornerCandidate(street candidate, crossStreets []crossStreet) (result c
 		case ok && !isFound:
 			result, isFound, firstLabel = street, true, match.label
 			result.location, result.precision, result.label = corner, api.GeocodePrecisionIntersection, street.label+" esq. "+firstLabel
-			result.score, result.isPartial = street.score+cornerBonus*match.value, match.isPrefix
+			result.score, result.isPartial = street.score+cornerBonus*match.value, street.isPartial || match.isPrefix
 		case ok && corner.measureDistance(result.location) <= maxBlockLength:
 			result.location = interpolatePoint(result.location, corner, 0.5)
 			result.label = street.label + " entre " + firstLabel + " y " + match.label

@@ -35,7 +35,7 @@ func TestTypedFormsGiveTheExpectedLabel(t *testing.T) {
 			"Ellauri 350", "  JOSE   ELLAURI350 ", "J. Ellauri N° 350", "Ellauri nro. 350", "Ellauri #350", "Ellauri, 350",
 			"350 Ellauri", "calle Ellauri 350", "Elauri 350", "Ellarui 350", "Ellauri 350 Punta Carretas",
 			"Ellauri 350, Punta Carretas, Montevideo, Uruguay", "Ellauri 350, 11300 Montevideo", "Punta Carretas, Ellauri 350",
-			"Edificio Las Olas, Ellauri 350",
+			"Edificio Las Olas, Ellauri 350", "Ellauri, José 350",
 		},
 		"Av. 18 de Julio 1234": {
 			"18 de Julio 1234", "Avda. 18 de julio 1.234", "dieciocho de julio 1234", "18 de Julio 1234/501", "18 de Julio 1234-501",
@@ -54,7 +54,7 @@ func TestTypedFormsGiveTheExpectedLabel(t *testing.T) {
 		"Colorado al 1650":                     {"Colorado 1500 - 1800"},
 		"Av. Brasil esq. Libertad": {
 			"Av. Brasil esq. Libertad", "Brasil y Libertad", "Brasil casi Libertad", "Brasil & Libertad", "Brasil and Libertad",
-			"Av. Brasil s/n esquina Libertad, Pocitos", "Brasil y Libertad Pocitos",
+			"Av. Brasil s/n esquina Libertad, Pocitos", "Brasil y Libertad Pocitos", "Brasil s/n y Libertad",
 		},
 		"Av. Brasil esq. Rbla. República del Perú":        {"Av. Brasil y la Rambla"},
 		"Av. 18 de Julio esq. Ejido":                      {"18 y Ejido", "18 de Julio y Ejido"},
@@ -69,6 +69,7 @@ func TestTypedFormsGiveTheExpectedLabel(t *testing.T) {
 		"Av. Franklin D. Roosevelt":                       {"Av. Roosevelt Pda. 7", "Av. Roosevelt Parada 10 y 1/2"},
 		"Mansa":                                           {"Parada 5 de la Mansa", "Playa Mansa"},
 		"La Barra":                                        {"Ruta 10 km 161, La Barra", "Manzana 40 Solar 8, La Barra"},
+		"Orinoco 5011":                                    {"Orinoo 5011", "Orinoko 5011"},
 		"Teatro Solís":                                    {"teatro solis"},
 	} {
 		for _, text := range texts {

@@ -109,6 +109,12 @@ func TestSpellingsOfOneStreetAreMerged(t *testing.T) {
 	requireWithinMeters(t, 2, geo.Point{Lat: -34.9011, Lng: -56.1522}, requireBestResult(t, server, "Glicinas 250"))
 }
 
+func TestDoorInAnotherTownOfTheTypedDepartmentIsOnlyASuggestion(t *testing.T) {
+	server := startWithImport(t, paysanduFile+"-32.1,-57.5,ZUBIZARRETA,2000,N/A,N/A,VILLA QUIETA,PAYSANDÚ\n")
+
+	require.True(t, requireBestResult(t, server, "Zubizarreta 2000, Paysandú").Partial)
+}
+
 func TestLotNumbersAreNotInterpolated(t *testing.T) {
 	result := requireBestResult(t, startWithImport(t, paysanduFile), "Zubizarreta 20, Paysandú")
 

@@ -109,7 +109,8 @@ func (t typedName) scoreName(target name) (score nameScore, isMatch bool) {
 	omitsDay := !isMatched[0] && len(target.words) > 1 && isNumber(target.words[0].key) && slices.Contains(monthKeys, target.words[1].key)
 	hasOnlyInitials := initialCount+extraCount == len(t.words)
 	isAnotherName := extraCount > 0 && (score.hasOmissions || exactCount == 0 || len(target.words[0].key) < minOneTypoLength && exactCount == 1)
-	return score, !omitsDay && !hasOnlyInitials && !isAnotherName
+	isMisspelledFirstName := score.hasTypo && exactCount == 0 && !isMatched[len(isMatched)-1]
+	return score, !omitsDay && !hasOnlyInitials && !isAnotherName && !isMisspelledFirstName
 }
 
 func (t typedName) findClosestWord(typedIndex int, targets []word, isMatched []bool) (bestIndex int, best similarity) {

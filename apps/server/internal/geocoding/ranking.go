@@ -47,6 +47,8 @@ func (s *search) rankCandidates(candidates []candidate) []api.GeocodeResult {
 	results := []api.GeocodeResult{}
 	for _, found := range candidates {
 		parent := found.feature.town
+		// "Salto" is also a department, but the user probably meant the street in the town.
+		ignoresTypedTown := !s.isInTypedTown(found) && slices.ContainsFunc(candidates, s.isInTypedTown)
 		results = append(results, api.GeocodeResult{
 			Label:        found.label,
 			Lat:          roundDegrees(found.location.lat),
@@ -56,7 +58,7 @@ func (s *search) rankCandidates(candidates []candidate) []api.GeocodeResult {
 			Locality:     parent.label,
 			Department:   parent.department,
 			City:         parent.getCity(),
-			Partial:      found.isPartial || isAmbiguous(found, candidates),
+			Partial:      found.isPartial || ignoresTypedTown || isAmbiguous(found, candidates),
 		})
 	}
 	return results
@@ -69,7 +71,7 @@ func (s *search) scoreProminence(target *feature) float64 {
 	}
 	score := 0.0
 	switch city := target.town.getCity(); {
-	case city == s.city:
+	case city == s.city, len(s.scope) > 0:
 		score += preferredCityBonus
 	case s.city == "" && city == api.CityMontevideo:
 		score += defaultCityBonus
@@ -87,13 +89,17 @@ func (s *search) scoreProminence(target *feature) float64 {
 
 func (s *search) scoreTypedAreas(found candidate) float64 {
 	score := 0.0
-	if slices.Contains(s.scope.listFeatures(api.GeocodePrecisionLocality), found.feature.town.feature) {
+	if s.isInTypedTown(found) {
 		score += typedAreaBonus
 	}
 	if s.findTypedNeighborhood(found.location, typedNeighborhoodRadius) != nil {
 		score += typedAreaBonus
 	}
 	return score
+}
+
+func (s *search) isInTypedTown(found candidate) bool {
+	return slices.Contains(s.scope.listFeatures(api.GeocodePrecisionLocality), found.feature.town.feature)
 }
 
 func (s *search) findTypedNeighborhood(location point, radius float64) *feature {

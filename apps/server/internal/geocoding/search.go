@@ -59,21 +59,34 @@ func (s *search) searchClauses(allClauses []clause, mayGuessAreas bool) []candid
 		clauses = allClauses
 	}
 	s.scope = areas
+	if len(clauses) == 0 {
+		return nil
+	}
 
+	candidates := s.searchClause(clauses[0], clauses[1:])
+	if len(clauses) > 1 && !clauses[1].isCrossStreet && !slices.ContainsFunc(candidates, candidate.isExact) {
+		// The comma may be inside the name, as in "Varela, José Pedro 3385".
+		joined := clause{words: slices.Concat(clauses[0].words, clauses[1].words)}
+		if found := s.searchClause(joined, clauses[2:]); slices.ContainsFunc(found, candidate.isExact) {
+			return found
+		}
+	}
+	return append(candidates, s.searchLaterClauses(clauses[1:])...)
+}
+
+// searchLaterClauses returns only doors, corners and landmarks, because a later clause is often
+// the name of a shop or a building, which a street may happen to share.
+func (s *search) searchLaterClauses(clauses []clause) []candidate {
 	var candidates []candidate
 	for index, current := range clauses {
 		if current.isCrossStreet {
 			continue
 		}
 		for _, found := range s.searchClause(current, clauses[index+1:]) {
-			// A later clause is often the name of a shop or a building, so a street of that name is not enough.
-			if index > 0 && !found.isExact() {
-				continue
-			}
-			if index > 0 {
+			if found.isExact() {
 				found.score -= laterClausePenalty
+				candidates = append(candidates, found)
 			}
-			candidates = append(candidates, found)
 		}
 	}
 	return candidates

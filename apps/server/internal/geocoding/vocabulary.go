@@ -30,22 +30,27 @@ const (
 // vocabulary holds the significant words of all names.
 type vocabulary struct {
 	// words is sorted by text.
-	words        []word
-	keysByLength map[int][]maskedKey
+	words []word
+	// A typo can change how its neighbors sound, so words are compared by text as well as by key.
+	keyIndex, textIndex spellingIndex
 }
 
-type maskedKey struct {
-	key        string
+// spellingIndex groups spellings by their length.
+type spellingIndex map[int][]spelling
+
+type spelling struct {
+	text, key  string
 	letterMask uint32
 }
 
 func buildVocabulary(wordsByText map[string]word) vocabulary {
-	result := vocabulary{keysByLength: map[int][]maskedKey{}}
+	result := vocabulary{keyIndex: spellingIndex{}, textIndex: spellingIndex{}}
 	for _, text := range slices.Sorted(maps.Keys(wordsByText)) {
 		entry := wordsByText[text]
 		result.words = append(result.words, entry)
-		if key := entry.key; !isNumber(key) {
-			result.keysByLength[len(key)] = append(result.keysByLength[len(key)], maskedKey{key, buildLetterMask(key)})
+		if !isNumber(entry.key) {
+			result.keyIndex.addSpelling(entry.key, entry.key)
+			result.textIndex.addSpelling(entry.text, entry.key)
 		}
 	}
 	return result
@@ -55,11 +60,13 @@ func buildVocabulary(wordsByText map[string]word) vocabulary {
 func (v vocabulary) expandWord(typed word, isKnown bool) map[string]similarity {
 	similarities := map[string]similarity{}
 	if !isNumber(typed.key) {
-		editLimit := 2
+		var keys []string
 		if isKnown {
-			editLimit = 1
+			keys = v.keyIndex.findSimilarKeys(typed.key, 1)
+		} else {
+			keys = append(v.keyIndex.findSimilarKeys(typed.key, 2), v.textIndex.findSimilarKeys(typed.text, 1)...)
 		}
-		for _, key := range v.findSimilarKeys(typed.key, editLimit) {
+		for _, key := range keys {
 			similarities[key] = similarityTypo
 		}
 	}
@@ -73,18 +80,22 @@ func (v vocabulary) expandWord(typed word, isKnown bool) map[string]similarity {
 	return similarities
 }
 
-func (v vocabulary) findSimilarKeys(key string, editLimit int) []string {
+func (i spellingIndex) addSpelling(text, key string) {
+	i[len(text)] = append(i[len(text)], spelling{text, key, buildLetterMask(text)})
+}
+
+func (i spellingIndex) findSimilarKeys(text string, editLimit int) []string {
 	var keys []string
-	letterMask := buildLetterMask(key)
-	for length := len(key) - editLimit; length <= len(key)+editLimit; length++ {
-		maxEdits := min(countAllowedEdits(max(length, len(key))), editLimit)
-		// A longer key spends edits on insertions, and a shorter one on deletions.
-		maxRemoved, maxAdded := maxEdits-max(length-len(key), 0), maxEdits-max(len(key)-length, 0)
-		for _, other := range v.keysByLength[length] {
-			// Comparing the sets of letters rules out most keys cheaply.
+	letterMask := buildLetterMask(text)
+	for length := len(text) - editLimit; length <= len(text)+editLimit; length++ {
+		maxEdits := min(countAllowedEdits(max(length, len(text))), editLimit)
+		// A longer spelling spends edits on insertions, and a shorter one on deletions.
+		maxRemoved, maxAdded := maxEdits-max(length-len(text), 0), maxEdits-max(len(text)-length, 0)
+		for _, other := range i[length] {
+			// Comparing the sets of letters rules out most spellings cheaply.
 			if bits.OnesCount32(letterMask&^other.letterMask) <= maxRemoved &&
 				bits.OnesCount32(other.letterMask&^letterMask) <= maxAdded &&
-				edlib.OSADamerauLevenshteinDistance(key, other.key) <= maxEdits {
+				edlib.OSADamerauLevenshteinDistance(text, other.text) <= maxEdits {
 				keys = append(keys, other.key)
 			}
 		}
@@ -103,10 +114,10 @@ func countAllowedEdits(length int) int {
 	}
 }
 
-// buildLetterMask sets one bit for each distinct letter of key.
-func buildLetterMask(key string) uint32 {
+// buildLetterMask sets one bit for each distinct letter of text.
+func buildLetterMask(text string) uint32 {
 	var mask uint32
-	for _, letter := range []byte(key) {
+	for _, letter := range []byte(text) {
 		mask |= 1 << (letter - 'a')
 	}
 	return mask

@@ -20,6 +20,7 @@ import {
   type AddressValue,
   buildGeocodedPin,
   completeAddressText,
+  isExactPrecision,
   shouldReplacePin,
 } from './addressValue';
 import { type GeocodeState, useGeocodeResults } from './useGeocodeResults';
@@ -54,12 +55,14 @@ function describePin(
   return t(`status.${status}`);
 }
 
-function StatusIcon({ hasPin, isLoading }: { hasPin: boolean; isLoading: boolean }): ReactNode {
+function StatusIcon({ pin, isLoading }: { pin: AddressPin | null; isLoading: boolean }): ReactNode {
   const colors = useColors();
+  const isApproximate = pin?.source === 'geocoder' && !isExactPrecision(pin.precision);
   return (
     <Column width={40} alignItems="center">
-      {hasPin && <Icon name="check-circle" color="successText" />}
-      {!hasPin && isLoading && <ActivityIndicator color={colors.textMuted} aria-hidden />}
+      {isApproximate && <Icon name="map-marker-question" color="guideText" />}
+      {pin && !isApproximate && <Icon name="check-circle" color="successText" />}
+      {!pin && isLoading && <ActivityIndicator color={colors.textMuted} aria-hidden />}
     </Column>
   );
 }
@@ -135,7 +138,7 @@ export function AddressField({
           onFocus={() => setKeyboardClearance(Math.min(SUGGESTIONS_HEIGHT, spareHeight))}
           onBlur={() => setKeyboardClearance(0)}
           onEndEditing={() => setIsSuggesting(false)}
-          trailing={<StatusIcon hasPin={pin !== null} isLoading={status === 'loading'} />}
+          trailing={<StatusIcon pin={pin} isLoading={status === 'loading'} />}
         />
       </FieldFrame>
       {results.length > 0 && !isResolved && (

@@ -1,4 +1,4 @@
-import type { FieldError, GeocodeResult } from '@/api/generated';
+import type { FieldError, GeocodePrecision, GeocodeResult } from '@/api/generated';
 import type { Coordinates } from '@/services/map';
 
 /** About 300 m. */
@@ -45,12 +45,16 @@ export function buildGeocodedPin({ lat, lng, precision, neighborhood }: GeocodeR
   return { lat, lng, precision, neighborhood, source: 'geocoder' };
 }
 
+export function isExactPrecision(precision: GeocodePrecision): boolean {
+  return precision === 'address' || precision === 'intersection';
+}
+
 /** Whether `match` sets the pin without a tap. A saved pin gives way only to a door or a corner elsewhere. */
 export function shouldReplacePin(pin: AddressPin | null, match: GeocodeResult): boolean {
   if (match.partial) return false;
   if (pin?.source !== 'record') return pin === null;
-  const isExact = match.precision === 'address' || match.precision === 'intersection';
-  return isExact && Math.hypot(pin.lat - match.lat, pin.lng - match.lng) > MAX_ADJUSTMENT_DEGREES;
+  const distance = Math.hypot(pin.lat - match.lat, pin.lng - match.lng);
+  return isExactPrecision(match.precision) && distance > MAX_ADJUSTMENT_DEGREES;
 }
 
 /** A suggestion completes the text, unless that would drop a number, such as the apartment's. */
