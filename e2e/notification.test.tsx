@@ -84,7 +84,7 @@ test('a setting silences answers', async () => {
   const { asker, postAnswer } = await createThread();
   await launchApp({ path: '/profile/notifications', account: asker });
   fireEvent(
-    await screen.findByLabelText('Answers to questions I asked or saved'),
+    await screen.findByLabelText('A question I asked or saved gets an answer'),
     'valueChange',
     false,
   );

@@ -201,7 +201,7 @@ describe('a provider', () => {
 
     await pressControl('Send for approval');
 
-    expect(await screen.findByText(/^Pending/)).toBeVisible();
+    expect(await screen.findByText(/^In review\. /)).toBeVisible();
     expect(screen.getByText('Lawyer · Pocitos')).toBeVisible();
   });
 
@@ -232,7 +232,7 @@ describe('a provider', () => {
     await fillField('Phone', '099 000 102');
     await pressControl('Save changes');
 
-    expect(await screen.findByText(/^Pending/)).toBeVisible();
+    expect(await screen.findByText(/^In review\. /)).toBeVisible();
     expect(screen.queryByText('Trusted')).toBeNull();
   });
 

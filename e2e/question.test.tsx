@@ -181,10 +181,10 @@ describe('the list', () => {
     expect(await screen.findByText(OTHER_TITLE)).toBeVisible();
   });
 
-  test('another city’s question is listed only with "All cities"', async () => {
+  test('another city’s question is listed only with "All of Uruguay"', async () => {
     expect(screen.queryByText('Is Colonia quiet in winter?')).toBeNull();
 
-    await pressControl('All cities', 'checkbox');
+    await pressControl('All of Uruguay', 'checkbox');
 
     expect(await screen.findByText('Is Colonia quiet in winter?')).toBeVisible();
   });
