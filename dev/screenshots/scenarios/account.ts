@@ -1,15 +1,21 @@
 import type { Page } from 'playwright-core';
 
+import { pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function submitCredentials(page: Page, password: string, submitLabel: string): Promise<void> {
   await page.getByLabel('Email').fill('member@example.com');
   await page.getByLabel('Password', { exact: true }).fill(password);
-  await pressButton(page, submitLabel);
+  await pressButtons(page, submitLabel);
+}
+
+/** Returns `scenario`, and the same form after it is submitted with its first field empty. */
+function addFormErrors(scenario: Scenario, submitLabel: string): Scenario[] {
+  async function interact(page: Page): Promise<void> {
+    await page.locator('input').first().fill('');
+    await pressButtons(page, submitLabel);
+  }
+  return [scenario, { ...scenario, name: `${scenario.name}-errors`, interact }];
 }
 
 export const scenarios: Scenario[] = [
@@ -25,9 +31,15 @@ export const scenarios: Scenario[] = [
     path: '/sign-up',
     interact: (page) => submitCredentials(page, 'short', 'Create account'),
   },
-  { name: 'profile-setup', path: '/profile-setup', account: 'member' },
-  { name: 'forgot-password', path: '/forgot-password' },
-  { name: 'reset-password', path: '/reset-password?email=member@example.com' },
+  ...addFormErrors(
+    { name: 'profile-setup', path: '/profile-setup', account: 'member' },
+    'Continue',
+  ),
+  ...addFormErrors({ name: 'forgot-password', path: '/forgot-password' }, 'Send code'),
+  ...addFormErrors(
+    { name: 'reset-password', path: '/reset-password?email=member@example.com' },
+    'Save password',
+  ),
   { name: 'profile-visitor', path: '/profile' },
   { name: 'profile', path: '/profile', account: 'resident' },
   { name: 'profile-moderator', path: '/profile', account: 'moderator' },
@@ -42,19 +54,25 @@ export const scenarios: Scenario[] = [
     name: 'language',
     path: '/profile',
     account: 'member',
-    interact: (page) => pressButton(page, /^Language/),
+    interact: (page) => pressButtons(page, /^Language/),
   },
-  { name: 'edit-profile', path: '/profile/edit', account: 'resident' },
-  { name: 'change-password', path: '/profile/password', account: 'member' },
+  ...addFormErrors(
+    { name: 'edit-profile', path: '/profile/edit', account: 'resident' },
+    'Save changes',
+  ),
+  ...addFormErrors(
+    { name: 'change-password', path: '/profile/password', account: 'member' },
+    'Save password',
+  ),
   { name: 'confirm-email', path: '/profile/confirm-email', account: 'member' },
   {
     name: 'confirm-email-wrong-code',
     path: '/profile/confirm-email',
     account: 'member',
     async interact(page) {
-      await pressButton(page, 'Send code');
+      await pressButtons(page, 'Send code');
       await page.getByLabel('8-digit code').fill('1234');
-      await pressButton(page, 'Confirm');
+      await pressButtons(page, 'Confirm');
     },
   },
   { name: 'delete', path: '/profile/delete', account: 'member' },
@@ -62,7 +80,7 @@ export const scenarios: Scenario[] = [
     name: 'delete-confirmation',
     path: '/profile/delete',
     account: 'member',
-    interact: (page) => pressButton(page, 'Delete my account'),
+    interact: (page) => pressButtons(page, 'Delete my account'),
   },
   ...['terms', 'rules', 'privacy', 'credits'].map((name) => ({ name, path: `/legal/${name}` })),
 ];

@@ -62,6 +62,7 @@ export const scenarios: Scenario[] = [
     path: (context) => createDraftPath(context).then(() => '/guides'),
     account: 'moderator',
   },
+  { name: 'new', path: '/guides/new', account: 'moderator' },
   {
     name: 'form-errors',
     path: '/guides/new',

@@ -1,6 +1,7 @@
 import { listNews } from '@/api/generated';
 
 import type { DemoContext } from '../../demo/context';
+import { pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
 
 async function findNewsPath({ accounts }: DemoContext): Promise<string> {
@@ -18,6 +19,12 @@ export const scenarios: Scenario[] = [
   { name: 'list', path: '/news' },
   { name: 'detail', path: findNewsPath },
   { name: 'new', path: '/news/new', account: 'moderator' },
+  {
+    name: 'form-errors',
+    path: '/news/new',
+    account: 'moderator',
+    interact: (page) => pressButtons(page, 'Publish'),
+  },
   editScenario,
   {
     ...editScenario,

@@ -1,6 +1,7 @@
 import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
+  { name: 'results', path: '/search?q=proof of address' },
   { name: 'start', path: '/search' },
   {
     name: 'recent',
@@ -12,7 +13,6 @@ export const scenarios: Scenario[] = [
       }
     },
   },
-  { name: 'results', path: '/search?q=proof of address' },
   { name: 'results-with-photos', path: '/search?q=muebles' },
   {
     name: 'section',
