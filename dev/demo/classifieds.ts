@@ -7,7 +7,7 @@ import {
 
 import type { DemoAccountName } from './accounts';
 import { drawSubject, type Subject } from './classifiedIllustrations';
-import { backdatePost, type DemoContext } from './context';
+import type { DemoContext } from './context';
 import { uploadIllustration } from './photos';
 
 /** The `member` login has saved this many of the first ads. */
@@ -259,7 +259,7 @@ async function loadAd(context: DemoContext, demoAd: DemoAd, index: number): Prom
     },
   });
   const path = { id: ad.id };
-  await backdatePost(context, 'classifieds', ad.id, hoursAgo);
+  await context.server.fixtures.backdatePost('classifieds', ad.id, hoursAgo);
   if (isSold) await updateClassified({ client, path, body: { status: 'sold' } });
   if (index < SAVED_AD_COUNT) await savePost({ client: context.accounts.member.client, path });
 }

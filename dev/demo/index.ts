@@ -1,5 +1,5 @@
 import { createAccount } from '../server/accounts';
-import type { RunningServer } from '../server/process';
+import type { ApiServer } from '../server/fixtures';
 import { type DemoAccounts, demoAccounts } from './accounts';
 import { loadClassifieds } from './classifieds';
 import type { DemoContext } from './context';
@@ -25,8 +25,10 @@ const contentLoaders: ((context: DemoContext) => Promise<void>)[] = [
   loadModeration,
 ];
 
-/** Fills an empty database through the API. All of the content is fictional and model-written. */
-export async function loadDemoContent(server: RunningServer): Promise<DemoContext> {
+/** Fills an empty server through the API. All of the content is fictional and model-written. */
+export async function loadDemoContent<Server extends ApiServer>(
+  server: Server,
+): Promise<DemoContext<Server>> {
   const entries = await Promise.all(
     Object.entries(demoAccounts).map(async ([name, definition]) => [
       name,

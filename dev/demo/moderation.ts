@@ -8,7 +8,7 @@ import {
 } from '@/api/generated';
 
 import { type Account, createAccount } from '../server/accounts';
-import { backdatePost, type DemoContext } from './context';
+import type { DemoContext } from './context';
 
 async function sendReports(reporters: Account[], { note, ...report }: ReportInput): Promise<void> {
   for (const [index, { client }] of reporters.entries()) {
@@ -52,7 +52,7 @@ export async function loadModeration(context: DemoContext): Promise<void> {
       city: 'other',
     },
   });
-  await backdatePost(context, 'questions', advertisement.id, 200);
+  await context.server.fixtures.backdatePost('questions', advertisement.id, 200);
   await sendReports([tom, sofia], {
     targetType: 'question',
     targetId: advertisement.id,

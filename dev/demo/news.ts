@@ -1,6 +1,6 @@
 import { type City, createNewsItem, type NewsTranslation } from '@/api/generated';
 
-import { backdatePost, type DemoContext } from './context';
+import type { DemoContext } from './context';
 import { newsIllustrations } from './newsIllustrations';
 import { uploadIllustration } from './photos';
 
@@ -84,7 +84,7 @@ export async function loadNews(context: DemoContext): Promise<void> {
         client: moderator.client,
         body: { ...item, language: 'es', imageKey },
       });
-      await backdatePost(context, 'news', data.id, hoursAgo);
+      await context.server.fixtures.backdatePost('news', data.id, hoursAgo);
     }),
   );
 }

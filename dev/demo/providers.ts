@@ -1,6 +1,6 @@
 import { applyModerationAction, createProvider, createReview } from '@/api/generated';
 
-import { backdatePost, type DemoContext } from './context';
+import type { DemoContext } from './context';
 import { type DemoProvider, demoProviders } from './providerContent';
 import { type DemoReview, demoReviews } from './reviewContent';
 
@@ -22,8 +22,7 @@ async function loadProvider(
     client: accounts.moderator.client,
     body: { action, targetId: provider.id },
   });
-  await backdatePost(
-    context,
+  await context.server.fixtures.backdatePost(
     'providers',
     provider.id,
     (reviews.length + 1) * REVIEW_INTERVAL_HOURS,
@@ -35,7 +34,11 @@ async function loadProvider(
         path: { id: provider.id },
         body: { stars, text },
       });
-      await backdatePost(context, 'reviews', review.id, (index + 1) * REVIEW_INTERVAL_HOURS);
+      await context.server.fixtures.backdatePost(
+        'reviews',
+        review.id,
+        (index + 1) * REVIEW_INTERVAL_HOURS,
+      );
     }),
   );
 }

@@ -1,7 +1,6 @@
 import { acceptAnswer, addUpvote, createAnswer, createQuestion } from '@/api/generated';
 
-import { runSql } from '../server/database';
-import { backdatePost, type DemoContext } from './context';
+import type { DemoContext } from './context';
 import { type DemoAnswer, type DemoThread, demoThreads } from './questionThreads';
 
 async function loadAnswer(
@@ -36,21 +35,15 @@ async function loadThread(
     client,
     body: { city: 'montevideo', ...input },
   });
-  await backdatePost(context, 'questions', question.id, hoursAgo);
+  await context.server.fixtures.backdatePost('questions', question.id, hoursAgo);
   for (const [index, answer] of answers.entries()) {
     const answerId = await loadAnswer(context, question.id, answer);
-    await backdatePost(context, 'answers', answerId, hoursAgo - (index + 1) / 2);
+    await context.server.fixtures.backdatePost('answers', answerId, hoursAgo - (index + 1) / 2);
     if (answer.isAccepted) {
       await acceptAnswer({ client, path: { id: question.id }, body: { answerId } });
     }
   }
-  if (isClosed) {
-    await runSql(
-      context.server.databaseUrl,
-      'UPDATE questions SET is_closed = true WHERE id = $1',
-      [question.id],
-    );
-  }
+  if (isClosed) await context.server.fixtures.closeQuestion(question.id);
 }
 
 export async function loadQuestions(context: DemoContext): Promise<void> {

@@ -1,12 +1,11 @@
-import type { DemoContext } from '../demo/context';
 import { findOverflowingTexts } from './overflow';
 import type { Phone } from './phone';
 import { findRoute } from './routes';
-import type { Scenario } from './scenario';
+import type { Scenario, ScenarioContext } from './scenario';
 import { contentStates, stateCaptures, type StateName } from './states';
 
 export interface CaptureRun {
-  demo: DemoContext;
+  demo: ScenarioContext;
   states: StateName[];
   /** The routes that have been put in `states`. */
   capturedRoutes: Set<string>;

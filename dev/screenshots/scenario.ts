@@ -2,6 +2,9 @@ import type { Page } from 'playwright-core';
 
 import type { DemoAccountName } from '../demo/accounts';
 import type { DemoContext } from '../demo/context';
+import type { RunningServer } from '../server/process';
+
+export type ScenarioContext = DemoContext<RunningServer>;
 
 /**
  * One screen in one state. Each file in `scenarios/` exports an array of them as `scenarios`.
@@ -11,11 +14,11 @@ export interface Scenario {
   /** Unique in its file. */
   name: string;
   /** The URL path to open, or a function that finds it or sets it up through the API. */
-  path: string | ((context: DemoContext) => Promise<string>);
+  path: string | ((context: ScenarioContext) => Promise<string>);
   /** Signed out if absent. */
   account?: DemoAccountName;
   /** Runs before the page loads, for example to intercept a request. */
-  prepare?(page: Page, context: DemoContext): Promise<unknown>;
+  prepare?(page: Page, context: ScenarioContext): Promise<unknown>;
   /** Runs after the page has loaded. It finds controls by their English labels. */
-  interact?(page: Page, context: DemoContext): Promise<unknown>;
+  interact?(page: Page, context: ScenarioContext): Promise<unknown>;
 }

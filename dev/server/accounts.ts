@@ -1,8 +1,7 @@
 import { getMe, type Session, signUp, updateMe, type UserPatch } from '@/api/generated';
 import { type Client, createClient } from '@/api/generated/client';
 
-import { runSql } from './database';
-import type { RunningServer } from './process';
+import type { ApiServer } from './fixtures';
 
 export const TEST_PASSWORD = 'rambla-demo';
 
@@ -27,9 +26,9 @@ export function createApiClient(serverUrl: string, token?: string): Client {
   });
 }
 
-/** Signs up through the API. No route grants the first role, so the role and the ban are set in SQL. */
+/** Signs up through the API. No route grants the first role, so a fixture sets the role and the ban. */
 export async function createAccount(
-  server: RunningServer,
+  server: ApiServer,
   { email, role, banned, ...profile }: AccountDefinition,
 ): Promise<Account> {
   const { data: session } = await signUp({
@@ -39,11 +38,10 @@ export async function createAccount(
   const client = createApiClient(server.url, session.token);
   await updateMe({ client, body: profile });
   if (role || banned) {
-    await runSql(server.databaseUrl, 'UPDATE users SET role = $2, banned = $3 WHERE id = $1', [
-      session.user.id,
-      role ?? 'member',
-      banned ?? false,
-    ]);
+    await server.fixtures.setUserAccess(session.user.id, {
+      role: role ?? 'member',
+      banned: banned ?? false,
+    });
   }
   return { client, token: session.token, user: (await getMe({ client })).data };
 }

@@ -12,6 +12,7 @@ import {
   dropDatabase,
   replaceDatabaseName,
 } from './database';
+import { type ApiServer, createSqlFixtures } from './fixtures';
 import { dataDirectory, repositoryDirectory } from './paths';
 
 const binaryPath = path.join(
@@ -20,11 +21,8 @@ const binaryPath = path.join(
   process.platform === 'win32' ? 'dev.exe' : 'dev',
 );
 
-export interface RunningServer {
-  /** The origin, without `/v1`. */
-  url: string;
+export interface RunningServer extends ApiServer {
   databaseUrl: string;
-  stop(): Promise<void>;
 }
 
 interface ServerSettings {
@@ -64,6 +62,7 @@ export async function startServer(
   return {
     url: `http://127.0.0.1:${port}`,
     databaseUrl: settings.DATABASE_URL,
+    fixtures: createSqlFixtures(settings.DATABASE_URL),
     async stop() {
       child.kill('SIGTERM');
       await closed;

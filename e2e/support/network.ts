@@ -7,6 +7,7 @@ export type NetworkProxy = Awaited<ReturnType<typeof startNetworkProxy>>;
 export async function startNetworkProxy(serverUrl: string) {
   const sockets = new Set<Socket>();
   let isConnected = true;
+  let byteCount = 0;
   const proxy = createServer((downstream) => {
     if (!isConnected) return void downstream.destroy();
     const upstream = connect(Number(new URL(serverUrl).port), '127.0.0.1');
@@ -17,6 +18,7 @@ export async function startNetworkProxy(serverUrl: string) {
       sockets.add(socket);
       socket.on('close', () => sockets.delete(socket));
       socket.on('error', () => peer.destroy());
+      socket.on('data', (chunk) => (byteCount += chunk.length));
       socket.pipe(peer);
     }
   }).listen(0, '127.0.0.1');
@@ -30,6 +32,8 @@ export async function startNetworkProxy(serverUrl: string) {
   return {
     url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
     setConnected,
+    /** The bytes sent in both directions, headers included. */
+    getByteCount: () => byteCount,
     /** Stops forwarding on the open connections without closing them. New connections work. */
     dropPackets: () => sockets.forEach((socket) => socket.unpipe()),
     stop() {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { pressControl } from './app';
+import { pressControl } from './device';
 
 /** Sets a `PickerField`. Its picker is a hidden view on Android and is in a sheet on iOS. */
 export async function choosePickerOption(label: string, value: string) {

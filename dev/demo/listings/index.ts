@@ -1,8 +1,7 @@
 import { createListing, type ListingInput, updateListing } from '@/api/generated';
 
-import { runSql } from '../../server/database';
 import type { DemoAccountName } from '../accounts';
-import { backdatePost, type DemoContext } from '../context';
+import type { DemoContext } from '../context';
 import { uploadIllustration } from '../photos';
 import { coastRentals } from './coastRentals';
 import { drawIllustrations, type IllustrationSet } from './illustrations';
@@ -28,7 +27,7 @@ async function loadListing(context: DemoContext, listing: DemoListing): Promise<
   if (status) {
     await updateListing({ client, path: { id: data.id }, body: { status } });
   }
-  await backdatePost(context, 'listings', data.id, hoursAgo);
+  await context.server.fixtures.backdatePost('listings', data.id, hoursAgo);
 }
 
 export async function loadListings(context: DemoContext): Promise<void> {
@@ -40,5 +39,4 @@ export async function loadListings(context: DemoContext): Promise<void> {
     ...saleListings.map((item) => ({ dealType: 'sale', currency: 'USD', ...item }) as const),
   ];
   await Promise.all(listings.map((listing) => loadListing(context, listing)));
-  await runSql(context.server.databaseUrl, 'UPDATE listings SET published_at = created_at');
 }

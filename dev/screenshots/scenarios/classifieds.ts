@@ -1,9 +1,8 @@
-import type { DemoContext } from '../../demo/context';
 import { runSql } from '../../server/database';
 import { pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
 
-function findAdPath(title: string, suffix = ''): (context: DemoContext) => Promise<string> {
+function findAdPath(title: string, suffix = ''): Scenario['path'] {
   return async ({ server }) => {
     const [ad] = await runSql<{ id: string }>(
       server.databaseUrl,

@@ -11,23 +11,21 @@ import { type AppServices, ServicesContext } from '@/services';
 
 import { createStandInServices } from '../../dev/services';
 import { type NetworkProxy, startNetworkProxy } from './network';
-import { server, startTestServer } from './server';
 import { resetStores } from './stores';
 
 /** The connection between the app and the running test's server. */
 export let network: NetworkProxy;
 
-beforeEach(async () => {
+/** Gives the test a phone with empty storage, connected to the server at `serverUrl`. */
+export async function setUpDevice(serverUrl: string) {
   await AsyncStorage.clear();
-  await startTestServer();
-  network = await startNetworkProxy(server.url);
-});
+  network = await startNetworkProxy(serverUrl);
+}
 
-afterEach(async () => {
+export async function tearDownDevice() {
   await terminateApp();
   network.stop();
-  await server.stop();
-});
+}
 
 /** Discards what the app holds in memory and keeps what it has stored. */
 async function terminateApp() {

@@ -1,0 +1,15 @@
+/** Importing this module gives each test a phone and a Go server of its own. */
+import { setUpDevice, tearDownDevice } from './device';
+import { server, startTestServer } from './server';
+
+export { fillField, launchApp, network, pressControl, setAirplaneMode } from './device';
+
+beforeEach(async () => {
+  await startTestServer();
+  await setUpDevice(server.url);
+});
+
+afterEach(async () => {
+  await tearDownDevice();
+  await server.stop();
+});
