@@ -13,6 +13,11 @@ import { getMaxLength } from '@/forms/validation';
 import { hasBedrooms, type ListingValues } from './formValues';
 import { StepperRow } from './StepperRow';
 
+const switches = [
+  { name: 'furnished', icon: 'sofa-outline', labelKey: 'facts.furnished' },
+  { name: 'petsAllowed', icon: 'paw-outline', labelKey: 'fields.petsAllowed' },
+] as const;
+
 export function FactFields({ form }: { form: Form<ListingValues> }): ReactNode {
   const { t } = useTranslation('listing');
   const kind = useStore(form.store, (state) => state.values.kind);
@@ -45,28 +50,19 @@ export function FactFields({ form }: { form: Form<ListingValues> }): ReactNode {
                 />
               )}
             </form.Field>
-            <form.Field name="furnished">
-              {(field) => (
-                <SwitchRow
-                  icon="sofa-outline"
-                  tone="listing"
-                  label={t('facts.furnished')}
-                  value={field.state.value}
-                  onChange={field.handleChange}
-                />
-              )}
-            </form.Field>
-            <form.Field name="petsAllowed">
-              {(field) => (
-                <SwitchRow
-                  icon="paw-outline"
-                  tone="listing"
-                  label={t('fields.petsAllowed')}
-                  value={field.state.value}
-                  onChange={field.handleChange}
-                />
-              )}
-            </form.Field>
+            {switches.map(({ name, icon, labelKey }) => (
+              <form.Field key={name} name={name}>
+                {(field) => (
+                  <SwitchRow
+                    icon={icon}
+                    tone="listing"
+                    label={t(labelKey)}
+                    value={field.state.value}
+                    onChange={field.handleChange}
+                  />
+                )}
+              </form.Field>
+            ))}
           </DividedRows>
         </Card>
       )}

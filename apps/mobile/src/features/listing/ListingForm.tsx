@@ -1,19 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from '@tanstack/react-form';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createListing, type Listing, updateListing } from '@/api/generated';
-import { getListingOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { getListingOptions, getListingQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { vListingInput } from '@/api/generated/valibot.gen';
 import { Button } from '@/components/Button';
 import { RecordLoader } from '@/components/DetailLayout';
-import { navigateBack } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { ContactFields } from '@/features/contact/ContactFields';
 import { PhotoField } from '@/features/photo/PhotoField';
 import { useSendWithPhotos } from '@/features/photo/useSendWithPhotos';
+import { showSubmittedPost } from '@/features/post/showSubmittedPost';
 import { FormLayout } from '@/forms/FormLayout';
 import { useApiForm } from '@/forms/useApiForm';
 import { usePreferences } from '@/session/preferences';
@@ -27,7 +26,6 @@ import {
 } from './formValues';
 import { LocationFields } from './LocationFields';
 import { ConditionFields, OfferFields } from './OfferFields';
-import { cacheListing } from './queries';
 
 const MAX_PHOTO_COUNT = 12;
 
@@ -50,14 +48,10 @@ export function ListingForm({ listing }: { listing?: Listing }): ReactNode {
           : createListing({ body, headers }),
       ),
     onSuccess: ({ data: saved }) => {
-      cacheListing(saved);
+      const queryKey = getListingQueryKey({ path: { id: saved.id } });
+      showSubmittedPost({ type: 'listing', record: saved, queryKey, isNew: !listing });
       if (isUnpublished) {
         showToast(saved.status === 'draft' ? t('form.draftSaved') : t('form.published'), 'check');
-      }
-      if (listing) {
-        navigateBack();
-      } else {
-        router.replace(`/listings/${saved.id}`);
       }
     },
   });

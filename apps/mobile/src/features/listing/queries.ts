@@ -5,10 +5,8 @@ import type { Listing, ListingCount, ListingFilters } from '@/api/generated';
 import {
   countListingsOptions,
   getListingOptions,
-  getListingQueryKey,
   listListingsQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { queryClient } from '@/api/queryClient';
 import { findListedItem } from '@/api/usePagedQuery';
 
 /** Starts with the list's copy, which has no description and no contact details. */
@@ -17,10 +15,6 @@ export function useListing(id: string): UseQueryResult<Listing> {
     ...getListingOptions({ path: { id } }),
     placeholderData: () => findListedItem<Listing>(listListingsQueryKey(), id),
   });
-}
-
-export function cacheListing(listing: Listing): void {
-  queryClient.setQueryData(getListingQueryKey({ path: { id: listing.id } }), listing);
 }
 
 export function useListingCount(filters: ListingFilters): ListingCount | undefined {

@@ -7,13 +7,13 @@ import {
   type ListingStatusInput,
   updateListing,
 } from '@/api/generated';
+import { getListingQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import { queryClient } from '@/api/queryClient';
 import { useApiMutation } from '@/api/useApiMutation';
 import type { MenuAction } from '@/components/ActionSheet';
 import { navigateBack } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { useDeleteAction, useEditAction } from '@/features/post/ownerActions';
-
-import { cacheListing } from './queries';
 
 interface OwnerActions {
   edit: MenuAction;
@@ -28,7 +28,7 @@ export function useOwnerActions({ id, status, dealType = 'rent' }: Listing): Own
   const statusChange = useApiMutation({
     mutationFn: (newStatus: ListingStatusInput) =>
       updateListing({ path: { id }, body: { status: newStatus } }),
-    onSuccess: ({ data }) => cacheListing(data),
+    onSuccess: ({ data }) => queryClient.setQueryData(getListingQueryKey({ path: { id } }), data),
   });
   const deletion = useApiMutation({
     mutationFn: () => deleteListing({ path: { id } }),
