@@ -34,12 +34,14 @@ func (f fixture) createEveryRecord() map[string]string {
 		"attendance":       createEvent(f.other),
 		"saved":            createQuestion(f.other),
 		"report":           createQuestion(f.other),
+		"alert":            createRecord(member, "/me/alerts", servertest.Body{"filters": servertest.Body{}}),
 		"block":            f.CreateMember("Rocco").UserID.String(),
 		"checklist step":   getRecord[struct{ Steps []struct{ ID string } }](f, "/guides/"+createGuide(f.moderator)).Steps[0].ID,
 	}
 	for _, response := range []*servertest.Response{
 		member.Patch("/me", servertest.Body{"displayName": memberName, "phone": memberPhone}),
 		member.Post("/me/email-confirmation", nil),
+		member.Patch("/me/notification-settings", servertest.Body{"helpTopics": []string{"banks"}}),
 		member.Put("/answers/"+ids["upvote"]+"/upvote", nil),
 		member.Put("/events/"+ids["attendance"]+"/going", nil),
 		member.Put("/me/saved/"+ids["saved"], nil),
@@ -61,6 +63,9 @@ func (f fixture) createEveryRecord() map[string]string {
 	applyAction(member, "hide", createQuestion(f.other))
 	f.Exec(`INSERT INTO mail_queue (user_id, subject, body, unsubscribe_url, next_attempt_at, expires_at)
 		VALUES ($1, 'Waiting for a retry', $2, '', 'infinity', 'infinity')`, member.UserID, memberName)
+	f.WaitForDispatch()
+	// No worker claims this kind, so the event stays queued.
+	f.Exec(`INSERT INTO notification_events (kind, actor_id) VALUES ('undelivered', $1)`, member.UserID)
 	return ids
 }
 
