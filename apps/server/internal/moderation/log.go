@@ -2,7 +2,6 @@ package moderation
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -13,29 +12,26 @@ import (
 	"rambla/internal/post"
 )
 
+var logQuery = pagination.TimeQuery[api.ModerationLogEntry]{
+	Table: "moderation_log",
+	SelectSQL: `
+		SELECT moderation_log.id, action, target_type, target_id, reason, moderation_log.created_at,
+			moderators.id, moderators.display_name, members.id, members.display_name
+		FROM moderation_log
+		LEFT JOIN users AS moderators ON moderators.id = moderator_id
+		LEFT JOIN users AS members ON members.id = subject_id`,
+	ScanRow: scanLogEntry,
+	GetKey: func(e api.ModerationLogEntry) pagination.TimeKey {
+		return pagination.TimeKey{Time: e.CreatedAt, ID: e.ID}
+	},
+}
+
 // ListModerationLog implements GET /moderation/log.
 func (h *Handler) ListModerationLog(ctx context.Context, request api.ListModerationLogRequestObject) (api.ListModerationLogResponseObject, error) {
-	page, err := pagination.Parse[pagination.TimeKey](request.Params.Cursor, request.Params.Limit)
+	entries, nextCursor, err := logQuery.ListPage(ctx, h.Pool, database.Filter{}, request.Params.Cursor, request.Params.Limit)
 	if err != nil {
 		return nil, err
 	}
-	var filter database.Filter
-	if after := page.After; after != nil {
-		filter.Add("(log.created_at, log.id) < (" + filter.Bind(after.Time) + ", " + filter.Bind(after.ID) + ")")
-	}
-	entries, err := database.QueryRows(ctx, h.Pool, scanLogEntry, `
-		SELECT log.id, action, target_type, target_id, reason, log.created_at,
-			moderators.id, moderators.display_name, members.id, members.display_name
-		FROM moderation_log AS log
-		LEFT JOIN users AS moderators ON moderators.id = log.moderator_id
-		LEFT JOIN users AS members ON members.id = log.subject_id`+
-		filter.BuildWhere()+"ORDER BY log.created_at DESC, log.id DESC"+page.BuildLimit(), filter.Arguments...)
-	if err != nil {
-		return nil, fmt.Errorf("list moderation log: %w", err)
-	}
-	entries, nextCursor := pagination.Trim(page, entries, func(e api.ModerationLogEntry) pagination.TimeKey {
-		return pagination.TimeKey{Time: e.CreatedAt, ID: e.ID}
-	})
 	targetIDs := make([]uuid.UUID, len(entries))
 	for index, e := range entries {
 		targetIDs[index] = e.TargetID

@@ -2,7 +2,6 @@ package provider
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -18,31 +17,24 @@ var selectReviewsSQL = `
 	SELECT reviews.id, reviews.provider_id, reviews.stars, reviews.text, reviews.created_at, posts.edited_at, ` + post.MetadataColumns + `
 	FROM reviews` + post.BuildJoin("reviews")
 
+var reviewQuery = pagination.TimeQuery[api.Review]{
+	Table: "reviews", SelectSQL: selectReviewsSQL, ScanRow: scanReview,
+	GetKey: func(review api.Review) pagination.TimeKey {
+		return pagination.TimeKey{Time: review.CreatedAt, ID: review.ID}
+	},
+}
+
 // ListReviews implements GET /providers/{id}/reviews.
 func (h *Handler) ListReviews(ctx context.Context, request api.ListReviewsRequestObject) (api.ListReviewsResponseObject, error) {
 	viewer := auth.GetViewer(ctx)
-	page, err := pagination.Parse[pagination.TimeKey](request.Params.Cursor, request.Params.Limit)
-	if err != nil {
-		return nil, err
-	}
 	if _, err := post.Load(ctx, h.Pool, viewer, api.PostTypeProvider, request.ID); err != nil {
 		return nil, err
 	}
 	var filter database.Filter
 	filter.Add("reviews.provider_id = " + filter.Bind(request.ID))
 	post.RequireVisibleChild(&filter, viewer)
-	if after := page.After; after != nil {
-		filter.Add("(reviews.created_at, reviews.id) < (" + filter.Bind(after.Time) + ", " + filter.Bind(after.ID) + ")")
-	}
-	reviews, err := database.QueryRows(ctx, h.Pool, scanReview,
-		selectReviewsSQL+filter.BuildWhere()+"ORDER BY reviews.created_at DESC, reviews.id DESC"+page.BuildLimit(), filter.Arguments...)
-	if err != nil {
-		return nil, fmt.Errorf("list reviews of provider %s: %w", request.ID, err)
-	}
-	items, nextCursor := pagination.Trim(page, reviews, func(review api.Review) pagination.TimeKey {
-		return pagination.TimeKey{Time: review.CreatedAt, ID: review.ID}
-	})
-	return api.ListReviews200JSONResponse{Items: items, NextCursor: nextCursor}, nil
+	items, nextCursor, err := reviewQuery.ListPage(ctx, h.Pool, filter, request.Params.Cursor, request.Params.Limit)
+	return api.ListReviews200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 // findReview returns a member's review of a provider, or nil if there is none.
