@@ -8,7 +8,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 )
 
-//go:generate sh -c "go tool -modfile=tools/generate/go.mod yq eval-all --from-file openapi/merge.yq openapi/base.yaml openapi/features/*.yaml > openapi.yaml"
+//go:generate sh -c "go tool -modfile=tools/generate/go.mod yq eval-all --yaml-fix-merge-anchor-to-spec --from-file openapi/merge.yq openapi/base.yaml openapi/features/*.yaml > openapi.yaml"
 //go:generate go tool -modfile=tools/generate/go.mod oapi-codegen -config openapi/codegen.yaml openapi.yaml
 
 //go:embed openapi.yaml
