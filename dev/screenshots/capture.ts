@@ -11,7 +11,7 @@ export interface CaptureRun {
   capturedRoutes: Set<string>;
 }
 
-interface CaptureResult {
+export interface CaptureResult {
   filePaths: string[];
   faults: string[];
 }

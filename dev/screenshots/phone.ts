@@ -50,6 +50,21 @@ function trackRequests(page: Page): () => Promise<void> {
   };
 }
 
+/** Returns an array that receives the page's console errors. */
+export function trackErrors(page: Page): string[] {
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.message));
+  page.on('console', (message) => {
+    // Chromium logs every failed request, which the error and offline states cause on purpose.
+    if (
+      message.type() === 'error' &&
+      !/^(Failed to load resource|WebSocket connection to)/.test(message.text())
+    )
+      errors.push(message.text());
+  });
+  return errors;
+}
+
 export async function openPhone(
   browser: Browser,
   previewUrl: string,
@@ -65,16 +80,7 @@ export async function openPhone(
   // A development bundle connects to Metro, which is not running.
   await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
   const waitUntilIdle = trackRequests(page);
-  const errors: string[] = [];
-  page.on('pageerror', (error) => errors.push(error.message));
-  page.on('console', (message) => {
-    // Chromium logs every failed request, which the error and offline states cause on purpose.
-    if (
-      message.type() === 'error' &&
-      !/^(Failed to load resource|WebSocket connection to)/.test(message.text())
-    )
-      errors.push(message.text());
-  });
+  const errors = trackErrors(page);
 
   async function launchApp({ path, account, language }: Launch): Promise<void> {
     await page.goto(`${previewUrl}/blank`);

@@ -11,7 +11,7 @@ import {
 
 const UUID_PATTERN = /[0-9a-f]{8}-[0-9a-f-]{27}/;
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
-const SMALL_VIEWPORT = { width: 320, height: 569 };
+export const SMALL_VIEWPORT = { width: 320, height: 569 };
 
 /** The states that every route is put in. The first four reuse the loaded screen. */
 export const stateNames = [

@@ -38,7 +38,8 @@ async function terminateApp() {
 }
 
 interface LaunchOptions {
-  path?: string;
+  /** With null, the router asks the system for the link that launched the app. */
+  path?: string | null;
   /** Starts signed in, as if from an earlier launch. */
   account?: Session;
   services?: Partial<AppServices>;
@@ -54,7 +55,7 @@ export async function launchApp({ path = '/', account, services: overrides }: La
   }
   render(
     <ServicesContext value={services}>
-      <ExpoRoot context={getMockContext('./apps/mobile/src/app')} location={path} />
+      <ExpoRoot context={getMockContext('./apps/mobile/src/app')} location={path ?? undefined} />
     </ServicesContext>,
   );
   await screen.findAllByRole('button');
