@@ -7,7 +7,9 @@ export type NetworkProxy = Awaited<ReturnType<typeof startNetworkProxy>>;
 export async function startNetworkProxy(serverUrl: string) {
   const sockets = new Set<Socket>();
   let isConnected = true;
-  let byteCount = 0;
+  let isWithholding = false;
+  /** The app's traffic as it is on the wire, headers included. */
+  const byteCounts = { sent: 0, received: 0 };
   const proxy = createServer((downstream) => {
     if (!isConnected) return void downstream.destroy();
     const upstream = connect(Number(new URL(serverUrl).port), '127.0.0.1');
@@ -18,9 +20,10 @@ export async function startNetworkProxy(serverUrl: string) {
       sockets.add(socket);
       socket.on('close', () => sockets.delete(socket));
       socket.on('error', () => peer.destroy());
-      socket.on('data', (chunk) => (byteCount += chunk.length));
-      socket.pipe(peer);
+      if (!isWithholding) socket.pipe(peer);
     }
+    downstream.on('data', (chunk) => (byteCounts.sent += chunk.length));
+    upstream.on('data', (chunk) => (byteCounts.received += chunk.length));
   }).listen(0, '127.0.0.1');
   await once(proxy, 'listening');
 
@@ -32,8 +35,12 @@ export async function startNetworkProxy(serverUrl: string) {
   return {
     url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
     setConnected,
-    /** The bytes sent in both directions, headers included. */
-    getByteCount: () => byteCount,
+    byteCounts,
+    /** From now on every request stays pending. */
+    withholdResponses() {
+      isWithholding = true;
+      sockets.forEach((socket) => socket.unpipe());
+    },
     /** Stops forwarding on the open connections without closing them. New connections work. */
     dropPackets: () => sockets.forEach((socket) => socket.unpipe()),
     stop() {

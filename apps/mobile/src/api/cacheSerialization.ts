@@ -1,14 +1,12 @@
-import type { DehydratedState, InfiniteData, Query } from '@tanstack/react-query';
+import type {
+  DehydratedState,
+  InfiniteData,
+  Query,
+  QueryCacheNotifyEvent,
+} from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 import { getErrorStatus } from './errors';
-
-declare module '@tanstack/react-query' {
-  interface Register {
-    /** `pinned` data is stored ahead of all other data; `none` is never stored. */
-    queryMeta: { persistence?: 'pinned' | 'none' };
-  }
-}
 
 /** Android cannot read back an AsyncStorage entry over about 2 MB, and holds 6 MB in all. */
 const MAX_CACHE_BYTES = 1_500_000;
@@ -16,15 +14,29 @@ const MAX_STORED_PAGES = 3;
 
 type StoredQuery = DehydratedState['queries'][number];
 
-/** Data stays stored after a failed refresh, unless the record is gone. Coordinates are never stored. */
-export function isPersistable({ state, meta, queryKey }: Query): boolean {
+interface SerializedQuery {
+  json: string;
+  byteCount: number;
+}
+
+/** Coordinates are never stored. */
+function hasStorableData({ state, meta, queryKey }: Query): boolean {
   const [request] = queryKey as [{ query?: { lat?: number } }];
   return (
-    state.data !== undefined &&
-    getErrorStatus(state.error) !== 404 &&
-    meta?.persistence !== 'none' &&
-    request.query?.lat === undefined
+    state.data !== undefined && meta?.persistence !== 'none' && request.query?.lat === undefined
   );
+}
+
+/** Data stays stored after a failed refresh, unless the record is gone. */
+export function isPersistable(query: Query): boolean {
+  return hasStorableData(query) && getErrorStatus(query.state.error) !== 404;
+}
+
+/** False for the many events that leave the stored copy as it is, such as the start of a request. */
+export function changesStoredData(event: QueryCacheNotifyEvent): boolean {
+  if (!hasStorableData(event.query)) return false;
+  if (event.type !== 'updated') return event.type === 'removed';
+  return event.action.type === 'success' || !isPersistable(event.query);
 }
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
@@ -50,18 +62,38 @@ function getPriority(query: StoredQuery): number {
   return query.meta?.persistence === 'pinned' ? Number.MAX_SAFE_INTEGER : query.state.dataUpdatedAt;
 }
 
-/** Serializes the pinned queries and then the most recent ones, up to MAX_CACHE_BYTES. */
-export function serializeCache(cache: PersistedClient): string {
-  const encoder = new TextEncoder();
-  const candidates = cache.clientState.queries
-    .map(trimQuery)
-    .sort((a, b) => getPriority(b) - getPriority(a));
-  const queries: StoredQuery[] = [];
-  let byteCount = 0;
-  for (const query of candidates) {
-    byteCount += encoder.encode(JSON.stringify(query)).length;
-    if (byteCount > MAX_CACHE_BYTES) break;
-    queries.push(query);
-  }
-  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+function serializeQuery(query: StoredQuery): SerializedQuery {
+  const json = JSON.stringify(trimQuery(query));
+  return { json, byteCount: new TextEncoder().encode(json).length };
+}
+
+function buildVersionKey({ queryHash, state }: StoredQuery): string {
+  return [queryHash, state.dataUpdatedAt, state.dataUpdateCount, state.isInvalidated].join();
+}
+
+/**
+ * Returns a function that serializes the pinned queries and then the most recent ones, up to
+ * MAX_CACHE_BYTES. It reuses the JSON of each query that is unchanged since its last call.
+ */
+export function createCacheSerializer(): (cache: PersistedClient) => string {
+  let previousQueries = new Map<string, SerializedQuery>();
+  return ({ buster, timestamp, clientState }) => {
+    const queries = new Map<string, SerializedQuery>();
+    let byteCount = 0;
+    // Reversed first, so that the newer of two queries updated in one millisecond has priority.
+    const candidates = [...clientState.queries]
+      .reverse()
+      .sort((a, b) => getPriority(b) - getPriority(a));
+    for (const query of candidates) {
+      const versionKey = buildVersionKey(query);
+      const serialized = previousQueries.get(versionKey) ?? serializeQuery(query);
+      if (serialized.byteCount > MAX_CACHE_BYTES) continue;
+      byteCount += serialized.byteCount;
+      if (byteCount > MAX_CACHE_BYTES) break;
+      queries.set(versionKey, serialized);
+    }
+    previousQueries = queries;
+    const queriesJson = [...queries.values()].map(({ json }) => json).join();
+    return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":{"mutations":[],"queries":[${queriesJson}]}}`;
+  };
 }

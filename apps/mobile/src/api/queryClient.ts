@@ -4,15 +4,26 @@ import { onlineManager, QueryClient } from '@tanstack/react-query';
 import {
   type Persister,
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
 import { buildAccountKeyPrefix } from '@/session/accountStorage';
 import { getSession } from '@/session/store';
 
-import { isPersistable, serializeCache } from './cacheSerialization';
+import { changesStoredData, createCacheSerializer, isPersistable } from './cacheSerialization';
 import { getErrorStatus } from './errors';
 import type { Session } from './generated';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** `pinned` data is stored ahead of all other data; `none` is never stored. */
+      persistence?: 'pinned' | 'none';
+      /** Only a moderator's write can change the data. */
+      isModeratorContent?: boolean;
+    };
+  }
+}
 
 const STALE_TIME_MS = 30_000;
 /** Change this when a response type changes so that a cached copy would no longer render. */
@@ -22,7 +33,7 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       staleTime: STALE_TIME_MS,
-      // The persisted copy is bounded by size in `serializeCache`, not by age.
+      // The persisted copy is bounded by size in `createCacheSerializer`, not by age.
       gcTime: Infinity,
       // A request is the best test of the connection, so none is held back while offline.
       networkMode: 'always',
@@ -33,6 +44,14 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
+
+/** Marks as stale every query that the user's write may have changed, and refetches those in use. */
+export function invalidateAfterWrite(): void {
+  const isModerator = getSession()?.user.role === 'moderator';
+  void queryClient.invalidateQueries({
+    predicate: ({ meta }) => isModerator || !meta?.isModeratorContent,
+  });
+}
 
 let activePersistence: { persister: Persister; unsubscribe(): void } | undefined;
 
@@ -56,7 +75,7 @@ export async function switchQueryCache(session: Session | null): Promise<void> {
     isCurrentAccount() && activePersistence?.persister === persister;
   const persister = createAsyncStoragePersister({
     key,
-    serialize: serializeCache,
+    serialize: createCacheSerializer(),
     storage: {
       getItem: () => AsyncStorage.getItem(key).then((value) => (isCurrentAccount() ? value : null)),
       setItem: (_, value) => (isWritable() ? AsyncStorage.setItem(key, value) : undefined),
@@ -68,9 +87,9 @@ export async function switchQueryCache(session: Session | null): Promise<void> {
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
   if (isCurrentAccount()) {
     stopCachePersistence();
-    const unsubscribe = persistQueryClientSubscribe({
-      ...options,
-      dehydrateOptions: { shouldDehydrateQuery: isPersistable },
+    const dehydrateOptions = { shouldDehydrateQuery: isPersistable };
+    const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+      if (changesStoredData(event)) void persistQueryClientSave({ ...options, dehydrateOptions });
     });
     activePersistence = { persister, unsubscribe };
   }

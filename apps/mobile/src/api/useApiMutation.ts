@@ -4,7 +4,7 @@ import { showToast } from '@/components/Toast';
 
 import { checkOnline } from './connectivity';
 import { describeError } from './errors';
-import { queryClient } from './queryClient';
+import { invalidateAfterWrite } from './queryClient';
 
 interface ApiMutationOptions<Result, Input, Context> extends UseMutationOptions<
   Result,
@@ -33,7 +33,7 @@ export function useApiMutation<Result, Input = void, Context = unknown>({
         showToast(describeError(error), 'alert-circle-outline');
       }
       if (!updatesCache) {
-        void queryClient.invalidateQueries();
+        invalidateAfterWrite();
       }
       return options.onSettled?.(result, error, ...rest);
     },

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
 
 import { confirmAction } from '@/components/ActionSheet';
 import { Banner } from '@/components/Banner';
@@ -37,6 +38,7 @@ export function FormLayout({
   children,
 }: FormLayoutProps): ReactNode {
   const { t } = useTranslation();
+  const draftState = useStore(status.draftStore);
   const [footerHeight, setFooterHeight] = useState(0);
   const [extraClearance, setExtraClearance] = useState(0);
 
@@ -54,7 +56,7 @@ export function FormLayout({
       title={title}
       backIcon="close"
       actions={
-        status.draftState !== 'none' && (
+        draftState !== 'none' && (
           <Row paddingRight={12} flexShrink={1}>
             <IconLabel icon="check" label={t('form.draftSaved')} />
           </Row>
@@ -72,7 +74,7 @@ export function FormLayout({
           gap: 18,
         }}
       >
-        {status.draftState === 'restored' && (
+        {draftState === 'restored' && (
           <Banner
             tone="question"
             icon="history"

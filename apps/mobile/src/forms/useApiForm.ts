@@ -8,11 +8,12 @@ import {
 } from '@tanstack/react-form';
 import { useState } from 'react';
 import { type GenericSchema, safeParse } from 'valibot';
+import { createStore, type StoreApi } from 'zustand';
 
 import { checkOnline } from '@/api/connectivity';
 import { describeError, getProblem } from '@/api/errors';
 import type { FieldError } from '@/api/generated';
-import { queryClient } from '@/api/queryClient';
+import { invalidateAfterWrite } from '@/api/queryClient';
 import { i18n } from '@/i18n';
 
 import { openDraft } from './drafts';
@@ -46,12 +47,15 @@ interface ApiFormOptions<Values, Input, Result> {
   updatesCache?: boolean;
 }
 
+type DraftState = 'none' | 'restored' | 'saved';
+
 /** The part of a form that `FormLayout` shows. */
 export interface FormStatus {
   submit(): void;
   isSubmitting: boolean;
   errorMessage: string | undefined;
-  draftState: 'none' | 'restored' | 'saved';
+  /** A store, so that the keystroke that starts a draft does not render every field. */
+  draftStore: StoreApi<DraftState>;
   discardDraft(): void;
 }
 
@@ -108,8 +112,8 @@ export function useApiForm<Values extends object, Input, Result>(
     ...defaultValues,
     ...draft?.read(),
   }));
-  const [draftState, setDraftState] = useState<FormStatus['draftState']>(() =>
-    draft?.read() ? 'restored' : 'none',
+  const [draftStore] = useState(() =>
+    createStore<DraftState>(() => (draft?.read() ? 'restored' : 'none')),
   );
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -124,20 +128,20 @@ export function useApiForm<Values extends object, Input, Result>(
     const changedValues = pickChangedValues(values, defaultValues);
     if (Object.keys(changedValues).length === 0) {
       await draft.remove();
-      setDraftState('none');
+      draftStore.setState('none');
     } else {
       const volatileEntries = options.volatileDefaults?.map(
         (name) => [name, values[name]] as const,
       );
       await draft.write({ ...Object.fromEntries(volatileEntries ?? []), ...changedValues });
-      setDraftState((state) => (state === 'none' ? 'saved' : state));
+      draftStore.setState((state) => (state === 'none' ? 'saved' : state));
     }
   }
 
   function discardDraft(): void {
     void draft?.remove();
     idempotencyKey.reset();
-    setDraftState('none');
+    draftStore.setState('none');
     setInitialValues(defaultValues);
     form.reset(defaultValues);
   }
@@ -147,7 +151,7 @@ export function useApiForm<Values extends object, Input, Result>(
     void draft?.remove();
     idempotencyKey.reset();
     if (!options.updatesCache) {
-      void queryClient.invalidateQueries();
+      invalidateAfterWrite();
     }
     await options.onSuccess?.(result);
   }
@@ -175,5 +179,5 @@ export function useApiForm<Values extends object, Input, Result>(
       .finally(() => setIsSubmitting(false));
   }
 
-  return { form, status: { submit, isSubmitting, errorMessage, draftState, discardDraft } };
+  return { form, status: { submit, isSubmitting, errorMessage, draftStore, discardDraft } };
 }

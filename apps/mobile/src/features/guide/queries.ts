@@ -27,7 +27,7 @@ const publishedGuidesOptions = queryOptions({
   queryKey: [{ _id: 'publishedGuides' }],
   queryFn: ({ signal }) => fetchAllGuides('published', signal),
   staleTime: PUBLISHED_STALE_TIME_MS,
-  meta: { persistence: 'pinned' },
+  meta: { persistence: 'pinned', isModeratorContent: true },
 });
 
 const draftGuidesOptions = queryOptions({
