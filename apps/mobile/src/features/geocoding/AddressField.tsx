@@ -75,7 +75,7 @@ export function AddressField({
   ...frameProps
 }: AddressFieldProps): ReactNode {
   const { field, label } = frameProps;
-  const { text, pin } = field.state.value;
+  const { text, pin, lastMatch } = field.state.value;
   const { t } = useTranslation('geocoding');
   const setKeyboardClearance = use(KeyboardClearanceContext);
   const spareHeight = Math.max(useWindowDimensions().height - RESERVED_HEIGHT, 0);
@@ -83,7 +83,6 @@ export function AddressField({
   // The map keeps the previous pin during a search, so that it does not zoom out at each keystroke.
   const [previousPin, setPreviousPin] = useState(pin);
   // A form copies a match's city into `city`. A match for half-typed text must not steer the next search.
-  const [lastMatch, setLastMatch] = useState<{ city: City; preferredCity: City }>();
   const preferredCity = lastMatch?.city === city ? lastMatch.preferredCity : city;
 
   const geocoding = useGeocodeResults(text, { city: preferredCity, enabled: isSuggesting || !pin });
@@ -92,11 +91,14 @@ export function AddressField({
   const visiblePin = pin ?? (status === 'loading' ? previousPin : null);
   const keptPin = pin?.source === 'geocoder' ? null : pin;
   // The only result needs no tap once it has set the pin.
-  const isResolved = results.length === 1 && !results[0].partial && !keptPin;
+  const isResolved = results.length === 1 && !results[0]?.partial && !keptPin;
 
   function applyMatch(match: GeocodeResult, newText: string): void {
-    setLastMatch({ city: match.city, preferredCity });
-    field.handleChange({ text: newText, pin: buildGeocodedPin(match) });
+    field.handleChange({
+      text: newText,
+      pin: buildGeocodedPin(match),
+      lastMatch: { city: match.city, preferredCity },
+    });
     onMatch?.(match);
   }
 
@@ -108,7 +110,7 @@ export function AddressField({
   function changeText(newText: string): void {
     setIsSuggesting(true);
     setPreviousPin(visiblePin);
-    field.handleChange({ text: newText, pin: keptPin });
+    field.handleChange({ text: newText, pin: keptPin, lastMatch });
   }
 
   function selectSuggestion(match: GeocodeResult): void {

@@ -1,4 +1,4 @@
-import type { FieldError, GeocodePrecision, GeocodeResult } from '@/api/generated';
+import type { City, FieldError, GeocodePrecision, GeocodeResult } from '@/api/generated';
 import type { Coordinates } from '@/services/map';
 
 /** About 300 m. */
@@ -8,6 +8,8 @@ const MAX_ADJUSTMENT_DEGREES = 0.003;
 export interface AddressValue {
   text: string;
   pin: AddressPin | null;
+  /** The city of the last match, and the city that its search preferred. */
+  lastMatch?: { city: City; preferredCity: City };
 }
 
 /** A `record` pin comes from the post being edited, and may have been placed by hand. */
