@@ -6,7 +6,7 @@ info:
     Each operation states who may call it in `x-access`:
     `public` (anyone; a token is optional), `account` (any signed-in user, banned ones included),
     `member` (signed in, not banned, profile complete) or `moderator`.
-    `x-rate-limit` names the limit that counts the call.
+    `x-rate-limit` names the limit that counts the call; any other write counts against `write`.
 
     Strings other than passwords are trimmed, NFC-normalized and given LF line ends before
     validation. Lengths count Unicode code points. Unknown request fields are refused.

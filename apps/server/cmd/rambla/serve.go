@@ -22,7 +22,7 @@ func runServer(ctx context.Context) error {
 	}
 	options := httpserver.Options{
 		Config:           settings,
-		Logger:           slog.New(slog.NewJSONHandler(os.Stderr, nil)),
+		Logger:           slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
 		RateLimits:       ratelimit.NewDefaultConfig(),
 		PasswordHashCost: passwordHashCost,
 	}

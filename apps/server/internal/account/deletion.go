@@ -25,6 +25,14 @@ func (h *Handler) DeleteMe(ctx context.Context, request api.DeleteMeRequestObjec
 // The caller must have established that the request comes from the account's owner.
 func (h *Handler) DeleteAccount(ctx context.Context, userID uuid.UUID, eraseAnswers bool) error {
 	err := database.RunTransaction(ctx, h.Pool, func(tx pgx.Tx) error {
+		// Two deletions lock many posts in different orders, so they run one at a time.
+		if _, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtext('account_deletion'))`); err != nil {
+			return err
+		}
+		// A report or a moderation action locks a post and then its author, so this order avoids a deadlock.
+		if err := post.LockAuthored(ctx, tx, userID); err != nil {
+			return err
+		}
 		// This lock blocks any new row that refers to the user, such as a post from another device.
 		if _, err := tx.Exec(ctx, `SELECT FROM users WHERE id = $1 FOR UPDATE`, userID); err != nil {
 			return err
@@ -52,12 +60,9 @@ func (h *Handler) DeleteAccount(ctx context.Context, userID uuid.UUID, eraseAnsw
 }
 
 func (h *Handler) deletePosts(ctx context.Context, tx pgx.Tx, userID uuid.UUID, eraseAnswers bool) error {
-	// These are the locks that post.Lock takes, in a fixed order.
-	_, err := tx.Exec(ctx, `
-		SELECT FROM posts WHERE id IN (SELECT coalesce(parent_id, id) FROM posts WHERE author_id = $1)
-		ORDER BY id FOR NO KEY UPDATE`, userID)
-	if err != nil {
-		return fmt.Errorf("lock posts: %w", err)
+	// The user may have posted between the first call and the lock on their row.
+	if err := post.LockAuthored(ctx, tx, userID); err != nil {
+		return err
 	}
 	// Children come first, since their aggregates are on a parent that may be deleted too.
 	ownPosts, err := database.QueryRows(ctx, tx, post.Scan,

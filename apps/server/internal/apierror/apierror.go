@@ -2,8 +2,10 @@
 package apierror
 
 import (
+	"errors"
 	"fmt"
 	"net/http"
+	"os"
 	"time"
 
 	"rambla/internal/api"
@@ -35,6 +37,14 @@ func NewInvalidInput(detail string, fieldErrors ...api.FieldError) *Error {
 // NewInvalidField returns a 400 for one field.
 func NewInvalidField(field, code, format string, arguments ...any) *Error {
 	return NewInvalidInput(field+": "+fmt.Sprintf(format, arguments...), api.FieldError{Field: field, Code: code})
+}
+
+// NewUnreadableBody returns a 408 if readError is a timeout, and a 400 otherwise.
+func NewUnreadableBody(readError error) *Error {
+	if errors.Is(readError, os.ErrDeadlineExceeded) {
+		return New(http.StatusRequestTimeout, "timeout", "request body did not arrive before the read timeout")
+	}
+	return NewInvalidInput("request body is malformed or incomplete")
 }
 
 // NewNotFound returns a 404. A record that the viewer may not see gets the same error as a missing one.

@@ -3,6 +3,7 @@ package config
 
 import (
 	"fmt"
+	"log/slog"
 	"net/netip"
 	"slices"
 
@@ -30,6 +31,8 @@ type Config struct {
 	MailFrom        string         `env:"MAIL_FROM"`
 	GoogleClientIDs []string       `env:"GOOGLE_CLIENT_IDS"`
 	TrustedProxies  []netip.Prefix `env:"TRUSTED_PROXIES"`
+	MetricsAddress  string         `env:"METRICS_ADDRESS"`
+	LogLevel        slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
 	OperatorName    string         `env:"OPERATOR_NAME" envDefault:"Rambla"`
 	ContactEmail    string         `env:"CONTACT_EMAIL"`
 }

@@ -47,12 +47,14 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	return pool, nil
 }
 
-// RunTransaction commits if body returns nil and rolls back otherwise. It calls body again when
-// PostgreSQL aborts the transaction to resolve a deadlock, so body must have no other side effects.
+// RunTransaction commits if body returns nil and rolls back otherwise. It calls body again after a
+// deadlock, or when a row that body read and refers to was deleted meanwhile, so body must have no
+// other side effects.
 func RunTransaction(ctx context.Context, pool *pgxpool.Pool, body func(tx pgx.Tx) error) error {
 	for attempt := 1; ; attempt++ {
 		err := pgx.BeginFunc(ctx, pool, body)
-		if attempt == maxTransactionAttempts || !HasErrorCode(err, pgerrcode.DeadlockDetected) {
+		isRetryable := HasErrorCode(err, pgerrcode.DeadlockDetected) || HasErrorCode(err, pgerrcode.ForeignKeyViolation)
+		if attempt == maxTransactionAttempts || !isRetryable {
 			return err
 		}
 	}

@@ -34,7 +34,10 @@ import (
 	"rambla/internal/textsearch"
 )
 
-const dispatchInterval = 250 * time.Millisecond
+const (
+	dispatchInterval   = 250 * time.Millisecond
+	vocabularyInterval = time.Second
+)
 
 // The aliases give the embedded fields of apiHandlers distinct names.
 type (
@@ -85,6 +88,7 @@ type application struct {
 	// workers run until their context is cancelled, and then return nil.
 	workers       []func(ctx context.Context) error
 	scheduledJobs []jobs.Job
+	countSockets  func() int
 }
 
 // assembleApplication is the one function that knows every feature.
@@ -92,7 +96,7 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 	sessions := &auth.Sessions{Pool: pool, Secret: []byte(options.Config.JWTSecret)}
 	codes := &auth.Codes{Pool: pool, Limiter: limiter, Secret: sessions.Secret, IsMailConfigured: options.MailSender != nil}
 	mailWorker := &mail.Worker{Pool: pool, Sender: options.MailSender, Logger: options.Logger}
-	vocabularyWorker := &textsearch.VocabularyWorker{Pool: pool, Logger: options.Logger}
+	updateVocabulary := func(ctx context.Context) error { return textsearch.UpdateVocabulary(ctx, pool) }
 	photos, err := photo.NewStore(pool, options.Config.PhotoDirectory)
 	if err != nil {
 		return application{}, err
@@ -161,9 +165,11 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 	}
 
 	return application{
-		handler: mux,
+		handler:      mux,
+		countSockets: hub.CountSockets,
 		workers: []func(context.Context) error{
-			hub.Run, mailWorker.Run, vocabularyWorker.Run,
+			hub.Run, mailWorker.Run,
+			jobs.NewPoller(options.Logger, "vocabulary", vocabularyInterval, updateVocabulary),
 			jobs.NewPoller(options.Logger, "notifications", dispatchInterval, dispatcher.DispatchEvents),
 			jobs.NewPoller(options.Logger, "alerts", dispatchInterval, alertDispatcher.DispatchEvents),
 		},

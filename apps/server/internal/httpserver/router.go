@@ -23,6 +23,9 @@ const (
 	apiPrefix = "/v1"
 	// requestTimeout matches the app's timeout for every call but an upload.
 	requestTimeout = 15 * time.Second
+	// uploadBodyTimeout matches the app's timeout for an upload. uploadTimeout adds time to decode it.
+	uploadBodyTimeout = 60 * time.Second
+	uploadTimeout     = uploadBodyTimeout + 5*time.Second
 )
 
 // operation is what the contract says about one route.
@@ -88,9 +91,12 @@ func loadOperations() (map[string]operation, error) {
 				return nil, fmt.Errorf("operation %s: %w", definition.OperationID, err)
 			}
 			rateLimitName, _ := definition.Extensions["x-rate-limit"].(string)
+			if rateLimitName == "" && method != http.MethodGet {
+				rateLimitName = "write"
+			}
 			timeout := requestTimeout
 			if definition.RequestBody != nil && findJSONBodySchema(definition) == nil {
-				timeout = readTimeout
+				timeout = uploadTimeout
 			}
 			route := &routers.Route{Spec: contract, Path: path, PathItem: pathItem, Method: method, Operation: definition}
 			operationsByPattern[method+" "+apiPrefix+path] = operation{route, access, rateLimitName, timeout}

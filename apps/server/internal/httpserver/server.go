@@ -20,16 +20,15 @@ import (
 	"rambla/internal/jobs"
 	"rambla/internal/mail"
 	"rambla/internal/ratelimit"
+	"rambla/internal/telemetry"
 )
 
 const (
 	readHeaderTimeout = 10 * time.Second
-	// readTimeout covers a photo upload, which the app abandons after 60 s.
-	readTimeout     = 65 * time.Second
-	writeTimeout    = 90 * time.Second
-	idleTimeout     = 2 * time.Minute
-	shutdownTimeout = 20 * time.Second
-	maxHeaderBytes  = 16 << 10
+	writeTimeout      = 90 * time.Second
+	idleTimeout       = 2 * time.Minute
+	shutdownTimeout   = 20 * time.Second
+	maxHeaderBytes    = 16 << 10
 )
 
 // Options holds what differs between the entry points.
@@ -71,6 +70,7 @@ func ListenAndServe(ctx context.Context, options Options) error {
 // it lets the running requests finish and returns.
 func Serve(ctx context.Context, listener net.Listener, pool *pgxpool.Pool, options Options) error {
 	defer listener.Close()
+	options.Logger = telemetry.AddRequestIDs(options.Logger)
 	limiter, err := ratelimit.NewLimiter(options.RateLimits)
 	if err != nil {
 		return err
@@ -83,33 +83,53 @@ func Serve(ctx context.Context, listener net.Listener, pool *pgxpool.Pool, optio
 	for _, wrapHandler := range options.Middlewares {
 		app.handler = wrapHandler(app.handler)
 	}
-	server := &http.Server{
-		Handler:           app.handler,
-		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       readTimeout,
-		WriteTimeout:      writeTimeout,
-		IdleTimeout:       idleTimeout,
-		MaxHeaderBytes:    maxHeaderBytes,
-		ErrorLog:          slog.NewLogLogger(options.Logger.Handler(), slog.LevelError),
+	observer := &telemetry.Observer{
+		Handler: app.handler, Logger: options.Logger,
+		WritePanicResponse: func(w http.ResponseWriter) { writeProblem(w, errInternal) },
 	}
 
 	group, ctx := errgroup.WithContext(ctx)
+	if options.Config.MetricsAddress != "" {
+		metricsListener, err := new(net.ListenConfig).Listen(ctx, "tcp", options.Config.MetricsAddress)
+		if err != nil {
+			return fmt.Errorf("open METRICS_ADDRESS: %w", err)
+		}
+		options.Logger.InfoContext(ctx, "serving metrics", "address", metricsListener.Addr().String())
+		observer.Metrics = telemetry.NewMetrics(pool, app.countSockets)
+		group.Go(func() error { return serveHTTP(ctx, metricsListener, observer.Metrics.BuildHandler(), options.Logger) })
+	}
 	for _, runWorker := range app.workers {
 		group.Go(func() error { return runWorker(ctx) })
 	}
 	group.Go(func() error { return jobs.RunScheduler(ctx, pool, options.Logger, app.scheduledJobs) })
-	group.Go(func() error {
-		options.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
-		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
-			return err
-		}
-		return nil
-	})
-	group.Go(func() error {
-		<-ctx.Done()
-		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
-		defer cancel()
-		return server.Shutdown(shutdownCtx)
-	})
+	options.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
+	group.Go(func() error { return serveHTTP(ctx, listener, observer, options.Logger) })
 	return group.Wait()
+}
+
+// serveHTTP returns once ctx is cancelled and the running requests have finished.
+func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
+	server := &http.Server{
+		Handler:           handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       requestTimeout,
+		WriteTimeout:      writeTimeout,
+		IdleTimeout:       idleTimeout,
+		MaxHeaderBytes:    maxHeaderBytes,
+		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelError),
+	}
+	serveError := make(chan error, 1)
+	go func() { serveError <- server.Serve(listener) }()
+	select {
+	case err := <-serveError:
+		return err
+	case <-ctx.Done():
+	}
+	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+	defer cancel()
+	if err := server.Shutdown(shutdownCtx); !errors.Is(err, context.DeadlineExceeded) {
+		return err
+	}
+	logger.WarnContext(ctx, "closing connections that outlasted the shutdown timeout")
+	return server.Close()
 }

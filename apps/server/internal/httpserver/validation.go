@@ -8,6 +8,7 @@ import (
 	"io"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -32,14 +33,14 @@ func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Rout
 	schema := findJSONBodySchema(route.Operation)
 	if schema == nil {
 		r.Body = http.MaxBytesReader(w, r.Body, maxMultipartBodyBytes)
-		return nil
+		return http.NewResponseController(w).SetReadDeadline(time.Now().Add(uploadBodyTimeout))
 	}
 	body, err := io.ReadAll(http.MaxBytesReader(w, r.Body, maxJSONBodyBytes))
 	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return apierror.New(http.StatusRequestEntityTooLarge, "body_too_large", "request body exceeds %d bytes", maxJSONBodyBytes)
 	}
 	if err != nil {
-		return apierror.NewInvalidInput("request body is incomplete")
+		return apierror.NewUnreadableBody(err)
 	}
 	normalizedBody, err := validateJSON(body, schema)
 	r.Body = io.NopCloser(bytes.NewReader(normalizedBody))

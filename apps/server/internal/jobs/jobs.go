@@ -20,23 +20,59 @@ type Job struct {
 	Run      func(ctx context.Context) error
 }
 
-// RunScheduler runs the jobs on their schedules until ctx is cancelled.
+// RunScheduler runs the jobs on their schedules until ctx is cancelled. It starts with each job
+// that was due while no instance was running.
 func RunScheduler(ctx context.Context, pool *pgxpool.Pool, logger *slog.Logger, scheduledJobs []Job) error {
+	schedules := make([]cron.Schedule, len(scheduledJobs))
 	scheduler := cron.New(cron.WithLocation(time.UTC))
-	for _, job := range scheduledJobs {
-		_, err := scheduler.AddFunc(job.Schedule, func() {
-			if err := RunOnce(ctx, pool, job, time.Now().Truncate(time.Minute)); err != nil && ctx.Err() == nil {
-				logger.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
-			}
-		})
+	for index, job := range scheduledJobs {
+		schedule, err := cron.ParseStandard(job.Schedule)
 		if err != nil {
 			return fmt.Errorf("schedule job %s at %q: %w", job.Name, job.Schedule, err)
 		}
+		schedules[index] = schedule
+		scheduler.Schedule(schedule, cron.FuncJob(func() { runAndLog(ctx, pool, logger, job, time.Now().Truncate(time.Minute)) }))
 	}
 	scheduler.Start()
+	for index, job := range scheduledJobs {
+		missedTime, err := findMissedTime(ctx, pool, job.Name, schedules[index])
+		if err != nil && ctx.Err() == nil {
+			logger.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
+		}
+		if !missedTime.IsZero() {
+			runAndLog(ctx, pool, logger, job, missedTime)
+		}
+	}
+	logger.DebugContext(ctx, "scheduler started")
 	<-ctx.Done()
 	<-scheduler.Stop().Done()
 	return nil
+}
+
+// findMissedTime returns the latest scheduled time after a job's last run. It returns the zero
+// time if there is none or the job has never run.
+func findMissedTime(ctx context.Context, pool *pgxpool.Pool, name string, schedule cron.Schedule) (time.Time, error) {
+	var lastTime, missedTime time.Time
+	now := time.Now()
+	err := pool.QueryRow(ctx, `SELECT coalesce(max(scheduled_at), $2) FROM job_runs WHERE name = $1`, name, now).Scan(&lastTime)
+	if err != nil {
+		return missedTime, fmt.Errorf("load last run: %w", err)
+	}
+	for next := schedule.Next(lastTime.UTC()); !next.IsZero() && next.Before(now); next = schedule.Next(next) {
+		missedTime = next
+	}
+	return missedTime, nil
+}
+
+func runAndLog(ctx context.Context, pool *pgxpool.Pool, logger *slog.Logger, job Job, scheduledAt time.Time) {
+	loggedJob := job
+	loggedJob.Run = func(ctx context.Context) error {
+		logger.DebugContext(ctx, "job started", "job", job.Name, "scheduled_at", scheduledAt.UTC())
+		return job.Run(ctx)
+	}
+	if err := RunOnce(ctx, pool, loggedJob, scheduledAt); err != nil && ctx.Err() == nil {
+		logger.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
+	}
 }
 
 // RunOnce runs job unless another instance has claimed scheduledAt. The claim is a row, because a

@@ -9,12 +9,13 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
+
+	"rambla/internal/jobs"
 )
 
 const (
-	pollInterval       = 500 * time.Millisecond
-	databaseRetryDelay = 5 * time.Second
-	maxRetryDelay      = 10 * time.Minute
+	pollInterval  = 500 * time.Millisecond
+	maxRetryDelay = 10 * time.Minute
 	// leaseDuration hides a claimed message from other workers. It outlasts the slowest attempt.
 	leaseDuration = 5 * time.Minute
 )
@@ -33,18 +34,7 @@ func (w *Worker) Run(ctx context.Context) error {
 		w.Logger.WarnContext(ctx, "SMTP_URL is not set, so no mail is sent and passwords cannot be reset")
 		return nil
 	}
-	for {
-		delay := pollInterval
-		if err := w.SendDueMessages(ctx); err != nil && ctx.Err() == nil {
-			w.Logger.ErrorContext(ctx, "mail queue failed", "error", err)
-			delay = databaseRetryDelay
-		}
-		select {
-		case <-ctx.Done():
-			return nil
-		case <-time.After(delay):
-		}
-	}
+	return jobs.NewPoller(w.Logger, "mail", pollInterval, w.SendDueMessages)(ctx)
 }
 
 // SendDueMessages attempts messages until none is due. The one that expires first goes first, so a

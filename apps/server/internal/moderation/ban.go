@@ -10,6 +10,7 @@ import (
 	"rambla/internal/api"
 	"rambla/internal/apierror"
 	"rambla/internal/database"
+	"rambla/internal/post"
 )
 
 func (d *decision) banMember(ctx context.Context, id uuid.UUID, shouldHidePosts bool) error {
@@ -44,11 +45,8 @@ func (d *decision) setBanned(ctx context.Context, action api.ModerationAction, i
 // hideMemberPosts leaves draft listings alone: nobody else sees them, and the ban stops their publication.
 func (d *decision) hideMemberPosts(ctx context.Context, authorID uuid.UUID) error {
 	// With the locks of post.Lock held first, none of the selected posts can be deleted before it is hidden.
-	_, err := d.tx.Exec(ctx, `
-		SELECT FROM posts WHERE id IN (SELECT coalesce(parent_id, id) FROM posts WHERE author_id = $1)
-		ORDER BY id FOR NO KEY UPDATE`, authorID)
-	if err != nil {
-		return fmt.Errorf("lock posts of user %s: %w", authorID, err)
+	if err := post.LockAuthored(ctx, d.tx, authorID); err != nil {
+		return err
 	}
 	postIDs, err := database.QueryRows(ctx, d.tx, pgx.RowTo[uuid.UUID],
 		`SELECT id FROM posts WHERE author_id = $1 AND (is_published OR type = 'provider')`, authorID)

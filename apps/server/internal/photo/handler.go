@@ -118,5 +118,5 @@ func convertReadError(err error) error {
 	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return apierror.New(http.StatusRequestEntityTooLarge, "photo_too_large", "file exceeds %d bytes", maxUploadBytes)
 	}
-	return apierror.NewInvalidInput("multipart body is malformed or incomplete")
+	return apierror.NewUnreadableBody(err)
 }

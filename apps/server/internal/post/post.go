@@ -84,6 +84,17 @@ func LockRow(ctx context.Context, tx pgx.Tx, id uuid.UUID) error {
 	return nil
 }
 
+// LockAuthored is LockRow for every post of one author, in a fixed order.
+func LockAuthored(ctx context.Context, tx pgx.Tx, authorID uuid.UUID) error {
+	_, err := tx.Exec(ctx, `
+		SELECT FROM posts WHERE id IN (SELECT coalesce(parent_id, id) FROM posts WHERE author_id = $1)
+		ORDER BY id FOR NO KEY UPDATE`, authorID)
+	if err != nil {
+		return fmt.Errorf("lock posts of user %s: %w", authorID, err)
+	}
+	return nil
+}
+
 // Lock is LockRow and then Load, for a transaction that changes the post, its children or its counters.
 func Lock(ctx context.Context, tx pgx.Tx, viewer auth.Viewer, postType api.PostType, id uuid.UUID) (Post, error) {
 	var batch pgx.Batch

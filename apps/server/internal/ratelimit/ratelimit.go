@@ -31,6 +31,8 @@ func NewDefaultConfig() Config {
 		"report": {Count: 60, Window: time.Hour},
 		"upload": {Count: 300, Window: time.Hour},
 		"export": {Count: 10, Window: time.Hour},
+		// Any write that names no other limit: edits, votes, saves, deletions, moderation.
+		"write": {Count: 300, Window: time.Minute},
 		// Package auth counts these per email address: wrong passwords, and mailed codes of one purpose.
 		"password": {Count: 10, Window: 15 * time.Minute},
 		"code":     {Count: 5, Window: time.Hour},

@@ -76,6 +76,13 @@ func (h *Hub) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 	}
 }
 
+// CountSockets returns the number of open sockets.
+func (h *Hub) CountSockets() int {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	return len(h.identities)
+}
+
 func (h *Hub) waitForListener(ctx context.Context) {
 	h.mutex.Lock()
 	listenerConnected := h.listenerConnected

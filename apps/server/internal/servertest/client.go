@@ -62,15 +62,29 @@ func (c *Client) Patch(path string, body any) *Response {
 
 // SendJSON sends body as JSON, or no body if it is nil.
 func (c *Client) SendJSON(method, path string, body any) *Response {
-	var encoded bytes.Buffer
-	if body != nil {
-		require.NoError(c.server.t, json.NewEncoder(&encoded).Encode(body))
-	}
-	return c.Send(method, path, "application/json", &encoded)
+	response, err := c.TrySendJSON(method, path, body)
+	require.NoError(c.server.t, err)
+	return response
 }
 
 // Send sends a body of any content type.
 func (c *Client) Send(method, path, contentType string, body io.Reader) *Response {
+	response, err := c.TrySend(method, path, contentType, body)
+	require.NoError(c.server.t, err)
+	return response
+}
+
+// TrySendJSON is SendJSON for a server that may be down: it returns a connection error.
+func (c *Client) TrySendJSON(method, path string, body any) (*Response, error) {
+	var encoded bytes.Buffer
+	if body != nil {
+		require.NoError(c.server.t, json.NewEncoder(&encoded).Encode(body))
+	}
+	return c.TrySend(method, path, "application/json", &encoded)
+}
+
+// TrySend is Send for a server that may be down: it returns a connection error.
+func (c *Client) TrySend(method, path, contentType string, body io.Reader) (*Response, error) {
 	t := c.server.t
 	request, err := http.NewRequestWithContext(t.Context(), method, c.server.URL+"/v1"+path, body)
 	require.NoError(t, err)
@@ -80,11 +94,15 @@ func (c *Client) Send(method, path, contentType string, body io.Reader) *Respons
 	}
 	maps.Copy(request.Header, c.header)
 	httpResponse, err := c.server.httpClient.Do(request)
-	require.NoError(t, err)
+	if err != nil {
+		return nil, err
+	}
 	defer httpResponse.Body.Close()
 	responseBody, err := io.ReadAll(httpResponse.Body)
-	require.NoError(t, err)
+	if err != nil {
+		return nil, err
+	}
 	response := &Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: responseBody, t: t}
 	response.requireContractConformance(request)
-	return response
+	return response, nil
 }

@@ -21,6 +21,9 @@ import (
 	"rambla/internal/ratelimit"
 )
 
+// JWTSecret signs the tokens of every test server.
+const JWTSecret = "test-secret-0123456789-abcdefghijklmnop"
+
 // Server is a running server. It stops when the test ends.
 type Server struct {
 	// URL has no /v1 suffix.
@@ -48,13 +51,12 @@ func StartOnPool(t testing.TB, pool *pgxpool.Pool, overrides ...func(*httpserver
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	server := &Server{URL: "http://" + listener.Addr().String(), Pool: pool, t: t, httpClient: &http.Client{Transport: &http.Transport{}}}
-	server.Visitor = &Client{server: server}
+	server := Attach(t, "http://"+listener.Addr().String(), pool)
 	server.Inbox = &Inbox{t: t}
 	server.Options = httpserver.Options{
 		Config: config.Config{
 			Database:       config.Database{DatabaseURL: pool.Config().ConnString()},
-			JWTSecret:      "test-secret-0123456789-abcdefghijklmnop",
+			JWTSecret:      JWTSecret,
 			PhotoDirectory: t.TempDir(),
 			PublicURL:      server.URL,
 		},
@@ -78,6 +80,14 @@ func StartOnPool(t testing.TB, pool *pgxpool.Pool, overrides ...func(*httpserver
 	return server
 }
 
+// Attach returns a Server for a process that the test started on pool's database with JWTSecret.
+// It has no Options and no Inbox.
+func Attach(t testing.TB, url string, pool *pgxpool.Pool) *Server {
+	server := &Server{URL: url, Pool: pool, t: t, httpClient: &http.Client{Transport: &http.Transport{}}}
+	server.Visitor = &Client{server: server}
+	return server
+}
+
 // CreateMember returns a signed-in client for a new account with a complete profile and no password.
 func (s *Server) CreateMember(displayName string) *Client {
 	s.t.Helper()
@@ -85,7 +95,7 @@ func (s *Server) CreateMember(displayName string) *Client {
 	err := s.Pool.QueryRow(s.t.Context(), `INSERT INTO users (email, display_name) VALUES ($1, $2) RETURNING id`,
 		client.Email, displayName).Scan(&client.UserID)
 	require.NoError(s.t, err)
-	sessions := auth.Sessions{Pool: s.Pool, Secret: []byte(s.Options.Config.JWTSecret)}
+	sessions := auth.Sessions{Pool: s.Pool, Secret: []byte(JWTSecret)}
 	client.Token, err = sessions.IssueToken(s.t.Context(), s.Pool, client.UserID)
 	require.NoError(s.t, err)
 	return client

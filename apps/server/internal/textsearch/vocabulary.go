@@ -3,10 +3,8 @@ package textsearch
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"slices"
 	"strings"
-	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -15,10 +13,7 @@ import (
 	"rambla/internal/database"
 )
 
-const (
-	changeBatchSize          = 5000
-	vocabularyUpdateInterval = time.Second
-)
+const changeBatchSize = 5000
 
 // change is a row of search_changes.
 type change struct {
@@ -28,29 +23,8 @@ type change struct {
 	Words      []string
 }
 
-// VocabularyWorker bounds the number of changes that a search has to apply itself.
-type VocabularyWorker struct {
-	Pool   *pgxpool.Pool
-	Logger *slog.Logger
-}
-
-// Run calls UpdateVocabulary periodically until ctx is cancelled.
-func (w *VocabularyWorker) Run(ctx context.Context) error {
-	ticker := time.NewTicker(vocabularyUpdateInterval)
-	defer ticker.Stop()
-	for {
-		select {
-		case <-ctx.Done():
-			return nil
-		case <-ticker.C:
-			if err := UpdateVocabulary(ctx, w.Pool); err != nil && ctx.Err() == nil {
-				w.Logger.WarnContext(ctx, "vocabulary update failed", "error", err)
-			}
-		}
-	}
-}
-
 // UpdateVocabulary applies the committed search_changes rows to search_terms and search_words.
+// Calling it periodically bounds the number of changes that a search has to apply itself.
 func UpdateVocabulary(ctx context.Context, pool *pgxpool.Pool) error {
 	var hasChanges bool
 	// max(id) reads the index, where EXISTS would scan the queue's dead rows.
