@@ -1021,6 +1021,11 @@ components:
             format: uuid
         status:
           $ref: '#/components/schemas/GuideInputStatus'
+        version:
+          type: integer
+          minimum: 1
+          maximum: 1000000000
+          description: The version that an edit is based on. A stale one gets a 409.
     GuidePatch:
       type: object
       additionalProperties: false
@@ -1054,6 +1059,11 @@ components:
             format: uuid
         status:
           $ref: '#/components/schemas/GuideInputStatus'
+        version:
+          type: integer
+          minimum: 1
+          maximum: 1000000000
+          description: The version that an edit is based on. A stale one gets a 409.
     Guide:
       type: object
       required:
@@ -1069,6 +1079,7 @@ components:
         - relatedQuestionIds
         - relatedQuestions
         - lastReviewedAt
+        - version
         - status
         - author
         - createdAt
@@ -1076,6 +1087,8 @@ components:
         id:
           type: string
           format: uuid
+        version:
+          type: integer
         topic:
           $ref: '#/components/schemas/Topic'
         title:

@@ -11,6 +11,7 @@ CREATE TABLE guides (
     audience             text NOT NULL,
     -- Deleted and hidden questions are left out when a guide is read.
     related_question_ids uuid[] NOT NULL,
+    version              integer NOT NULL DEFAULT 1,
     last_reviewed_at     timestamptz,
     created_at           timestamptz NOT NULL DEFAULT now()
 );

@@ -173,3 +173,11 @@ func TestSavedGuideIsSummarizedInTheReadersLanguage(t *testing.T) {
 		require.Equal(t, expected, []string{summary.Title, summary.Excerpt})
 	}
 }
+
+func TestEditOfAStaleVersionIsRefused(t *testing.T) {
+	f := createFixture(t)
+	guide := f.createGuide(nil)
+	f.updateGuide(guide, servertest.Body{"title": "First moderator's title", "version": guide.Version})
+	response := f.moderator.Patch(buildPath(guide), servertest.Body{"title": "Second moderator's title", "version": guide.Version})
+	response.RequireProblem(http.StatusConflict, "guide_changed")
+}

@@ -25,7 +25,7 @@ type Handler struct {
 
 var selectGuidesSQL = `
 	SELECT guides.id, guides.topic, guides.title, guides.summary, guides.language, guides.translation, guides.steps,
-		guides.phase, guides.audience, guides.related_question_ids, guides.last_reviewed_at, guides.created_at,
+		guides.phase, guides.audience, guides.related_question_ids, guides.last_reviewed_at, guides.created_at, guides.version,
 		CASE WHEN posts.is_published THEN 'published' ELSE 'draft' END, ` + post.MetadataColumns + `
 	FROM guides` + post.BuildJoin("guides")
 
@@ -120,7 +120,7 @@ func scanGuide(row pgx.CollectableRow) (api.Guide, error) {
 		metadata       post.Metadata
 	)
 	err := row.Scan(&guide.ID, &guide.Topic, &guide.Title, &guide.Summary, &guide.Language, &translation, &guide.Steps,
-		&guide.Phase, &guide.Audience, &guide.RelatedQuestionIds, &lastReviewedAt, &guide.CreatedAt,
+		&guide.Phase, &guide.Audience, &guide.RelatedQuestionIds, &lastReviewedAt, &guide.CreatedAt, &guide.Version,
 		&guide.Status, &metadata.AuthorID, &metadata.AuthorName, &metadata.HiddenReason)
 	guide.Translation, guide.LastReviewedAt = database.ToNullable(translation), database.ToNullable(lastReviewedAt)
 	guide.Author, guide.HiddenReason = metadata.BuildAuthor(), metadata.HiddenReason

@@ -102,6 +102,9 @@ func updateGuide(ctx context.Context, tx pgx.Tx, viewer auth.Viewer, id uuid.UUI
 	if err != nil {
 		return err
 	}
+	if patch.Version != nil && *patch.Version != guide.Version {
+		return apierror.NewConflict("guide_changed", "guide %s is at version %d, not %d", id, guide.Version, *patch.Version)
+	}
 	if guide, err = applyPatch(guide, patch); err != nil {
 		return err
 	}
@@ -125,7 +128,8 @@ func storeGuide(ctx context.Context, tx pgx.Tx, guide api.Guide) error {
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, CASE WHEN $11 THEN now() END)
 		ON CONFLICT (id) DO UPDATE SET
 			topic = $2, title = $3, summary = $4, language = $5, translation = $6, steps = $7, phase = $8, audience = $9,
-			related_question_ids = $10, last_reviewed_at = coalesce(guides.last_reviewed_at, excluded.last_reviewed_at)`,
+			related_question_ids = $10, version = guides.version + 1,
+			last_reviewed_at = coalesce(guides.last_reviewed_at, excluded.last_reviewed_at)`,
 		guide.ID, guide.Topic, guide.Title, guide.Summary, guide.Language, database.ToPointer(guide.Translation), guide.Steps,
 		guide.Phase, guide.Audience, guide.RelatedQuestionIds, guide.Status == api.GuideStatusPublished)
 	if err != nil {

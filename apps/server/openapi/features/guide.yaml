@@ -174,6 +174,8 @@ components:
         relatedQuestionIds:
           { type: array, maxItems: 10, uniqueItems: true, items: { type: string, format: uuid } }
         status: { $ref: '#/components/schemas/GuideInputStatus' }
+        version:
+          { type: integer, minimum: 1, maximum: 1000000000, description: The version that an edit is based on. A stale one gets a 409. }
     GuidePatch:
       type: object
       additionalProperties: false
@@ -193,11 +195,13 @@ components:
         - relatedQuestionIds
         - relatedQuestions
         - lastReviewedAt
+        - version
         - status
         - author
         - createdAt
       properties:
         id: { type: string, format: uuid }
+        version: { type: integer }
         topic: { $ref: '#/components/schemas/Topic' }
         title: { type: string }
         summary: { type: string }

@@ -37,6 +37,8 @@ export interface GuideValues {
   audience: GuideAudience;
   steps: StepValues[];
   relatedQuestions: LinkedQuestion[];
+  /** The version that the editor opened. */
+  version?: number;
   /** Set by the button that submits the form. */
   status?: GuideInputStatus;
 }
@@ -55,6 +57,7 @@ export function buildStepValues(step?: GuideStep): StepValues {
 
 export function buildGuideValues(guide: Guide | undefined, language: Language): GuideValues {
   return {
+    version: guide?.version,
     language: guide?.language ?? language,
     hasTranslation: Boolean(guide?.translation),
     title: guide?.title ?? '',
