@@ -14,6 +14,7 @@ export function createStandInServices(apiUrl: string): AppServices {
   return {
     apiUrl,
     tokenStore: standInTokenStore,
+    appearance: { setColorScheme: () => undefined },
     calendar: standInCalendar,
     dateTimePicker: standInDateTimePicker,
     locator: standInLocator,

@@ -1,6 +1,6 @@
 import { listEvents } from '@/api/generated';
 
-import { pressButtons } from '../interactions';
+import { denyLocation, pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
 
 function findEventPath(title: string, suffix = ''): Scenario['path'] {
@@ -16,7 +16,7 @@ export const scenarios: Scenario[] = [
     name: 'location-denied',
     path: '/events',
     account: 'member',
-    prepare: (page) => page.addInitScript("localStorage.setItem('dev/location', 'denied')"),
+    prepare: denyLocation,
     interact: (page) => pressButtons(page, 'Near me'),
   },
   {

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { runSql } from '../../server/database';
-import { pressButtons } from '../interactions';
+import { denyLocation, pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
 
 /** Each demo listing has a different price. */
@@ -55,6 +55,12 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'nearest', ...list, interact: (page) => pressButtons(page, /^Sort by/, 'Nearest') },
+  {
+    name: 'location-denied',
+    ...list,
+    prepare: denyLocation,
+    interact: (page) => pressButtons(page, /^Sort by/, 'Nearest'),
+  },
   { name: 'map', ...list, interact: (page) => pressButtons(page, 'Map', '$U 52,000') },
   { name: 'detail', ...rental },
   { name: 'detail-end', ...rental, interact: (page) => scrollToText(page, 'Listed by') },

@@ -1,7 +1,7 @@
 import { listMyPosts, listProviders } from '@/api/generated';
 
 import type { DemoContext } from '../../demo/context';
-import { pressButtons } from '../interactions';
+import { denyLocation, pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
 
 function findProviderPath(name: string, suffix = ''): Scenario['path'] {
@@ -24,6 +24,12 @@ export const scenarios: Scenario[] = [
   {
     name: 'nearest',
     path: '/providers',
+    interact: (page) => pressButtons(page, /^Sort by/, 'Nearest'),
+  },
+  {
+    name: 'location-denied',
+    path: '/providers',
+    prepare: denyLocation,
     interact: (page) => pressButtons(page, /^Sort by/, 'Nearest'),
   },
   {

@@ -1,5 +1,3 @@
-import type { Page } from 'playwright-core';
-
 import {
   applyModerationAction,
   createAnswer,
@@ -9,6 +7,7 @@ import {
 } from '@/api/generated';
 
 import type { DemoContext } from '../../demo/context';
+import { pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
 
 async function findQuestionId({ accounts }: DemoContext, titlePart: string): Promise<string> {
@@ -40,13 +39,9 @@ async function createLongestThread({ accounts }: DemoContext): Promise<string> {
   return data.id;
 }
 
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
-
 export const scenarios: Scenario[] = [
   { name: 'list', path: '/questions', account: 'member' },
-  { name: 'list-status', path: '/questions', interact: (page) => clickButton(page, 'Status') },
+  { name: 'list-status', path: '/questions', interact: (page) => pressButtons(page, 'Status') },
   {
     name: 'list-no-results',
     path: '/questions',
@@ -92,10 +87,7 @@ export const scenarios: Scenario[] = [
     name: 'thread-delete',
     path: buildThreadPath('bank account'),
     account: 'tom',
-    async interact(page) {
-      await clickButton(page, 'More options');
-      await clickButton(page, 'Delete');
-    },
+    interact: (page) => pressButtons(page, 'More options', 'Delete'),
   },
   { name: 'ask', path: '/questions/new', account: 'member' },
   {
@@ -107,7 +99,7 @@ export const scenarios: Scenario[] = [
     name: 'ask-errors',
     path: '/questions/new?title=Help',
     account: 'member',
-    interact: (page) => clickButton(page, 'Post question'),
+    interact: (page) => pressButtons(page, 'Post question'),
   },
   { name: 'edit', path: buildThreadPath('guarantor', '/edit'), account: 'member' },
   {

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Linking } from 'react-native';
 import { create } from 'zustand';
 
 import { i18n } from '@/i18n';
@@ -24,15 +25,24 @@ interface SheetRequest {
   footer?: ReactNode;
 }
 
-const useSheetRequest = create<{ request?: SheetRequest }>(() => ({}));
+const useSheetStore = create<{ sheet: ReactElement | null }>(() => ({ sheet: null }));
 
-/** Opens a sheet from an event handler. It replaces the sheet that this function last opened. */
-export function showSheet(request: SheetRequest): void {
-  useSheetRequest.setState({ request });
+/** Mounts a component that renders a `Sheet` above every screen. It replaces the open sheet. */
+export function showCustomSheet(sheet: ReactElement): void {
+  useSheetStore.setState({ sheet });
+}
+
+/** `showCustomSheet` for a sheet whose content and footer share no state. */
+export function showSheet({ title, content, footer }: SheetRequest): void {
+  showCustomSheet(
+    <Sheet title={title} footer={footer} onClose={closeSheet}>
+      {content}
+    </Sheet>,
+  );
 }
 
 export function closeSheet(): void {
-  useSheetRequest.setState({ request: undefined });
+  useSheetStore.setState({ sheet: null });
 }
 
 function closeSheetAndRun(action: () => void): void {
@@ -127,14 +137,23 @@ export function confirmAction({
   });
 }
 
-export function ActionSheetHost(): ReactNode {
-  const request = useSheetRequest((state) => state.request);
-  if (!request) {
-    return null;
-  }
+/** Draws the open sheet over `children`, and hides them from screen readers meanwhile. */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const sheet = useSheetStore((state) => state.sheet);
+
+  // A deep link opens its screen under the sheet.
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', closeSheet);
+    return () => subscription.remove();
+  }, []);
+
   return (
-    <Sheet isOpen title={request.title} footer={request.footer} onClose={closeSheet}>
-      {request.content}
-    </Sheet>
+    <>
+      {/* If this view were flattened, toggling `aria-hidden` would reattach the native screens. */}
+      <Column flex={1} collapsable={false} aria-hidden={sheet !== null}>
+        {children}
+      </Column>
+      {sheet}
+    </>
   );
 }

@@ -21,6 +21,8 @@ export function Touchable({ label, onPress, disabled, ...props }: TouchableProps
   return (
     <TouchableFrame
       accessible
+      // Android sends the clicks of TalkBack, Switch Access and keyboards only to a focusable view.
+      tabIndex={0}
       role="button"
       aria-label={label}
       aria-disabled={disabled}

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+
+import { useInvalidFieldRef } from './invalidFields';
 
 /** The part of a TanStack Form field that a field component uses. */
 export interface FormField<Value> {
@@ -51,9 +54,10 @@ export function FieldFrame({
 }: FieldFrameProps): ReactNode {
   const { t } = useTranslation();
   const error = getFieldError(field);
+  const frameRef = useInvalidFieldRef(Boolean(error));
   const sideText = note ?? (isOptional ? t('form.optional') : undefined);
   return (
-    <Column gap={6}>
+    <View ref={frameRef} style={{ gap: 6 }}>
       <Row gap={8} justifyContent="space-between">
         <Text weight="bold" flexShrink={1}>
           {label}
@@ -71,6 +75,6 @@ export function FieldFrame({
           {hint}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }

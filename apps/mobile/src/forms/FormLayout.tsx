@@ -1,6 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { confirmAction } from '@/components/ActionSheet';
@@ -11,9 +15,11 @@ import { IconLabel } from '@/components/IconLabel';
 import { OfflineBar } from '@/components/OfflineBar';
 import { Screen } from '@/components/Screen';
 import { Row } from '@/components/Stack';
+import { useScrollIntoView } from '@/components/useScrollIntoView';
 import { sizes } from '@/theme/tokens';
 
 import { ErrorText } from './FieldFrame';
+import { InvalidFieldsContext } from './invalidFields';
 import { KeyboardClearanceContext } from './keyboardClearance';
 import type { FormStatus } from './useApiForm';
 
@@ -41,6 +47,16 @@ export function FormLayout({
   const draftState = useStore(status.draftStore);
   const [footerHeight, setFooterHeight] = useState(0);
   const [extraClearance, setExtraClearance] = useState(0);
+  const [invalidFields] = useState(() => new Set<View>());
+  const { scrollViewRef, contentRef, scrollIntoView } =
+    useScrollIntoView<KeyboardAwareScrollViewRef>();
+
+  const revealFirstError = useEffectEvent(() =>
+    scrollIntoView([...invalidFields], sizes.pageGutter),
+  );
+  useEffect(() => {
+    if (status.failureCount > 0) void revealFirstError();
+  }, [status.failureCount]);
 
   function confirmDiscard(): void {
     confirmAction({
@@ -65,24 +81,31 @@ export function FormLayout({
     >
       <OfflineBar />
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         style={{ flex: 1 }}
         bottomOffset={footerHeight + FIELD_CLEARANCE + extraClearance}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          padding: sizes.pageGutter,
-          paddingBottom: footerHeight + sizes.pageGutter,
-          gap: 18,
-        }}
       >
-        {draftState === 'restored' && (
-          <Banner
-            tone="question"
-            icon="history"
-            message={t('form.draftRestored')}
-            action={{ label: t('form.discardDraft'), onPress: confirmDiscard }}
-          />
-        )}
-        <KeyboardClearanceContext value={setExtraClearance}>{children}</KeyboardClearanceContext>
+        <View
+          ref={contentRef}
+          style={{
+            padding: sizes.pageGutter,
+            paddingBottom: footerHeight + sizes.pageGutter,
+            gap: 18,
+          }}
+        >
+          {draftState === 'restored' && (
+            <Banner
+              tone="question"
+              icon="history"
+              message={t('form.draftRestored')}
+              action={{ label: t('form.discardDraft'), onPress: confirmDiscard }}
+            />
+          )}
+          <KeyboardClearanceContext value={setExtraClearance}>
+            <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+          </KeyboardClearanceContext>
+        </View>
       </KeyboardAwareScrollView>
       <Footer onHeightChange={setFooterHeight}>
         {status.errorMessage ? <ErrorText message={status.errorMessage} /> : null}

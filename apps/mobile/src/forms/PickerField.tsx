@@ -1,17 +1,58 @@
-import { Picker } from '@react-native-picker/picker';
-import { type ReactNode, useRef, useState } from 'react';
+import { Picker, type PickerProps } from '@react-native-picker/picker';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
+import { closeSheet, showSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
 import type { Option } from '@/components/Chip';
-import { Sheet } from '@/components/Sheet';
 import { Column } from '@/components/Stack';
 import { fontFamilies, fontSizes, sizes } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
 import { FieldButton } from './FieldButton';
 import { FieldFrame, type FieldProps, getFieldError } from './FieldFrame';
+
+/** TalkBack skips a view whose opacity is 0. */
+const OVERLAY_OPACITY = 0.01;
+
+interface OptionPickerProps<Value> extends PickerProps<Value> {
+  label: string;
+  options: Option<string>[];
+}
+
+function OptionPicker<Value>({ label, options, ...props }: OptionPickerProps<Value>): ReactNode {
+  return (
+    <Picker testID={`picker-${label}`} prompt={label} accessibilityLabel={label} {...props}>
+      {options.map((option) => (
+        <Picker.Item key={option.value} label={option.label} value={option.value} />
+      ))}
+    </Picker>
+  );
+}
+
+/** Keeps its own selection, since the content of a sheet receives no new props. */
+function WheelPicker<Value>(props: OptionPickerProps<Value>): ReactNode {
+  const colors = useColors();
+  const [selectedValue, setSelectedValue] = useState(props.selectedValue);
+  const textStyle = {
+    color: colors.text,
+    fontFamily: fontFamilies.regular,
+    fontSize: fontSizes.price,
+  };
+  return (
+    <OptionPicker
+      {...props}
+      selectedValue={selectedValue}
+      onValueChange={(value, index) => {
+        setSelectedValue(value);
+        props.onValueChange?.(value, index);
+      }}
+      style={[textStyle, { minHeight: sizes.buttonHeight, backgroundColor: colors.cardBackground }]}
+      itemStyle={textStyle}
+    />
+  );
+}
 
 interface PickerFieldProps<Value> extends FieldProps<Value> {
   options: Option<NoInfer<Value>>[];
@@ -24,67 +65,48 @@ export function PickerField<Value extends string>({
 }: PickerFieldProps<Value>): ReactNode {
   const { field, label } = props;
   const { t } = useTranslation();
-  const colors = useColors();
-  const pickerRef = useRef<Picker<Value>>(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === field.state.value);
-  const closeSheet = (): void => setIsSheetOpen(false);
-  const textStyle = {
-    color: colors.text,
-    fontFamily: fontFamilies.regular,
-    fontSize: fontSizes.price,
+  const pickerProps: OptionPickerProps<Value> = {
+    label,
+    options: selectedOption ? options : [{ label: t('form.choose'), value: '' }, ...options],
+    selectedValue: field.state.value,
+    onValueChange: (value) => field.handleChange(value),
   };
 
-  const picker = (
-    <Picker
-      ref={pickerRef}
-      testID={`picker-${label}`}
-      prompt={label}
-      selectedValue={field.state.value}
-      onValueChange={(value) => field.handleChange(value)}
-      style={[textStyle, { minHeight: sizes.buttonHeight, backgroundColor: colors.cardBackground }]}
-      itemStyle={textStyle}
-    >
-      {!selectedOption && <Picker.Item label={t('form.choose')} value="" />}
-      {options.map((option) => (
-        <Picker.Item key={option.value} label={option.label} value={option.value} />
-      ))}
-    </Picker>
+  function showWheel(): void {
+    showSheet({
+      title: label,
+      content: <WheelPicker {...pickerProps} />,
+      footer: <Button label={t('actions.done')} onPress={closeSheet} />,
+    });
+  }
+
+  const button = (
+    <FieldButton
+      label={label}
+      text={selectedOption?.label}
+      icon="chevron-down"
+      isInvalid={Boolean(getFieldError(field))}
+      onPress={showWheel}
+    />
   );
 
+  if (Platform.OS !== 'android') {
+    return <FieldFrame {...props}>{button}</FieldFrame>;
+  }
+  // The native picker lies over the button and takes the press, so that the field matches the others.
   return (
     <FieldFrame {...props}>
-      <FieldButton
-        label={label}
-        text={selectedOption?.label}
-        icon="chevron-down"
-        isInvalid={Boolean(getFieldError(field))}
-        onPress={() =>
-          Platform.OS === 'android' ? pickerRef.current?.focus() : setIsSheetOpen(true)
-        }
-      />
-      {Platform.OS === 'android' ? (
-        // Only the dialog is used, so that the closed field matches the other fields.
-        <Column
-          position="absolute"
-          width={1}
-          height={1}
-          opacity={0}
-          pointerEvents="none"
-          aria-hidden
-        >
-          {picker}
+      <Column>
+        <Column pointerEvents="none" aria-hidden>
+          {button}
         </Column>
-      ) : (
-        <Sheet
-          isOpen={isSheetOpen}
-          title={label}
-          onClose={closeSheet}
-          footer={<Button label={t('actions.done')} onPress={closeSheet} />}
-        >
-          {picker}
-        </Sheet>
-      )}
+        <OptionPicker
+          {...pickerProps}
+          accessibilityLabel={`${label}: ${selectedOption?.label ?? t('form.choose')}`}
+          style={[StyleSheet.absoluteFill, { opacity: OVERLAY_OPACITY }]}
+        />
+      </Column>
     </FieldFrame>
   );
 }

@@ -7,6 +7,7 @@ import {
   useForm,
 } from '@tanstack/react-form';
 import { useState } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { type GenericSchema, safeParse } from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -54,8 +55,9 @@ export interface FormStatus {
   submit(): void;
   isSubmitting: boolean;
   errorMessage: string | undefined;
-  /** A store, so that the keystroke that starts a draft does not render every field. */
-  draftStore: StoreApi<DraftState>;
+  /** How many submissions validation or the server has rejected. */
+  failureCount: number;
+  draftState: 'none' | 'restored' | 'saved';
   discardDraft(): void;
 }
 
@@ -116,6 +118,7 @@ export function useApiForm<Values extends object, Input, Result>(
     createStore<DraftState>(() => (draft?.read() ? 'restored' : 'none')),
   );
   const [errorMessage, setErrorMessage] = useState<string>();
+  const [failureCount, setFailureCount] = useState(0);
   const [isSubmitting, setIsSubmitting] = useState(false);
 
   const form: Form<Values> = useForm({
@@ -156,6 +159,13 @@ export function useApiForm<Values extends object, Input, Result>(
     await options.onSuccess?.(result);
   }
 
+  function reportFailure(message: string | undefined): void {
+    setErrorMessage(message);
+    setFailureCount((count) => count + 1);
+    // iOS has no live regions.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }
+
   function submit(): void {
     if (isSubmitting || !checkOnline()) return;
     const { values } = form.state;
@@ -167,17 +177,24 @@ export function useApiForm<Values extends object, Input, Result>(
       ...(options.findErrors?.(values) ?? []),
       ...(parsed.issues ?? []).map(convertIssue),
     ];
-    setErrorMessage(showFieldErrors(form, errors));
-    if (!parsed.success || errors.length > 0) return;
+    const validationMessage = showFieldErrors(form, errors);
+    if (!parsed.success || errors.length > 0) {
+      reportFailure(validationMessage);
+      return;
+    }
+    setErrorMessage(undefined);
     setIsSubmitting(true);
     sendInput(parsed.output)
       .catch((error: unknown) =>
-        setErrorMessage(
+        reportFailure(
           showFieldErrors(form, getProblem(error)?.fieldErrors ?? []) ?? describeError(error),
         ),
       )
       .finally(() => setIsSubmitting(false));
   }
 
-  return { form, status: { submit, isSubmitting, errorMessage, draftStore, discardDraft } };
+  return {
+    form,
+    status: { submit, isSubmitting, errorMessage, failureCount, draftStore, discardDraft },
+  };
 }

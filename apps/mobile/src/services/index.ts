@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { Appearance } from 'react-native';
 
 import type { DeviceCalendar } from './calendar';
 import type { DateTimePicker } from './dateTimePicker';
@@ -36,6 +37,7 @@ export interface AppServices {
   apiUrl: string;
   tokenStore: TokenStore;
   crashReporter: CrashReporter;
+  appearance: Pick<typeof Appearance, 'setColorScheme'>;
   locator: Locator;
   /** Null in a build with no Google Maps key. */
   MapView: MapView | null;

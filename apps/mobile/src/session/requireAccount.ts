@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { checkOnline } from '@/api/connectivity';
+import { closeSheet } from '@/components/ActionSheet';
 import { showToast } from '@/components/Toast';
 import { i18n } from '@/i18n';
 
@@ -25,6 +26,7 @@ let pendingAction: (() => void) | undefined;
 /** Opens the sign-in screens. `action` runs after them if the user completes them. */
 export function openSignIn(reason: SignInReason, action?: () => void): void {
   pendingAction = action;
+  closeSheet();
   router.navigate({ pathname: '/sign-in', params: { reason } });
 }
 

@@ -1,5 +1,4 @@
 import { TamaguiProvider } from '@tamagui/core';
-import { PortalProvider } from '@tamagui/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -8,9 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useConnectivityMonitor } from '@/api/connectivity';
 import { queryClient } from '@/api/queryClient';
-import { ActionSheetHost } from '@/components/ActionSheet';
-import { useIsSheetOpen } from '@/components/Sheet';
-import { Column } from '@/components/Stack';
+import { SheetHost } from '@/components/ActionSheet';
 import { ToastHost } from '@/components/Toast';
 import { useChecklistSync } from '@/features/checklist/sync';
 import { useGuidePrefetch } from '@/features/guide/queries';
@@ -18,6 +15,7 @@ import { useServices } from '@/services';
 import { useLanguageSync } from '@/session/useLanguageSync';
 import { useUserRefresh } from '@/session/useUserRefresh';
 import { tamaguiConfig } from '@/theme/tamagui';
+import { useAppearanceSync } from '@/theme/useAppearanceSync';
 import { useColors, useThemeName } from '@/theme/useColors';
 
 import { renderScreenBoundary } from './ScreenErrorBoundary';
@@ -25,22 +23,20 @@ import { useStartup } from './useStartup';
 
 function RootStack(): ReactNode {
   const colors = useColors();
-  const isSheetOpen = useIsSheetOpen();
   useConnectivityMonitor(useServices().apiUrl);
   useUserRefresh();
   useLanguageSync();
+  useAppearanceSync();
   useGuidePrefetch();
   useChecklistSync();
   return (
-    <Column flex={1} aria-hidden={isSheetOpen}>
-      <Stack
-        screenLayout={renderScreenBoundary}
-        screenOptions={{
-          headerShown: false,
-          contentStyle: { backgroundColor: colors.pageBackground },
-        }}
-      />
-    </Column>
+    <Stack
+      screenLayout={renderScreenBoundary}
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: colors.pageBackground },
+      }}
+    />
   );
 }
 
@@ -54,10 +50,9 @@ export function RootLayout(): ReactNode {
       <KeyboardProvider>
         <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
           <QueryClientProvider client={queryClient}>
-            <PortalProvider shouldAddRootHost>
+            <SheetHost>
               <RootStack />
-              <ActionSheetHost />
-            </PortalProvider>
+            </SheetHost>
             <ToastHost />
           </QueryClientProvider>
         </TamaguiProvider>

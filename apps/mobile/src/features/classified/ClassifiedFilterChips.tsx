@@ -1,11 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/Chip';
 import { formatPriceRange } from '@/format/price';
 import { useLanguage } from '@/i18n/useLanguage';
 
-import { ClassifiedFilterSheet } from './ClassifiedFilterSheet';
+import { showFilterSheet } from './ClassifiedFilterSheet';
 import { toggleFreeFilter, updateFilters, useClassifiedFilters } from './filterStore';
 import { useCategoryOptions } from './options';
 
@@ -14,7 +14,6 @@ export function ClassifiedFilterChips(): ReactNode {
   const language = useLanguage();
   const categoryOptions = useCategoryOptions();
   const { category, isFree, condition, priceRange, isCountryWide } = useClassifiedFilters();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const sheetSummary = [
     priceRange && formatPriceRange(priceRange, language),
     condition && t(`conditions.${condition}`),
@@ -24,34 +23,31 @@ export function ClassifiedFilterChips(): ReactNode {
     .join(' · ');
 
   return (
-    <>
-      <ChipRow>
+    <ChipRow>
+      <Chip
+        icon="tune-variant"
+        label={sheetSummary || t('filters.title')}
+        isSelected={Boolean(sheetSummary)}
+        onPress={showFilterSheet}
+      />
+      <Chip
+        label={t('common:filters.all')}
+        isSelected={!category && !isFree}
+        onPress={() => updateFilters({ category: undefined, isFree: false })}
+      />
+      <Chip
+        label={t('common:price.free')}
+        isSelected={Boolean(isFree)}
+        onPress={toggleFreeFilter}
+      />
+      {categoryOptions.map(({ value, label }) => (
         <Chip
-          icon="tune-variant"
-          label={sheetSummary || t('filters.title')}
-          isSelected={Boolean(sheetSummary)}
-          onPress={() => setIsSheetOpen(true)}
+          key={value}
+          label={label}
+          isSelected={value === category}
+          onPress={() => updateFilters({ category: value === category ? undefined : value })}
         />
-        <Chip
-          label={t('common:filters.all')}
-          isSelected={!category && !isFree}
-          onPress={() => updateFilters({ category: undefined, isFree: false })}
-        />
-        <Chip
-          label={t('common:price.free')}
-          isSelected={Boolean(isFree)}
-          onPress={toggleFreeFilter}
-        />
-        {categoryOptions.map(({ value, label }) => (
-          <Chip
-            key={value}
-            label={label}
-            isSelected={value === category}
-            onPress={() => updateFilters({ category: value === category ? undefined : value })}
-          />
-        ))}
-      </ChipRow>
-      {isSheetOpen && <ClassifiedFilterSheet onClose={() => setIsSheetOpen(false)} />}
-    </>
+      ))}
+    </ChipRow>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { closeSheet, showCustomSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Row } from '@/components/Stack';
@@ -20,7 +21,7 @@ function useLocalField<Value>(initialValue: Value): FormField<Value> {
 }
 
 /** The list changes only when the choices are applied. */
-export function ClassifiedFilterSheet({ onClose }: { onClose(): void }): ReactNode {
+function ClassifiedFilterSheet(): ReactNode {
   const { t } = useTranslation(['classified', 'common']);
   const cityOptions = useCityOptions();
   const conditionOptions = useConditionOptions();
@@ -40,19 +41,18 @@ export function ClassifiedFilterSheet({ onClose }: { onClose(): void }): ReactNo
       condition: conditionField.state.value,
       priceRange: priceRange.minPrice || priceRange.maxPrice ? priceRange : undefined,
     });
-    onClose();
+    closeSheet();
   }
 
   function clearChoices(): void {
     applySheetFilters({});
-    onClose();
+    closeSheet();
   }
 
   return (
     <Sheet
-      isOpen
       title={t('filters.title')}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <Row gap={8} flexWrap="wrap">
           <Button variant="secondary" label={t('filters.clear')} onPress={clearChoices} />
@@ -77,4 +77,8 @@ export function ClassifiedFilterSheet({ onClose }: { onClose(): void }): ReactNo
       />
     </Sheet>
   );
+}
+
+export function showFilterSheet(): void {
+  showCustomSheet(<ClassifiedFilterSheet />);
 }

@@ -5,6 +5,7 @@ import { Chip, FilterChip } from '@/components/Chip';
 import { formatPriceRange } from '@/format/price';
 import { useLanguage } from '@/i18n/useLanguage';
 
+import { showFilterSheet } from './FilterSheet';
 import { countActiveFilters, updateFilters, useFilterStore } from './filterStore';
 import {
   buildBedroomFilters,
@@ -14,7 +15,7 @@ import {
 } from './options';
 
 /** The most used filters, above both the list and the map. */
-export function FilterChips({ onOpenSheet }: { onOpenSheet(): void }): ReactNode {
+export function FilterChips(): ReactNode {
   const { t } = useTranslation('listing');
   const language = useLanguage();
   const options = useListingOptions();
@@ -27,7 +28,7 @@ export function FilterChips({ onOpenSheet }: { onOpenSheet(): void }): ReactNode
         icon="tune-variant"
         label={activeCount > 0 ? String(activeCount) : t('filters.title')}
         aria-label={t('filters.open', { count: activeCount })}
-        onPress={onOpenSheet}
+        onPress={showFilterSheet}
       />
       <FilterChip
         label={t('fields.dealType')}
@@ -43,7 +44,7 @@ export function FilterChips({ onOpenSheet }: { onOpenSheet(): void }): ReactNode
         }
         trailingIcon="chevron-down"
         isSelected={Boolean(currency)}
-        onPress={onOpenSheet}
+        onPress={showFilterSheet}
       />
       <FilterChip
         label={t('fields.bedrooms')}

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 
+import { closeSheet, showCustomSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Row } from '@/components/Stack';
@@ -16,7 +17,7 @@ import { buildCountValues } from './ResultSummary';
 const COUNT_DEBOUNCE_MS = 250;
 
 /** Edits a copy of the filters. The list and the map change only when the copy is applied. */
-export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
+function FilterSheet(): ReactNode {
   const { t } = useTranslation('listing');
   const language = useLanguage();
   const headerCity = usePreferences((state) => state.city);
@@ -35,14 +36,13 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
     const { city, ...filters } = pending;
     usePreferences.setState({ city });
     setFilters(filters);
-    onClose();
+    closeSheet();
   }
 
   return (
     <Sheet
-      isOpen
       title={t('filters.title')}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <Row gap={8} flexWrap="wrap">
           <Button variant="secondary" label={t('filters.clear')} onPress={clearFilters} />
@@ -65,4 +65,8 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
       />
     </Sheet>
   );
+}
+
+export function showFilterSheet(): void {
+  showCustomSheet(<FilterSheet />);
 }

@@ -13,16 +13,16 @@ import { useOrigin } from '@/features/location/useOrigin';
 import { MapAreaChip, ShowMapChip } from '@/features/map/chips';
 import { requireMember } from '@/session/requireAccount';
 
+import { FilterChips } from './FilterChips';
 import { countActiveFilters, setFilters, updateFilters, useFilterStore } from './filterStore';
 import { ListingCard } from './ListingCard';
 import { ResultSummary } from './ResultSummary';
 
 export interface ResultsProps {
   filters: ListingFilters;
-  chips: ReactNode;
 }
 
-export function ListingList({ filters, chips }: ResultsProps): ReactNode {
+export function ListingList({ filters }: ResultsProps): ReactNode {
   const { t } = useTranslation(['listing', 'common']);
   const sort = useFilterStore((state) => state.sort);
   const isFiltered = useFilterStore((state) => countActiveFilters(state.filters) > 0);
@@ -55,7 +55,7 @@ export function ListingList({ filters, chips }: ResultsProps): ReactNode {
             {filters.bounds ? (
               <MapAreaChip onClear={() => updateFilters({ bounds: undefined })} />
             ) : null}
-            {chips}
+            <FilterChips />
           </ChipRow>
           <ResultSummary filters={filters} />
           <LocationBanner fallback={fallback} />

@@ -7,6 +7,7 @@ import { PinPreview } from '@/features/map/PinPreview';
 import { formatPrice } from '@/format/price';
 import { useLanguage } from '@/i18n/useLanguage';
 
+import { FilterChips } from './FilterChips';
 import { updateFilters, useFilterStore } from './filterStore';
 import { ListingCard } from './ListingCard';
 import type { ResultsProps } from './ListingList';
@@ -20,7 +21,7 @@ function ListingPreview({ id }: { id: string }): ReactNode {
   );
 }
 
-export function ListingMap({ filters, chips }: ResultsProps): ReactNode {
+export function ListingMap({ filters }: ResultsProps): ReactNode {
   const language = useLanguage();
   // The city only decides where the map opens, so panning past its edge still shows homes.
   const query = { ...filters, city: undefined, bounds: undefined };
@@ -28,7 +29,7 @@ export function ListingMap({ filters, chips }: ResultsProps): ReactNode {
     <MapScreen
       tone="listing"
       pinIcon="key-outline"
-      filters={chips}
+      filters={<FilterChips />}
       area={filters.bounds}
       queryKey={getListingMarkersQueryKey({ query })}
       fetchMarkers={(bounds, signal) => getListingMarkers({ query: { ...query, bounds }, signal })}

@@ -1,9 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { usePreferences } from '@/session/preferences';
 
-import { FilterChips } from './FilterChips';
-import { FilterSheet } from './FilterSheet';
 import { buildApiFilters, useFilterStore } from './filterStore';
 import { ListingList } from './ListingList';
 import { ListingMap } from './ListingMap';
@@ -12,15 +10,6 @@ export function ListingsScreen(): ReactNode {
   const view = useFilterStore((state) => state.view);
   const filters = useFilterStore((state) => state.filters);
   const city = usePreferences((state) => state.city);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const Results = view === 'map' ? ListingMap : ListingList;
-  return (
-    <>
-      <Results
-        filters={buildApiFilters(filters, city)}
-        chips={<FilterChips onOpenSheet={() => setIsSheetOpen(true)} />}
-      />
-      {isSheetOpen && <FilterSheet onClose={() => setIsSheetOpen(false)} />}
-    </>
-  );
+  return <Results filters={buildApiFilters(filters, city)} />;
 }

@@ -10,8 +10,10 @@ import { OfflineBar } from '@/components/OfflineBar';
 import { ScrollPage } from '@/components/ScrollPage';
 import { Column } from '@/components/Stack';
 import { StateMessage } from '@/components/StateMessage';
+import { useAndroidBack } from '@/components/useAndroidBack';
 import { LocateButton } from '@/features/location/LocateButton';
 import { roundCoordinates } from '@/features/location/rounding';
+import { useLanguage } from '@/i18n/useLanguage';
 import { useServices } from '@/services';
 import type { Coordinates, MapBounds, MapHandle, MapMarker, MapView } from '@/services/map';
 import { usePreferences } from '@/session/preferences';
@@ -157,6 +159,9 @@ export function MapScreen(props: MapScreenProps): ReactNode {
   const { t } = useTranslation('map');
   const { MapView } = useServices();
   const city = usePreferences((state) => state.city);
+  const themeName = useThemeName();
+  const language = useLanguage();
+  useAndroidBack(props.onShowList, useIsFocused());
   if (!MapView) {
     return (
       <ScrollPage>
@@ -174,7 +179,8 @@ export function MapScreen(props: MapScreenProps): ReactNode {
     <>
       <OfflineBar />
       <ResultMap
-        key={city}
+        // The theme and the language change while the map is detached, and replace every marker.
+        key={`${city}/${themeName}/${language}`}
         MapView={MapView}
         initialBounds={props.area ? parseBounds(props.area) : cityBounds[city]}
         {...props}

@@ -1,7 +1,6 @@
-import { styled } from '@tamagui/core';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import type { MenuAction } from '@/components/ActionSheet';
 import { Icon, type IconName } from '@/components/Icon';
@@ -10,6 +9,7 @@ import { Text } from '@/components/Text';
 import { type Action, Touchable } from '@/components/Touchable';
 import { FieldFrame, type FieldProps } from '@/forms/FieldFrame';
 import { useServices } from '@/services';
+import { sizes } from '@/theme/tokens';
 
 import { CameraModal } from './CameraModal';
 import { deleteUnusedPhotos, startImport } from './localPhotos';
@@ -17,28 +17,34 @@ import { showPermissionSheet } from './permissionSheet';
 import { PhotoTile } from './PhotoTile';
 import { useGalleryPicker } from './useGalleryPicker';
 
-const CELL_PADDING = 4;
+const COLUMN_COUNT = 4;
+const TILE_GAP = 8;
 
-const GridCell = styled(Column, { width: '25%', padding: CELL_PADDING });
+function useTileSize(): number {
+  const rowWidth = useWindowDimensions().width - 2 * sizes.pageGutter;
+  return Math.floor((rowWidth + TILE_GAP) / COLUMN_COUNT) - TILE_GAP;
+}
 
+/** The size of a photo tile, or larger where its label needs it. */
 function SourceTile({ icon, ...action }: Action & { icon: IconName }): ReactNode {
+  const tileSize = useTileSize();
   return (
-    <GridCell>
-      <Touchable
-        {...action}
-        aspectRatio={1}
-        alignItems="center"
-        justifyContent="center"
-        gap={2}
-        borderRadius="control"
-        backgroundColor="questionTint"
-      >
-        <Icon name={icon} size={26} color="questionText" />
-        <Text variant="caption" weight="bold" color="questionText" maxFontSizeMultiplier={1.3}>
-          {action.label}
-        </Text>
-      </Touchable>
-    </GridCell>
+    <Touchable
+      {...action}
+      minWidth={tileSize}
+      minHeight={tileSize}
+      padding={6}
+      alignItems="center"
+      justifyContent="center"
+      gap={2}
+      borderRadius="control"
+      backgroundColor="questionTint"
+    >
+      <Icon name={icon} size={26} color="questionText" />
+      <Text variant="caption" weight="bold" color="questionText">
+        {action.label}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -52,6 +58,7 @@ export function PhotoField({ maxCount, ...props }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation('photo');
   const { camera, crashReporter, photoFiles } = useServices();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const tileSize = useTileSize();
   const ids = field.state.value;
   const freeCount = maxCount - ids.length;
 
@@ -109,9 +116,9 @@ export function PhotoField({ maxCount, ...props }: PhotoFieldProps): ReactNode {
       }
       hint={ids.length > 1 ? t('reorderHint') : props.hint}
     >
-      <Row flexWrap="wrap" margin={-CELL_PADDING}>
+      <Row flexWrap="wrap" gap={TILE_GAP}>
         {ids.map((id, index) => (
-          <GridCell key={id}>
+          <Column key={id} width={tileSize}>
             <PhotoTile
               id={id}
               index={index}
@@ -119,7 +126,7 @@ export function PhotoField({ maxCount, ...props }: PhotoFieldProps): ReactNode {
               moveActions={listMoveActions(id, index)}
               onRemove={() => field.handleChange(ids.filter((other) => other !== id))}
             />
-          </GridCell>
+          </Column>
         ))}
         {freeCount > 0 && (
           <>

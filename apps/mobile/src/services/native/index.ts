@@ -1,3 +1,5 @@
+import { Appearance } from 'react-native';
+
 import type { AppServices } from '..';
 import { resolveApiUrl } from './apiUrl';
 import { nativeCalendar } from './calendar';
@@ -17,6 +19,7 @@ export function createNativeServices(): AppServices {
     crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     apiUrl: resolveApiUrl(process.env.EXPO_PUBLIC_API_URL),
     tokenStore: secureTokenStore,
+    appearance: Appearance,
     calendar: nativeCalendar,
     dateTimePicker: nativeDateTimePicker,
     locator: deviceLocator,
