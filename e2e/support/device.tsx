@@ -4,6 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import type { ReactElement } from 'react';
 
 import type { Session } from '@/api/generated';
 import { queryClient, stopCachePersistence } from '@/api/queryClient';
@@ -12,6 +13,8 @@ import { type AppServices, ServicesContext } from '@/services';
 import { createStandInServices } from '../../dev/services';
 import { type NetworkProxy, startNetworkProxy } from './network';
 import { resetStores } from './stores';
+
+export const APP_DIRECTORY = './apps/mobile/src/app';
 
 /** The connection between the app and the running test's server. */
 export let network: NetworkProxy;
@@ -37,25 +40,33 @@ async function terminateApp() {
   onlineManager.setOnline(true);
 }
 
-interface LaunchOptions {
+export interface LaunchOptions {
   /** With null, the router asks the system for the link that launched the app. */
   path?: string | null;
   /** Starts signed in, as if from an earlier launch. */
   account?: Session;
   services?: Partial<AppServices>;
+  /** Replaces route modules, by their path in `APP_DIRECTORY` without the extension. */
+  routeOverrides?: Record<string, () => ReactElement | null>;
 }
 
 /** Starts the app with its real routes. A second call in one test is a cold restart. */
-export async function launchApp({ path = '/', account, services: overrides }: LaunchOptions = {}) {
+export async function launchApp({
+  path = '/',
+  account,
+  services: overrides,
+  routeOverrides = {},
+}: LaunchOptions = {}) {
   await terminateApp();
   const services = { ...createStandInServices(network.url), ...overrides };
   if (account) {
     await services.tokenStore.saveToken(account.token);
     await AsyncStorage.setItem('user', JSON.stringify(account.user));
   }
+  const context = getMockContext({ appDir: APP_DIRECTORY, overrides: routeOverrides });
   render(
     <ServicesContext value={services}>
-      <ExpoRoot context={getMockContext('./apps/mobile/src/app')} location={path ?? undefined} />
+      <ExpoRoot context={context} location={path ?? undefined} />
     </ServicesContext>,
   );
   await screen.findAllByRole('button');
