@@ -57,7 +57,8 @@ export interface FormStatus {
   errorMessage: string | undefined;
   /** How many submissions validation or the server has rejected. */
   failureCount: number;
-  draftState: 'none' | 'restored' | 'saved';
+  /** A store, so that the keystroke that starts a draft does not render every field. */
+  draftStore: StoreApi<DraftState>;
   discardDraft(): void;
 }
 
