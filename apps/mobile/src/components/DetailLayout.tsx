@@ -6,14 +6,14 @@ import { getErrorStatus } from '@/api/errors';
 import { ErrorState, NotFoundState, RefreshErrorBanner } from './ErrorState';
 import { Footer } from './Footer';
 import { OfflineBar } from './OfflineBar';
+import { type PageShape, PageSkeleton } from './PageSkeleton';
 import { Screen } from './Screen';
 import { ScrollPage } from './ScrollPage';
-import { Skeleton, type SkeletonShape } from './Skeleton';
 
 interface RecordLoaderProps<Data> {
   title: string;
   query: UseQueryResult<Data>;
-  skeletonShape?: SkeletonShape;
+  skeletonShape?: PageShape;
   children(data: Data): ReactNode;
 }
 
@@ -37,7 +37,7 @@ export function RecordLoader<Data>({
   function renderPlaceholder(): ReactNode {
     if (isNotFound) return <NotFoundState />;
     if (query.error) return <ErrorState query={query} />;
-    return <Skeleton shape={skeletonShape} count={2} />;
+    return <PageSkeleton shape={skeletonShape} />;
   }
 
   return (

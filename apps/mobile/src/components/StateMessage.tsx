@@ -61,7 +61,7 @@ export function StateMessage({
         {title}
       </Text>
       {message ? (
-        <Text color="textMuted" textAlign="center">
+        <Text color="textMuted" textAlign="center" maxWidth={260}>
           {message}
         </Text>
       ) : null}

@@ -3,6 +3,7 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen';
+import { ScrollPage } from '@/components/ScrollPage';
 import { StateMessage, type StateMessageProps } from '@/components/StateMessage';
 
 import { openSignIn } from './requireAccount';
@@ -64,7 +65,9 @@ export function AccessGate({ access, children }: AccessGateProps): ReactNode {
   if (refusal) {
     return (
       <Screen title="">
-        <StateMessage {...refusal} />
+        <ScrollPage>
+          <StateMessage {...refusal} />
+        </ScrollPage>
       </Screen>
     );
   }

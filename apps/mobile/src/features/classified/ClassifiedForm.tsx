@@ -103,7 +103,7 @@ export function EditClassifiedScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation('classified');
   const query = useCompleteClassified(id);
   return (
-    <RecordLoader title={t('form.editTitle')} query={query}>
+    <RecordLoader title={t('form.editTitle')} query={query} skeletonShape="form">
       {(ad) => <ClassifiedForm ad={ad} />}
     </RecordLoader>
   );

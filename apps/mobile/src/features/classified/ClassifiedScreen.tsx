@@ -2,17 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Classified } from '@/api/generated';
-import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
-import { Card } from '@/components/Card';
-import { IconLabel } from '@/components/IconLabel';
 import { PhotoDetailLayout } from '@/components/PhotoDetailLayout';
 import { SkeletonBlock } from '@/components/Skeleton';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { ContactButtons } from '@/features/contact/ContactButtons';
-import { formatPhone } from '@/features/contact/phone';
+import { ContactCard } from '@/features/contact/ContactCard';
 import { Photo } from '@/features/photo/Photo';
 import { PhotoCarousel } from '@/features/photo/PhotoCarousel';
 import { HiddenBanner } from '@/features/post/HiddenBanner';
@@ -26,28 +23,6 @@ import { ClassifiedActions, OwnerButtons } from './ClassifiedActions';
 import { ClassifiedPrice } from './ClassifiedPrice';
 import { categoryIcons } from './options';
 import { useClassified } from './queries';
-
-function SellerCard({ ad }: { ad: Classified }): ReactNode {
-  const { t } = useTranslation();
-  const isForSale = ad.status !== 'sold';
-  return (
-    <Card flexDirection="row" alignItems="center" gap={12} padding={14}>
-      <Avatar name={ad.author?.displayName} size={44} />
-      <Column flex={1} gap={4}>
-        <Text variant="cardTitle">{ad.author?.displayName ?? t('formerMember')}</Text>
-        <Row flexWrap="wrap" columnGap={12} rowGap={2}>
-          <IconLabel icon="map-marker-outline" label={t(`cities.${ad.city}`)} />
-          {isForSale && ad.contactPhone ? (
-            <IconLabel icon="phone-outline" label={formatPhone(ad.contactPhone)} />
-          ) : null}
-          {isForSale && ad.contactEmail ? (
-            <IconLabel icon="email-outline" label={ad.contactEmail} />
-          ) : null}
-        </Row>
-      </Column>
-    </Card>
-  );
-}
 
 function ClassifiedDetails({ ad }: { ad: Classified }): ReactNode {
   const { t } = useTranslation('classified');
@@ -72,7 +47,7 @@ function ClassifiedDetails({ ad }: { ad: Classified }): ReactNode {
         <ClassifiedPrice ad={ad} variant="pageTitle" />
       </Column>
       {ad.description ? <Text userSelect="text">{ad.description}</Text> : null}
-      <SellerCard ad={ad} />
+      <ContactCard post={ad} />
       {ad.status === 'active' && !isOwner && (
         <Banner tone="guide" icon="shield-alert-outline" message={t('detail.safety')} />
       )}

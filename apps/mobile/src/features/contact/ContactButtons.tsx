@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { showSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
@@ -13,6 +14,9 @@ import { sizes } from '@/theme/tokens';
 
 import { openChat, openDialer, openEmail, openWebsite } from './contactLinks';
 import { formatPhone, isMobilePhone } from './phone';
+
+/** On a narrower screen the WhatsApp button's full label wraps. */
+const FULL_LABEL_MIN_WIDTH = 380;
 
 type ContactAction = Action & { icon: IconName };
 
@@ -46,10 +50,11 @@ function useContactActions({
   subject,
 }: ContactButtonsProps): ContactAction[] {
   const { t } = useTranslation('contact');
+  const { width, fontScale } = useWindowDimensions();
   const actions: ContactAction[] = [];
   if (phone && isMobilePhone(phone)) {
     actions.push({
-      label: t('whatsApp'),
+      label: width / fontScale < FULL_LABEL_MIN_WIDTH ? t('whatsAppShort') : t('whatsApp'),
       icon: 'whatsapp',
       onPress: () =>
         showAddressOnFailure(openChat(phone, t('greeting', { subject })), formatPhone(phone)),

@@ -11,7 +11,7 @@ export function EditEventScreen(): ReactNode {
   const { t } = useTranslation('event');
   const query = useEvent(useLocalSearchParams<{ id: string }>().id);
   return (
-    <RecordLoader title={t('form.editTitle')} query={query}>
+    <RecordLoader title={t('form.editTitle')} query={query} skeletonShape="form">
       {(event) => <EventForm event={event} />}
     </RecordLoader>
   );

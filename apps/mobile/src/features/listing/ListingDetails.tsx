@@ -8,12 +8,13 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { SectionHeading, Text } from '@/components/Text';
+import { ContactCard } from '@/features/contact/ContactCard';
 import { GlossaryText } from '@/features/glossary/GlossaryText';
 import { MapPreview } from '@/features/map/MapPreview';
-import { AuthorLine } from '@/features/post/AuthorLine';
 import { HiddenBanner } from '@/features/post/HiddenBanner';
 import { formatAge } from '@/format/time';
 import { useLanguage } from '@/i18n/useLanguage';
+import { useIsCurrentUser } from '@/session/store';
 
 import { CostCard } from './CostCard';
 import { formatTitle, listFacts } from './listingText';
@@ -88,6 +89,7 @@ function FactTiles({ listing }: { listing: Listing }): ReactNode {
 
 export function ListingDetails({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation('listing');
+  const isOwner = useIsCurrentUser(listing.author);
   const { lat, lng, description } = listing;
   return (
     <>
@@ -95,7 +97,7 @@ export function ListingDetails({ listing }: { listing: Listing }): ReactNode {
       <Heading listing={listing} />
       <FactTiles listing={listing} />
       <CostCard listing={listing} />
-      {listing.status === 'active' && (
+      {listing.status === 'active' && !isOwner && (
         <Banner tone="guide" icon="shield-alert-outline" message={t('detail.scamWarning')} />
       )}
       {description ? (
@@ -112,7 +114,7 @@ export function ListingDetails({ listing }: { listing: Listing }): ReactNode {
       )}
       <Column gap={8} marginTop={4}>
         <SectionHeading>{t('detail.listedBy')}</SectionHeading>
-        <AuthorLine author={listing.author} details={[]} />
+        <ContactCard post={listing} />
       </Column>
     </>
   );

@@ -102,7 +102,7 @@ export function EditListingScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation('listing');
   const query = useQuery(getListingOptions({ path: { id } }));
   return (
-    <RecordLoader title={t('form.editTitle')} query={query}>
+    <RecordLoader title={t('form.editTitle')} query={query} skeletonShape="form">
       {(listing) => <ListingForm listing={listing} />}
     </RecordLoader>
   );

@@ -43,7 +43,7 @@ export function StepperRow({ field, icon, label, schema }: StepperRowProps): Rea
         {...(value === null && DISABLED_STYLE)}
       />
       <Text variant="cardTitle" minWidth={24} textAlign="center" aria-live="polite">
-        {value}
+        {value ?? '–'}
       </Text>
       <IconButton
         icon="plus-circle-outline"

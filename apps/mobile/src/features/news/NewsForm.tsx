@@ -132,7 +132,7 @@ export function EditNewsScreen(): ReactNode {
   const { t } = useTranslation('news');
   const query = useNewsItem();
   return (
-    <RecordLoader title={t('editor.editTitle')} query={query}>
+    <RecordLoader title={t('editor.editTitle')} query={query} skeletonShape="form">
       {(item) => <NewsForm item={item} />}
     </RecordLoader>
   );

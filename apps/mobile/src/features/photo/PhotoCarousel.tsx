@@ -12,6 +12,8 @@ import { PhotoPager } from './PhotoPager';
 import { PhotoViewer } from './PhotoViewer';
 
 const DEFAULT_ASPECT_RATIO = 4 / 3;
+/** Keeps a post's title and price on the first screen of a short phone. */
+const MAX_HEIGHT_FRACTION = 0.35;
 
 interface PhotoCarouselProps {
   photoKeys: string[];
@@ -23,7 +25,7 @@ function CarouselContent({
   aspectRatio = DEFAULT_ASPECT_RATIO,
 }: PhotoCarouselProps): ReactNode {
   const { t } = useTranslation('photo');
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const pagerRef = useRef<CarouselRef>(null);
   const [index, setIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState<number>();
@@ -35,7 +37,7 @@ function CarouselContent({
   }
 
   return (
-    <Column height={Math.round(width / aspectRatio)}>
+    <Column height={Math.round(Math.min(width / aspectRatio, height * MAX_HEIGHT_FRACTION))}>
       <PhotoPager
         ref={pagerRef}
         photoKeys={photoKeys}

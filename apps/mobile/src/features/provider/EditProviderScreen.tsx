@@ -11,7 +11,7 @@ export function EditProviderScreen(): ReactNode {
   const { t } = useTranslation('provider');
   const query = useProvider(useLocalSearchParams<{ id: string }>().id);
   return (
-    <RecordLoader title={t('form.editTitle')} query={query}>
+    <RecordLoader title={t('form.editTitle')} query={query} skeletonShape="form">
       {(provider) => <ProviderForm provider={provider} />}
     </RecordLoader>
   );

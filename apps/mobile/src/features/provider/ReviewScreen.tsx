@@ -65,7 +65,7 @@ export function ReviewScreen(): ReactNode {
   const { t } = useTranslation('provider');
   const query = useProvider(useLocalSearchParams<{ id: string }>().id);
   return (
-    <RecordLoader title={t('review.write')} query={query}>
+    <RecordLoader title={t('review.write')} query={query} skeletonShape="form">
       {(provider) => <ReviewForm key={provider.ownReview?.id} provider={provider} />}
     </RecordLoader>
   );

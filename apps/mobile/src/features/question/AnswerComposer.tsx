@@ -18,8 +18,7 @@ import { useColors } from '@/theme/useColors';
 
 import { storeAnswer } from './threadCache';
 
-const MAX_VISIBLE_LINES = 5;
-/** Leaves part of the thread in view above the keyboard when the text is large. */
+/** Leaves part of the thread in view above the keyboard. */
 const MAX_INPUT_HEIGHT = 140;
 
 function SendButton({ status, isEmpty }: { status: FormStatus; isEmpty: boolean }): ReactNode {
@@ -71,7 +70,6 @@ function ComposerField({
           <Input
             isPill
             multiline
-            numberOfLines={text ? MAX_VISIBLE_LINES : 1}
             label={t('composer.label')}
             placeholder={t('composer.placeholder')}
             value={text}

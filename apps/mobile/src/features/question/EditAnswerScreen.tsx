@@ -60,7 +60,7 @@ export function EditAnswerScreen(): ReactNode {
     meta: { persistence: 'none' },
   });
   return (
-    <RecordLoader title={t('answer.editTitle')} query={query}>
+    <RecordLoader title={t('answer.editTitle')} query={query} skeletonShape="form">
       {(answer) => <EditAnswerForm answer={answer} />}
     </RecordLoader>
   );

@@ -42,7 +42,7 @@ export function EditQuestionScreen(): ReactNode {
   const { t } = useTranslation('question');
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <RecordLoader title={t('form.editTitle')} query={useQuestion(id)}>
+    <RecordLoader title={t('form.editTitle')} query={useQuestion(id)} skeletonShape="form">
       {(question) => <EditQuestionForm question={question} />}
     </RecordLoader>
   );

@@ -31,7 +31,7 @@ export function QuestionRow({ question }: { question: QuestionSummary }): ReactN
     >
       <Row gap={8} justifyContent="space-between">
         <QuestionBadges question={question} />
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" flexShrink={0}>
           {formatAge(question.createdAt, language)}
         </Text>
       </Row>

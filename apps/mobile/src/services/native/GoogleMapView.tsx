@@ -1,5 +1,5 @@
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import NativeMapView, {
   type LatLng,
   Marker,
@@ -52,10 +52,12 @@ export function GoogleMapView({
 }: MapViewProps): ReactNode {
   const mapRef = useRef<NativeMapView>(null);
   const { drawableMarkers, captureViews } = useMarkerBitmaps(markers);
-  useImperativeHandle(ref, () => ({
-    showBounds: (bounds) =>
-      mapRef.current?.animateToRegion(convertToRegion(bounds), CAMERA_DURATION_MS),
-  }));
+  async function moveCamera(bounds: MapBounds): Promise<void> {
+    const duration = (await AccessibilityInfo.isReduceMotionEnabled()) ? 0 : CAMERA_DURATION_MS;
+    mapRef.current?.animateToRegion(convertToRegion(bounds), duration);
+  }
+
+  useImperativeHandle(ref, () => ({ showBounds: (bounds) => void moveCamera(bounds) }));
 
   return (
     <View style={StyleSheet.absoluteFill}>

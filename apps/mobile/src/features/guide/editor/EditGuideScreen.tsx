@@ -12,7 +12,7 @@ export function EditGuideScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGuide(id);
   return (
-    <RecordLoader title={t('editor.editTitle')} query={query}>
+    <RecordLoader title={t('editor.editTitle')} query={query} skeletonShape="form">
       {/* The form restarts from the fetched guide, since the stored one can lack another moderator's steps. */}
       {(guide) => <GuideForm key={String(query.isFetchedAfterMount)} guide={guide} />}
     </RecordLoader>
