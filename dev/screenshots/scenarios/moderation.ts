@@ -1,8 +1,7 @@
-import type { Page } from 'playwright-core';
-
 import { listQuestions } from '@/api/generated';
 
 import type { DemoContext } from '../../demo/context';
+import { pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
 
 async function findReportedQuestionPath({ accounts }: DemoContext): Promise<string> {
@@ -13,33 +12,27 @@ async function findReportedQuestionPath({ accounts }: DemoContext): Promise<stri
   return `/questions/${data.items[0]?.id}`;
 }
 
-function pressButtons(...names: string[]): (page: Page) => Promise<void> {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name, exact: true }).first().click();
-  };
-}
-
 const queue = { path: '/moderation', account: 'moderator' } as const;
 
 export const scenarios: Scenario[] = [
   { name: 'queue', ...queue },
-  { name: 'pending', ...queue, interact: pressButtons('New services') },
-  { name: 'banned', ...queue, interact: pressButtons('Banned') },
-  { name: 'log', ...queue, interact: pressButtons('Log') },
-  { name: 'ban-sheet', ...queue, interact: pressButtons('Ban') },
+  { name: 'pending', ...queue, interact: (page) => pressButtons(page, 'New services') },
+  { name: 'banned', ...queue, interact: (page) => pressButtons(page, 'Banned') },
+  { name: 'log', ...queue, interact: (page) => pressButtons(page, 'Log') },
+  { name: 'ban-sheet', ...queue, interact: (page) => pressButtons(page, 'Ban') },
   {
     name: 'post-menu',
     path: findReportedQuestionPath,
     account: 'moderator',
-    interact: pressButtons('More options'),
+    interact: (page) => pressButtons(page, 'More options'),
   },
   {
     name: 'report-errors',
     path: findReportedQuestionPath,
     account: 'member',
-    interact: pressButtons('More options', 'Report this post', 'Send report'),
+    interact: (page) => pressButtons(page, 'More options', 'Report this post', 'Send report'),
   },
   { name: 'blocked', path: '/profile/blocked', account: 'member' },
-  { name: 'hidden', ...queue, interact: pressButtons('Hidden') },
+  { name: 'hidden', ...queue, interact: (page) => pressButtons(page, 'Hidden') },
   { name: 'not-moderator', path: '/moderation', account: 'member' },
 ];

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
@@ -20,6 +20,10 @@ import { usePreferences } from '@/session/preferences';
 import { useCurrentUser } from '@/session/store';
 import { sizes } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
+
+// On a narrower screen, these give up their room to the longest city name.
+const MIN_WIDTH_WITH_CITY_ICON = 380;
+const MIN_WIDTH_WITH_LOGO = 360;
 
 function WavePattern(): ReactNode {
   const colors = useColors();
@@ -41,7 +45,7 @@ function WavePattern(): ReactNode {
   );
 }
 
-function CitySelector(): ReactNode {
+function CitySelector({ showsIcon }: { showsIcon: boolean }): ReactNode {
   const { t } = useTranslation();
   const selectedCity = usePreferences((state) => state.city);
   const options = useCityOptions();
@@ -63,11 +67,12 @@ function CitySelector(): ReactNode {
       flexShrink={1}
       gap={4}
       minHeight={36}
-      paddingHorizontal={8}
+      paddingLeft={showsIcon ? 8 : 12}
+      paddingRight={6}
       borderRadius="pill"
       backgroundColor="headerControl"
     >
-      <Icon name="map-marker" size={18} color="accent" />
+      {showsIcon && <Icon name="map-marker" size={18} color="accent" />}
       <Text weight="bold" color="onHeader" numberOfLines={1} flexShrink={1}>
         {cityName}
       </Text>
@@ -80,6 +85,8 @@ export function Header(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / fontScale;
   return (
     <Column backgroundColor="headerBackground">
       <FocusedStatusBar isOverDark />
@@ -91,12 +98,14 @@ export function Header(): ReactNode {
         paddingRight={8}
       >
         <Row flex={1} gap={8}>
-          <Image
-            source={require('../../assets/logo.svg')}
-            alt={t('appName')}
-            style={{ width: 36, height: 36 }}
-          />
-          <CitySelector />
+          {scaledWidth >= MIN_WIDTH_WITH_LOGO && (
+            <Image
+              source={require('../../assets/logo.svg')}
+              alt={t('appName')}
+              style={{ width: 36, height: 36 }}
+            />
+          )}
+          <CitySelector showsIcon={scaledWidth >= MIN_WIDTH_WITH_CITY_ICON} />
         </Row>
         <SearchButton />
         <NotificationBell />

@@ -1,13 +1,15 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { sizes } from '@/theme/tokens';
+
+const MIN_WIDTH_WITH_PADDED_TABS = 360;
 
 const tabs = [
   { name: 'index', icon: 'home-variant' },
@@ -21,6 +23,8 @@ const tabs = [
 /** The tabs share the screen's width, and scroll when large text makes them wider. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width < MIN_WIDTH_WITH_PADDED_TABS && fontScale <= 1;
   const selectedName = state.routes[state.index]?.name;
   return (
     <Column
@@ -52,7 +56,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
                 justifyContent="center"
                 minWidth={sizes.minTouchTarget}
                 minHeight={sizes.tabBarHeight}
-                paddingHorizontal={2}
+                paddingHorizontal={isCompact ? 2 : 7}
                 paddingVertical={6}
               >
                 <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />

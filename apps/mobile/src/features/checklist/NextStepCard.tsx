@@ -40,8 +40,10 @@ export function NextStepCard({ guides }: { guides: Guide[] }): ReactNode {
       >
         <Row gap={8}>
           <Column flex={1} gap={1}>
-            <Text variant="cardTitle">{title}</Text>
-            <Text variant="caption" color="textMuted">
+            <Text variant="cardTitle" numberOfLines={3}>
+              {title}
+            </Text>
+            <Text variant="caption" color="textMuted" numberOfLines={2}>
               {description}
             </Text>
           </Column>

@@ -79,7 +79,12 @@ export function GlossaryScreen(): ReactNode {
             icon="translate"
             title={t('noResultsTitle')}
             message={t('noResultsMessage')}
-            action={{ label: t('ask'), onPress: askAboutSearchText }}
+            action={{
+              label: t('ask'),
+              variant: 'create',
+              icon: 'plus',
+              onPress: askAboutSearchText,
+            }}
           />
         )}
       </ScrollPage>

@@ -55,7 +55,9 @@ export function GuideRow({ guide, isExpanded, onPress }: GuideRowProps): ReactNo
         stepCount={stepCount}
       />
       <Column flex={1} gap={2}>
-        <Text variant="cardTitle">{guide.title}</Text>
+        <Text variant="cardTitle" numberOfLines={3}>
+          {guide.title}
+        </Text>
         {!isExpandable && guide.summary ? (
           <Text variant="caption" color="textMuted" numberOfLines={3}>
             {guide.summary}

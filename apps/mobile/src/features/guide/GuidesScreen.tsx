@@ -96,6 +96,8 @@ function GuideList({ guides }: { guides: Guide[] }): ReactNode {
           message={t('emptyMessage')}
           action={{
             label: t('askCommunity'),
+            variant: 'create',
+            icon: 'plus',
             onPress: () => openAskForm({ title: searchText || undefined }),
           }}
         />

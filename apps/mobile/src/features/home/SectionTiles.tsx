@@ -29,7 +29,8 @@ const tiles = [
 export function SectionTiles(): ReactNode {
   const { t } = useTranslation('home');
   const { width, fontScale } = useWindowDimensions();
-  const quarterWidth = (width - 2 * sizes.pageGutter - 3 * TILE_GAP) / 4;
+  // One spare pixel keeps rounding from wrapping a row's last tile.
+  const quarterWidth = Math.floor((width - 2 * sizes.pageGutter - 3 * TILE_GAP - 1) / 4);
   const maxFontSize = quarterWidth / LABEL_WIDTH_EM / fontScale;
   const isNarrow = maxFontSize < fontSizes.caption;
   return (
@@ -40,7 +41,7 @@ export function SectionTiles(): ReactNode {
           label={t(`tiles.${name}`)}
           onPress={() => router.navigate(path)}
           flexGrow={1}
-          width={maxFontSize < fontSizes.overline ? '40%' : '21%'}
+          minWidth={maxFontSize < fontSizes.overline ? 2 * quarterWidth + TILE_GAP : quarterWidth}
           minHeight={64}
           alignItems="center"
           justifyContent="center"
