@@ -10,16 +10,22 @@ import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/Toast';
 import { setFilters } from '@/features/listing/filterStore';
 import { usePreferences } from '@/session/preferences';
 
 import { useAlertRemoval, useAlerts } from './queries';
 import { useFilterLabels } from './useFilterLabels';
 
+function openRentals(): void {
+  router.dismissTo('/listings');
+}
+
 function showMatches({ city, ...filters }: ListingFilters): void {
   if (city) usePreferences.setState({ city });
   setFilters({ ...filters, isCountryWide: city || filters.bounds ? undefined : true });
-  router.dismissTo('/listings');
+  openRentals();
 }
 
 function AlertCard({ alert }: { alert: Alert }): ReactNode {
@@ -61,17 +67,25 @@ function AlertCard({ alert }: { alert: Alert }): ReactNode {
 export function AlertsScreen(): ReactNode {
   const { t } = useTranslation('alert');
   const query = useAlerts();
+
+  function startAlertCreation(): void {
+    openRentals();
+    showToast(t('instructions'), 'bell-plus-outline');
+  }
+
   return (
     <Screen title={t('title')}>
       <PagedList
         query={query}
         renderItem={({ item }) => <AlertCard alert={item} />}
+        header={query.data?.length ? <Text color="textMuted">{t('introduction')}</Text> : null}
+        createAction={{ label: t('add'), onPress: startAlertCreation }}
         emptyState={{
           icon: 'bell-plus-outline',
           tone: 'listing',
           title: t('emptyTitle'),
-          message: t('emptyMessage'),
-          action: { label: t('browse'), onPress: () => router.dismissTo('/listings') },
+          message: t('instructions'),
+          action: { label: t('browse'), onPress: openRentals },
         }}
       />
     </Screen>

@@ -13,6 +13,7 @@ import { usePagedQuery } from '@/api/usePagedQuery';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { openAskForm } from '@/features/question/navigation';
 
 import { NotificationCard } from './NotificationCard';
 import { applyUnreadCount } from './queries';
@@ -48,7 +49,17 @@ export function InboxScreen(): ReactNode {
       <PagedList
         query={query}
         renderItem={({ item }) => <NotificationCard notification={item} />}
-        emptyState={{ icon: 'bell-outline', title: t('emptyTitle'), message: t('emptyMessage') }}
+        emptyState={{
+          icon: 'bell-outline',
+          title: t('emptyTitle'),
+          message: t('emptyMessage'),
+          action: {
+            label: t('askQuestion'),
+            variant: 'create',
+            icon: 'plus',
+            onPress: () => openAskForm(),
+          },
+        }}
       />
     </Screen>
   );

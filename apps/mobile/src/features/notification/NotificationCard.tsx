@@ -9,6 +9,7 @@ import { TouchableCard } from '@/components/Card';
 import { IconTile } from '@/components/ListRow';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { Photo } from '@/features/photo/Photo';
 import { buildPostPath } from '@/features/post/postTypes';
 import { useSummaryPrice, useSummaryTitle } from '@/features/post/summaryText';
 import { formatAge } from '@/format/time';
@@ -16,6 +17,8 @@ import { useLanguage } from '@/i18n/useLanguage';
 
 import { kindStyles } from './kinds';
 import { applyUnreadCount } from './queries';
+
+const THUMBNAIL_SIZE = 48;
 
 function CardContent({
   notification,
@@ -54,7 +57,18 @@ function CardContent({
       gap={12}
       padding={14}
     >
-      <IconTile {...kindStyles[kind]} size={40} />
+      {post?.photoKey ? (
+        <Photo
+          {...kindStyles[kind]}
+          photoKey={post.photoKey}
+          size="thumbnail"
+          width={THUMBNAIL_SIZE}
+          height={THUMBNAIL_SIZE}
+          borderRadius="control"
+        />
+      ) : (
+        <IconTile {...kindStyles[kind]} size={THUMBNAIL_SIZE} />
+      )}
       <Column flex={1} gap={2}>
         <Text weight={isRead ? 'regular' : 'bold'}>{heading}</Text>
         {subject ? (
