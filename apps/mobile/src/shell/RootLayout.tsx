@@ -18,7 +18,7 @@ import { tamaguiConfig } from '@/theme/tamagui';
 import { useAppearanceSync } from '@/theme/useAppearanceSync';
 import { useColors, useThemeName } from '@/theme/useColors';
 
-import { renderScreenBoundary } from './ScreenErrorBoundary';
+import { renderScreenBoundary, RootErrorBoundary } from './ScreenErrorBoundary';
 import { useStartup } from './useStartup';
 
 function RootStack(): ReactNode {
@@ -50,9 +50,11 @@ export function RootLayout(): ReactNode {
       <KeyboardProvider>
         <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
           <QueryClientProvider client={queryClient}>
-            <SheetHost>
-              <RootStack />
-            </SheetHost>
+            <RootErrorBoundary>
+              <SheetHost>
+                <RootStack />
+              </SheetHost>
+            </RootErrorBoundary>
             <ToastHost />
           </QueryClientProvider>
         </TamaguiProvider>

@@ -1,12 +1,15 @@
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
+import { closeSheet } from '@/components/ActionSheet';
+import { Button } from '@/components/Button';
 import { Column } from '@/components/Stack';
 import { StateMessage } from '@/components/StateMessage';
 import { useServices } from '@/services';
 
-function CrashState({ resetErrorBoundary }: FallbackProps): ReactNode {
+function CrashState({ onRetry, onBack }: { onRetry(): void; onBack?(): void }): ReactNode {
   const { t } = useTranslation();
   return (
     <Column flex={1} justifyContent="center" backgroundColor="pageBackground">
@@ -15,8 +18,9 @@ function CrashState({ resetErrorBoundary }: FallbackProps): ReactNode {
         tone="danger"
         title={t('states.crashTitle')}
         message={t('states.crashMessage')}
-        action={{ label: t('actions.retry'), icon: 'refresh', onPress: resetErrorBoundary }}
+        action={{ label: t('actions.retry'), icon: 'refresh', onPress: onRetry }}
       />
+      {onBack && <Button variant="link" label={t('actions.back')} onPress={onBack} />}
     </Column>
   );
 }
@@ -25,8 +29,27 @@ function ScreenErrorBoundary({ children }: { children: ReactNode }): ReactNode {
   const { crashReporter } = useServices();
   return (
     <ErrorBoundary
-      FallbackComponent={CrashState}
+      fallbackRender={({ resetErrorBoundary }) => (
+        <CrashState
+          onRetry={resetErrorBoundary}
+          onBack={router.canGoBack() ? router.back : undefined}
+        />
+      )}
       onError={(error) => crashReporter.reportError(error)}
+    >
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+/** Covers the sheets, which render outside every screen. */
+export function RootErrorBoundary({ children }: { children: ReactNode }): ReactNode {
+  const { crashReporter } = useServices();
+  return (
+    <ErrorBoundary
+      fallbackRender={({ resetErrorBoundary }) => <CrashState onRetry={resetErrorBoundary} />}
+      onError={(error) => crashReporter.reportError(error)}
+      onReset={closeSheet}
     >
       {children}
     </ErrorBoundary>
