@@ -8,6 +8,8 @@ export interface TextSegment {
 const WORD_CHARACTER = '[0-9A-Za-zÀ-ÖØ-öø-ÿ\\u0300-\\u036f]';
 /** A web or email address counts as one word, so that "bps.gub.uy" is not marked as BPS. */
 const WORD_PATTERN = new RegExp(`${WORD_CHARACTER}+(?:[.@]${WORD_CHARACTER}\\S*)?`, 'g');
+/** Hermes delegates `normalize` to the operating system, which is slow for every word of a text. */
+const NON_ASCII_PATTERN = /[\u0080-\uffff]+/g;
 const MAX_TERM_WORD_COUNT = 3;
 
 const termsBySpelling = new Map(
@@ -28,7 +30,7 @@ const termsByExactSpelling = new Map(
 export function foldText(text: string): string {
   return text
     .toLowerCase()
-    .normalize('NFD')
+    .replace(NON_ASCII_PATTERN, (characters) => characters.normalize('NFD'))
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[ \u00a0]+/g, ' ');
 }
