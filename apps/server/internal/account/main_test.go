@@ -3,7 +3,6 @@ package account_test
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"rambla/internal/database/databasetest"
 	"rambla/internal/servertest"
@@ -27,21 +26,19 @@ func createFixture(t *testing.T) fixture {
 
 // createRecord returns the ID of the new record.
 func createRecord(client *servertest.Client, path string, body servertest.Body) string {
-	return servertest.Decode[struct{ ID string }](client.Post(path, body), http.StatusCreated).ID
+	return client.CreateRecord(path, body).String()
 }
 
 func createQuestion(client *servertest.Client) string {
-	return createRecord(client, "/questions", servertest.Body{"title": "Which bank is quickest?", "topic": "banks", "city": "montevideo"})
+	return createRecord(client, "/questions", servertest.BuildQuestionBody())
 }
 
 func createAnswer(client *servertest.Client, questionID string) string {
-	return createRecord(client, "/questions/"+questionID+"/answers", servertest.Body{"body": "Ask at the branch."})
+	return createRecord(client, "/questions/"+questionID+"/answers", servertest.BuildAnswerBody())
 }
 
 func createProvider(client *servertest.Client) string {
-	return createRecord(client, "/providers", servertest.Body{
-		"name": "Estudio Ceibo", "category": "lawyer", "city": "montevideo", "address": "Sarandí 600", "lat": -34.9, "lng": -56.2,
-	})
+	return createRecord(client, "/providers", servertest.BuildProviderBody())
 }
 
 func createReview(client *servertest.Client, providerID string, stars int) string {
@@ -64,20 +61,15 @@ func createClassified(client *servertest.Client) string {
 }
 
 func createEvent(client *servertest.Client) string {
-	return createRecord(client, "/events", servertest.Body{
-		"title": "Mate by the water", "startAt": time.Now().Add(time.Hour), "endAt": time.Now().Add(2 * time.Hour),
-		"venue": "Playa Pocitos", "city": "montevideo", "lat": -34.9, "lng": -56.15,
-	})
+	return createRecord(client, "/events", servertest.BuildEventBody())
 }
 
 func createNews(client *servertest.Client) string {
-	return createRecord(client, "/news", servertest.Body{"headline": "New bus fares start on Monday", "body": "The fare changes."})
+	return createRecord(client, "/news", servertest.BuildNewsBody())
 }
 
 func createGuide(client *servertest.Client) string {
-	return createRecord(client, "/guides", servertest.Body{
-		"topic": "banks", "title": "Open a bank account", "steps": []servertest.Body{{"title": "Choose a bank", "body": "Compare the fees."}},
-	})
+	return createRecord(client, "/guides", servertest.BuildGuideBody())
 }
 
 func applyAction(moderator *servertest.Client, action, targetID string) {

@@ -67,5 +67,5 @@ func buildRowPosition(table string) string {
 }
 
 func bindPosition(filter *database.Filter, point Point) string {
-	return "to_position(" + filter.Bind(point.Lat) + ", " + filter.Bind(point.Lng) + ")"
+	return "to_position(" + filter.Bind(database.FlushToZero(point.Lat)) + ", " + filter.Bind(database.FlushToZero(point.Lng)) + ")"
 }

@@ -10,6 +10,7 @@ import (
 	"golang.org/x/text/unicode/norm"
 
 	"rambla/internal/apierror"
+	"rambla/internal/database"
 )
 
 const maxJSONDepth = 10
@@ -28,7 +29,7 @@ func normalizeText(field, text string) (string, error) {
 	return norm.NFC.String(lineEndReplacer.Replace(trimmed)), nil
 }
 
-// normalizeJSON normalizes every string inside a decoded JSON value, in place.
+// normalizeJSON normalizes every string and number inside a decoded JSON value, in place.
 func normalizeJSON(path []string, value any) (any, error) {
 	if len(path) > maxJSONDepth {
 		return nil, apierror.NewInvalidField(path[0], "invalid", "is nested more than %d levels deep", maxJSONDepth)
@@ -37,6 +38,8 @@ func normalizeJSON(path []string, value any) (any, error) {
 	switch typed := value.(type) {
 	case string:
 		return normalizeText(strings.Join(path, "."), typed)
+	case float64:
+		return database.FlushToZero(typed), nil
 	case []any:
 		for index, item := range typed {
 			if typed[index], err = normalizeJSON(append(path, strconv.Itoa(index)), item); err != nil {

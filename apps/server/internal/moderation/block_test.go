@@ -47,3 +47,12 @@ func TestRepeatedBlockIsListedOnce(t *testing.T) {
 func TestBlockingAnUnknownMemberIsNotFound(t *testing.T) {
 	createFixture(t).owner.Put("/me/blocks/"+uuid.NewString(), nil).RequireStatus(http.StatusNotFound)
 }
+
+func TestBlockPastTheLimitIsRefused(t *testing.T) {
+	f := createFixture(t)
+	blocker := f.CreateMember("Ana")
+	f.Exec(`
+		WITH added AS (INSERT INTO users (email) SELECT n || '@example.com' FROM generate_series(1, 1000) AS n RETURNING id)
+		INSERT INTO blocks (blocker_id, blocked_id) SELECT $1, id FROM added`, blocker.UserID)
+	blocker.Put("/me/blocks/"+f.owner.UserID.String(), nil).RequireProblem(http.StatusConflict, "too_many_blocks")
+}

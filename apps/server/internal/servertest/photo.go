@@ -15,9 +15,14 @@ import (
 
 // UploadPhoto uploads a small JPEG and returns its key.
 func (c *Client) UploadPhoto() string {
+	return Decode[api.PhotoUpload](c.UploadFile(EncodeJPEG(c.server.t, 32, 24)), http.StatusCreated).Key
+}
+
+// EncodeJPEG returns a black image.
+func EncodeJPEG(t testing.TB, width, height int) []byte {
 	var content bytes.Buffer
-	require.NoError(c.server.t, jpeg.Encode(&content, image.NewGray(image.Rect(0, 0, 32, 24)), nil))
-	return Decode[api.PhotoUpload](c.UploadFile(content.Bytes()), http.StatusCreated).Key
+	require.NoError(t, jpeg.Encode(&content, image.NewGray(image.Rect(0, 0, width, height)), nil))
+	return content.Bytes()
 }
 
 // UploadFile sends content to POST /photos.

@@ -1,0 +1,56 @@
+package servertest
+
+import (
+	"net/http"
+	"time"
+
+	"github.com/google/uuid"
+)
+
+// CreateRecord posts body, requires a 201 and returns the new record's ID.
+func (c *Client) CreateRecord(path string, body Body) uuid.UUID {
+	c.server.t.Helper()
+	return Decode[struct{ ID uuid.UUID }](c.Post(path, body), http.StatusCreated).ID
+}
+
+// BuildQuestionBody returns a valid body for POST /questions.
+func BuildQuestionBody() Body {
+	return Body{"title": "Which bank in Pocitos is quickest?", "topic": "banks", "city": "montevideo"}
+}
+
+// BuildAnswerBody returns a valid body for POST /questions/{id}/answers.
+func BuildAnswerBody() Body {
+	return Body{"body": "Ask at the branch."}
+}
+
+// BuildProviderBody returns a valid body for POST /providers.
+func BuildProviderBody() Body {
+	return Body{"name": "Estudio Pocitos", "category": "lawyer", "city": "montevideo", "address": "Sarandí 600", "lat": -34.9, "lng": -56.2}
+}
+
+// BuildListingBody returns a valid body for POST /listings.
+func BuildListingBody(photoKey string) Body {
+	return Body{
+		"dealType": "rent", "kind": "apartment", "price": 900, "currency": "USD", "photoKeys": []string{photoKey},
+		"city": "montevideo", "neighborhood": "Pocitos", "address": "Av. Brasil 2800", "lat": -34.9, "lng": -56.15,
+		"contactPhone": "099 123 456",
+	}
+}
+
+// BuildEventBody returns a valid body for POST /events.
+func BuildEventBody() Body {
+	return Body{
+		"title": "Mate in Pocitos", "startAt": time.Now().Add(time.Hour), "endAt": time.Now().Add(2 * time.Hour),
+		"venue": "Playa Pocitos", "city": "montevideo", "lat": -34.9, "lng": -56.15,
+	}
+}
+
+// BuildNewsBody returns a valid body for POST /news.
+func BuildNewsBody() Body {
+	return Body{"headline": "A new bus line serves Pocitos", "body": "It starts on Monday."}
+}
+
+// BuildGuideBody returns a valid body for POST /guides.
+func BuildGuideBody() Body {
+	return Body{"topic": "banks", "title": "Open a bank account in Pocitos", "steps": []Body{{"title": "Choose a bank", "body": "Compare the fees."}}}
+}
