@@ -11,6 +11,7 @@ import (
 
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 
 	"rambla"
 	"rambla/internal/api"
@@ -44,10 +45,15 @@ type apiRouter struct {
 	limiter             *ratelimit.Limiter
 	logger              *slog.Logger
 	trustedProxies      []netip.Prefix
+	withCompression     func(http.Handler) http.HandlerFunc
 }
 
 func mountAPI(mux *http.ServeMux, handlers api.StrictServerInterface, sessions *auth.Sessions, limiter *ratelimit.Limiter, options Options) error {
 	operationsByPattern, err := loadOperations()
+	if err != nil {
+		return err
+	}
+	withCompression, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed))
 	if err != nil {
 		return err
 	}
@@ -69,6 +75,7 @@ func mountAPI(mux *http.ServeMux, handlers api.StrictServerInterface, sessions *
 			limiter:             limiter,
 			logger:              options.Logger,
 			trustedProxies:      options.Config.TrustedProxies,
+			withCompression:     withCompression,
 		},
 		ErrorHandlerFunc: writeInvalidInput,
 	})
@@ -108,7 +115,10 @@ func loadOperations() (map[string]operation, error) {
 // HandleFunc implements api.ServeMux.
 func (a *apiRouter) HandleFunc(pattern string, handle func(http.ResponseWriter, *http.Request)) {
 	operation := a.operationsByPattern[pattern]
-	a.Handle(pattern, gzhttp.GzipHandler(http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+	if operation.route.Method == http.MethodGet {
+		handle = withETag(handle, operation.access)
+	}
+	a.Handle(pattern, a.withCompression(http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		ctx, cancel := context.WithTimeout(r.Context(), operation.timeout)
 		defer cancel()
 		viewer, err := a.authorizeRequest(ctx, r, operation)
