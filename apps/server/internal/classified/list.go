@@ -4,8 +4,6 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/jackc/pgx/v5"
-
 	"rambla/internal/api"
 	"rambla/internal/apierror"
 	"rambla/internal/auth"
@@ -39,14 +37,13 @@ func (h *Handler) ListClassifieds(ctx context.Context, request api.ListClassifie
 	if page.After != nil {
 		filter.Add("(classifieds.created_at, classifieds.id) < (" + filter.Bind(page.After.Time) + ", " + filter.Bind(page.After.ID) + ")")
 	}
-	arguments := filter.Arguments
+	var db database.Querier = h.Pool
 	if params.Currency != nil {
-		// A wide price range is best read in date order and a narrow one by price. A cached generic
-		// plan would sort every ad in a wide range, so this query is planned for its own bounds.
-		arguments = append([]any{pgx.QueryExecModeCacheDescribe}, arguments...)
+		// A wide price range is best read in date order and a narrow one by price.
+		db = database.CustomPlanQuerier{Pool: h.Pool}
 	}
-	ads, err := database.QueryRows(ctx, h.Pool, scanClassified,
-		selectListItemsSQL+filter.BuildWhere()+"ORDER BY classifieds.created_at DESC, classifieds.id DESC"+page.BuildLimit(), arguments...)
+	ads, err := database.QueryRows(ctx, db, scanClassified,
+		selectListItemsSQL+filter.BuildWhere()+"ORDER BY classifieds.created_at DESC, classifieds.id DESC"+page.BuildLimit(), filter.Arguments...)
 	if err != nil {
 		return nil, fmt.Errorf("list classifieds: %w", err)
 	}

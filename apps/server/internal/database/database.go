@@ -5,16 +5,17 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
-	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
-const maxTransactionAttempts = 4
+// defaultMaxConnections exceeds pgx's default of one per CPU so that many commits can share one disk flush.
+const defaultMaxConnections = 16
 
 // Querier is a pool or a transaction.
 type Querier interface {
@@ -30,10 +31,16 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		poolConfig.MaxConns = defaultMaxConnections
+	}
+	// Compiling a query takes longer than running any of the server's.
+	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
 	poolConfig.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
 		connection.TypeMap().RegisterType(&pgtype.Type{
 			Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 		})
+		connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 		return nil
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
@@ -45,29 +52,6 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
 	}
 	return pool, nil
-}
-
-// RunTransaction commits if body returns nil and rolls back otherwise. It calls body again after a
-// deadlock, or when a row that body read and refers to was deleted meanwhile, so body must have no
-// other side effects.
-func RunTransaction(ctx context.Context, pool *pgxpool.Pool, body func(tx pgx.Tx) error) error {
-	for attempt := 1; ; attempt++ {
-		err := pgx.BeginFunc(ctx, pool, body)
-		isRetryable := HasErrorCode(err, pgerrcode.DeadlockDetected) || HasErrorCode(err, pgerrcode.ForeignKeyViolation)
-		if attempt == maxTransactionAttempts || !isRetryable {
-			return err
-		}
-	}
-}
-
-// QueryTransaction is RunTransaction for a body that returns a value.
-func QueryTransaction[T any](ctx context.Context, pool *pgxpool.Pool, body func(tx pgx.Tx) (T, error)) (T, error) {
-	var result T
-	err := RunTransaction(ctx, pool, func(tx pgx.Tx) (err error) {
-		result, err = body(tx)
-		return err
-	})
-	return result, err
 }
 
 // QueryRows runs a query and scans every row. The result is never nil on success.

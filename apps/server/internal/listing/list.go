@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"rambla/internal/api"
@@ -33,11 +32,9 @@ func loadPage(ctx context.Context, pool *pgxpool.Pool, selected selection, param
 	if err != nil {
 		return api.ListingPage{}, err
 	}
-	list := sortedList{db: pool, filter: &filter, area: selected.area, params: params}
-	if params.MinPrice != nil && params.MaxPrice != nil {
-		list.db = customPlanQuerier{pool}
-	}
-	switch *cmp.Or(params.Sort, new(api.ListingSortNewest)) {
+	sort := *cmp.Or(params.Sort, new(api.ListingSortNewest))
+	list := sortedList{db: selectQuerier(pool, selected, sort), filter: &filter, area: selected.area, params: params}
+	switch sort {
 	case api.ListingSortPrice, api.ListingSortPriceDesc:
 		return list.loadByPrice(ctx)
 	case api.ListingSortDistance:
@@ -56,12 +53,17 @@ func listByRelevance(ctx context.Context, pool *pgxpool.Pool, selected selection
 	return api.ListingPage{Items: items, NextCursor: nextCursor}, err
 }
 
-// customPlanQuerier has each query planned for its arguments. A generic plan assumes that any price
-// range holds 0.5% of the rows, and so reads and sorts all of a wide one.
-type customPlanQuerier struct {
-	database.Querier
-}
-
-func (q customPlanQuerier) Query(ctx context.Context, sql string, arguments ...any) (pgx.Rows, error) {
-	return q.Querier.Query(ctx, sql, append([]any{pgx.QueryExecModeCacheDescribe}, arguments...)...)
+// selectQuerier chooses how PostgreSQL plans a sorted list.
+func selectQuerier(pool *pgxpool.Pool, selected selection, sort api.ListingSort) database.Querier {
+	usesSpatialIndex := selected.area.Bounds != nil || selected.area.RadiusKm != nil || sort == api.ListingSortDistance
+	// No index holds one neighborhood in price order.
+	needsSort := selected.textQuery != nil || (selected.filters.Neighborhood != nil && sort != api.ListingSortNewest)
+	switch {
+	case !usesSpatialIndex && !needsSort:
+		return database.IndexOrderQuerier{Pool: pool}
+	case selected.filters.MinPrice != nil && selected.filters.MaxPrice != nil:
+		return database.CustomPlanQuerier{Pool: pool}
+	default:
+		return pool
+	}
 }

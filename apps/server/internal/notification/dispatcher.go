@@ -46,38 +46,43 @@ func (d *Dispatcher) dispatchBatch(ctx context.Context, tx pgx.Tx) (int, error) 
 	if err != nil {
 		return 0, fmt.Errorf("claim notification events: %w", err)
 	}
-	var changedUserIDs []uuid.UUID
+	var batch pgx.Batch
 	for _, event := range events {
-		userIDs, err := d.deliverEvent(ctx, tx, event)
+		recipientIDs, err := d.Finders[event.Kind](ctx, tx, event.PostID)
 		if err != nil {
-			return 0, fmt.Errorf("deliver %s event: %w", event.Kind, err)
+			return 0, fmt.Errorf("find recipients of %s event: %w", event.Kind, err)
 		}
-		changedUserIDs = append(changedUserIDs, userIDs...)
+		queueDelivery(&batch, event, recipientIDs)
+	}
+	var changedUserIDs []uuid.UUID
+	for _, query := range batch.QueuedQueries {
+		query.Query(func(rows pgx.Rows) (err error) {
+			changedUserIDs, err = pgx.AppendRows(changedUserIDs, rows, pgx.RowTo[uuid.UUID])
+			return err
+		})
+	}
+	if err := tx.SendBatch(ctx, &batch).Close(); err != nil {
+		return 0, fmt.Errorf("deliver %d events: %w", len(events), err)
 	}
 	return len(events), publishCounts(ctx, tx, changedUserIDs...)
 }
 
-// deliverEvent returns the users whose unread count may have changed.
-func (d *Dispatcher) deliverEvent(ctx context.Context, tx pgx.Tx, event Event) ([]uuid.UUID, error) {
-	recipientIDs, err := d.Finders[event.Kind](ctx, tx, event.PostID)
-	if err != nil {
-		return nil, err
-	}
-	notifiedIDs, err := database.QueryRows(ctx, tx, pgx.RowTo[uuid.UUID], `
+// queueDelivery adds the statements for event. Each returns the users whose unread count may have changed.
+func queueDelivery(batch *pgx.Batch, event Event, recipientIDs []uuid.UUID) {
+	// The subquery hides the length of $1 from the planner, which then reuses one plan.
+	batch.Queue(`
 		INSERT INTO notifications (user_id, kind, post_id, actor_id)
 		SELECT id, $2, $3, $4 FROM users
-		WHERE id = ANY($1) AND id IS DISTINCT FROM $4
+		WHERE id = ANY((SELECT $1::uuid[])::uuid[]) AND id IS DISTINCT FROM $4
 			AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = users.id AND blocked_id = $4)
 			AND NOT EXISTS (SELECT FROM notification_settings WHERE user_id = users.id AND $2 = ANY(disabled_kinds))
 		ON CONFLICT (post_id, user_id, kind) DO UPDATE
 			SET actor_id = $4, is_read = false, is_mailed = false, created_at = excluded.created_at WHERE NOT $5
 		RETURNING user_id`, recipientIDs, event.Kind, event.PostID, event.ActorID, slices.Contains(singleKinds, event.Kind))
-	if err != nil || (event.Kind != api.NotificationKindPostHidden && event.Kind != api.NotificationKindPostRestored) {
-		return notifiedIDs, err
+	if event.Kind == api.NotificationKindPostHidden || event.Kind == api.NotificationKindPostRestored {
+		// Other members' notifications about the post have just disappeared or come back.
+		batch.Queue(`
+			SELECT DISTINCT user_id FROM notifications JOIN posts ON posts.id = post_id
+			WHERE (posts.id = $1 OR posts.parent_id = $1) AND NOT is_read`, event.PostID)
 	}
-	// Other members' notifications about the post have just disappeared or come back.
-	otherIDs, err := database.QueryRows(ctx, tx, pgx.RowTo[uuid.UUID], `
-		SELECT DISTINCT user_id FROM notifications JOIN posts ON posts.id = post_id
-		WHERE (posts.id = $1 OR posts.parent_id = $1) AND NOT is_read`, event.PostID)
-	return append(notifiedIDs, otherIDs...), err
 }

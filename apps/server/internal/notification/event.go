@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"rambla/internal/api"
+	"rambla/internal/database"
 )
 
 // Event is something that members may have to be told about.
@@ -22,8 +23,9 @@ type Event struct {
 
 // Enqueue records event if tx commits. Its cost does not depend on the number of recipients.
 func Enqueue(ctx context.Context, tx pgx.Tx, event Event) error {
-	_, err := tx.Exec(ctx, `INSERT INTO notification_events (kind, post_id, actor_id) VALUES ($1, $2, $3)`, event.Kind, event.PostID, event.ActorID)
-	if err != nil {
+	var batch pgx.Batch
+	batch.Queue(`INSERT INTO notification_events (kind, post_id, actor_id) VALUES ($1, $2, $3)`, event.Kind, event.PostID, event.ActorID)
+	if err := database.SendBeforeCommit(ctx, tx, &batch); err != nil {
 		return fmt.Errorf("enqueue %s event: %w", event.Kind, err)
 	}
 	return nil

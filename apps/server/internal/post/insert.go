@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 
 	"rambla/internal/api"
 	"rambla/internal/apierror"
@@ -37,7 +38,7 @@ func Insert(ctx context.Context, tx pgx.Tx, input Input, insertRecord func(id uu
 		return uuid.Nil, err
 	}
 	id := uuid.Must(uuid.NewV7())
-	authorID := uuid.NullUUID{UUID: input.AuthorID, Valid: input.AuthorID != uuid.Nil}
+	authorID := pgtype.UUID{Bytes: input.AuthorID, Valid: input.AuthorID != uuid.Nil}
 	result, err := tx.Exec(ctx, `
 		INSERT INTO posts (id, type, author_id, parent_id, is_published, idempotency_key, request_hash)
 		VALUES ($1, $2, $3, $4, $5, $6, $7)

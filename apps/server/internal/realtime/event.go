@@ -56,7 +56,10 @@ func Publish(ctx context.Context, tx pgx.Tx, events ...Event) error {
 		}
 		payloads[index] = string(payload)
 	}
-	if _, err := tx.Exec(ctx, `SELECT pg_notify($1, unnest($2::text[]))`, notifyChannelName, payloads); err != nil {
+	var batch pgx.Batch
+	batch.Queue(`SELECT pg_notify($1, unnest($2::text[]))`, notifyChannelName, payloads)
+	// A transaction that contains a NOTIFY holds a server-wide lock while its commit is flushed to disk.
+	if err := database.SendAfterCommit(ctx, tx, &batch); err != nil {
 		return fmt.Errorf("publish %d events: %w", len(events), err)
 	}
 	return nil

@@ -53,7 +53,7 @@ func Index(ctx context.Context, db database.Querier, documents ...Document) erro
 			encodeField(section, title, isEnglishText), encodeField(section, keywords, true), encodeField(section, body, isEnglishText),
 			document.Body, listVocabularyWords(tokens))
 	}
-	if err := db.SendBatch(ctx, &batch).Close(); err != nil {
+	if err := database.SendBeforeCommit(ctx, db, &batch); err != nil {
 		return fmt.Errorf("index %d documents: %w", len(documents), err)
 	}
 	return nil

@@ -72,7 +72,7 @@ func RequireMatch(ctx context.Context, pool *pgxpool.Pool, query Query, filter *
 
 // requireIDs restricts filter to matches and returns the SQL expression for their IDs.
 func requireIDs(filter *database.Filter, matches []match) string {
-	ids := make([][16]byte, len(matches))
+	ids := make([]uuid.UUID, len(matches))
 	for index, found := range matches {
 		ids[index] = found.ID
 	}
