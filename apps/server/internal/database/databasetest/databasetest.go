@@ -27,9 +27,10 @@ const deleteAllRowsSQL = `DO $$ BEGIN EXECUTE (
 	FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'schema_migrations'); END $$`
 
 var (
-	mutex        sync.Mutex
-	createdNames []string
-	idleNames    []string
+	mutex              sync.Mutex
+	createdNames       []string
+	idleNames          []string
+	templateNamesByKey = map[string]string{}
 )
 
 // Main runs a package's tests and then drops their databases. Call it from TestMain.
@@ -55,7 +56,28 @@ func Open(t testing.TB) *pgxpool.Pool {
 // and is dropped instead of reused.
 func OpenScratch(t testing.TB) *pgxpool.Pool {
 	t.Helper()
-	name, err := createDatabase()
+	return openScratch(t, "")
+}
+
+// OpenClone is OpenScratch on a copy of the database that seed fills. seed runs once per key.
+// Parallel tests must not call OpenClone.
+func OpenClone(t testing.TB, key string, seed func(pool *pgxpool.Pool)) *pgxpool.Pool {
+	t.Helper()
+	if templateNamesByKey[key] == "" {
+		name, err := createDatabase("")
+		require.NoError(t, err)
+		createdNames = append(createdNames, name)
+		pool := connectAndMigrate(t, name)
+		seed(pool)
+		pool.Close() // A template cannot have connections.
+		templateNamesByKey[key] = name
+	}
+	return openScratch(t, "STRATEGY FILE_COPY TEMPLATE "+templateNamesByKey[key])
+}
+
+func openScratch(t testing.TB, createOptions string) *pgxpool.Pool {
+	t.Helper()
+	name, err := createDatabase(createOptions)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, executeStatement("postgres", "DROP DATABASE "+name)) })
 	return connectAndMigrate(t, name)
@@ -78,7 +100,7 @@ func acquireDatabase() (string, error) {
 		idleNames = idleNames[1:]
 		return name, nil
 	}
-	name, err := createDatabase()
+	name, err := createDatabase("")
 	if err == nil {
 		createdNames = append(createdNames, name)
 	}
@@ -96,9 +118,9 @@ func releaseDatabase(name string) error {
 	return nil
 }
 
-func createDatabase() (string, error) {
+func createDatabase(createOptions string) (string, error) {
 	name := "rambla_test_" + strings.ToLower(rand.Text())
-	return name, executeStatement("postgres", "CREATE DATABASE "+name)
+	return name, executeStatement("postgres", "CREATE DATABASE "+name+" "+createOptions)
 }
 
 func executeStatement(databaseName, sql string) error {
