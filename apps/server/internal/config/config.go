@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"net/netip"
 	"slices"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -35,12 +36,17 @@ type Config struct {
 	LogLevel        slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
 	OperatorName    string         `env:"OPERATOR_NAME" envDefault:"Rambla"`
 	ContactEmail    string         `env:"CONTACT_EMAIL"`
+	Apps            Apps
 }
 
 // Load reads and validates Config.
 func Load() (Config, error) {
 	settings, err := env.ParseAs[Config]()
 	if err != nil {
+		return Config{}, err
+	}
+	settings.PublicURL = strings.TrimRight(settings.PublicURL, "/")
+	if err := settings.Apps.normalizeIdentifiers(); err != nil {
 		return Config{}, err
 	}
 	return settings, validateSecret([]byte(settings.JWTSecret))

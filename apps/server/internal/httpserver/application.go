@@ -26,6 +26,7 @@ import (
 	"rambla/internal/photo"
 	"rambla/internal/post"
 	"rambla/internal/provider"
+	"rambla/internal/publicpage"
 	"rambla/internal/question"
 	"rambla/internal/ratelimit"
 	"rambla/internal/realtime"
@@ -161,6 +162,13 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 	mountHealthRoutes(mux, pool)
 	mux.Handle("GET "+apiPrefix+"/ws", hub)
 	if err := mountAPI(mux, handlers, sessions, limiter, options); err != nil {
+		return application{}, err
+	}
+	err = publicpage.Mount(mux, publicpage.Options{
+		Config: options.Config, API: handlers, Accounts: handlers.accountHandler,
+		Codes: codes, Limiter: limiter, Pool: pool, Logger: options.Logger,
+	})
+	if err != nil {
 		return application{}, err
 	}
 

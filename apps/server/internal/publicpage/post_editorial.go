@@ -1,0 +1,66 @@
+package publicpage
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"rambla/internal/api"
+)
+
+func loadGuide(ctx context.Context, server api.StrictServerInterface, l *locale, id uuid.UUID) (postView, error) {
+	guide, err := unwrapResponse[api.GetGuide200JSONResponse](server.GetGuide(ctx, api.GetGuideRequestObject{ID: id}))
+	if err != nil {
+		return postView{}, err
+	}
+	view := postView{
+		Category:       l.Translate("Topic." + string(guide.Topic)),
+		Title:          guide.Title,
+		Badges:         []badge{{"news", l.Translate("guide.notReviewed")}},
+		Body:           guide.Summary,
+		Footnote:       l.Translate("guide.disclaimer"),
+		EntriesHeading: l.formatCount("guide.steps", len(guide.Steps)),
+	}
+	if reviewedAt, err := guide.LastReviewedAt.Get(); err == nil {
+		view.Badges = []badge{{"success", l.Translate("guide.lastReviewed", l.formatDate(reviewedAt))}}
+	}
+	translation, err := guide.Translation.Get()
+	isTranslated := err == nil && guide.Language != l.Language
+	if isTranslated {
+		view.Title, view.Body = translation.Title, getValue(translation.Summary)
+	}
+	for index, step := range guide.Steps {
+		if stepTranslation, err := step.Translation.Get(); err == nil && isTranslated {
+			step.Title, step.Body = stepTranslation.Title, stepTranslation.Body
+		}
+		view.Entries = append(view.Entries, buildStepEntry(l, step, index+1))
+	}
+	return view, nil
+}
+
+func buildStepEntry(l *locale, step api.GuideStep, number int) entry {
+	result := entry{Heading: fmt.Sprintf("%d. %s", number, step.Title), Caption: step.Agency, Body: step.Body, Website: step.Website.GetOrEmpty()}
+	if step.Audience != api.GuideAudienceEveryone {
+		result.Badges = []badge{{"guide", l.Translate("GuideAudience." + string(step.Audience))}}
+	}
+	return result
+}
+
+func loadNewsItem(ctx context.Context, server api.StrictServerInterface, l *locale, id uuid.UUID) (postView, error) {
+	item, err := unwrapResponse[api.GetNewsItem200JSONResponse](server.GetNewsItem(ctx, api.GetNewsItemRequestObject{ID: id}))
+	if err != nil {
+		return postView{}, err
+	}
+	view := postView{Title: item.Headline, Details: []string{l.formatDate(item.PublishedAt)}, Body: item.Body}
+	if translation, err := item.Translation.Get(); err == nil && item.Language != l.Language {
+		view.Title, view.Body = translation.Headline, translation.Body
+	}
+	if city, err := item.City.Get(); err == nil {
+		view.Category = l.formatLocation("", city)
+	}
+	if key := item.ImageKey.GetOrEmpty(); key != "" {
+		view.PhotoKeys = []string{key}
+	}
+	return view, nil
+}
