@@ -65,7 +65,7 @@ export const PostSummaryCard = memo(function PostSummaryCard({
               width={96}
             />
           ) : null}
-          <Column flex={1} gap={5} padding={12} paddingRight={trailing ? 0 : 12}>
+          <Column flex={1} gap={4} padding={12} paddingRight={trailing ? 0 : 12}>
             <Row gap={6} flexWrap="wrap">
               <Badge label={typeLabel} tone={tone} icon={icon} />
               {statusBadge && <Badge {...statusBadge} />}
@@ -78,13 +78,11 @@ export const PostSummaryCard = memo(function PostSummaryCard({
                 {renderText?.(excerpt) ?? excerpt}
               </Text>
             ) : null}
-            {price || details ? (
-              <Row columnGap={8} flexWrap="wrap" alignItems="baseline">
-                {price ? <Text weight="bold">{price}</Text> : null}
-                <Text variant="caption" color="textMuted" flexShrink={1}>
-                  {details}
-                </Text>
-              </Row>
+            {price ? <Text weight="bold">{price}</Text> : null}
+            {details ? (
+              <Text variant="caption" color="textMuted">
+                {details}
+              </Text>
             ) : null}
           </Column>
         </Touchable>

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Answer, Question } from '@/api/generated';
 import { PagedList } from '@/components/PagedList';
@@ -27,7 +28,10 @@ export function AnswerList({ question, header, postedAnswerId }: AnswerListProps
   const emptyMessage = isAsker ? t('thread.emptyMessageForAsker') : t('thread.emptyMessage');
 
   useEffect(() => {
-    if (listedPostedAnswerId) listRef.current?.scrollToEnd({ animated: true });
+    if (!listedPostedAnswerId) return;
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
+      listRef.current?.scrollToEnd({ animated: !isMotionReduced }),
+    );
   }, [listedPostedAnswerId]);
 
   return (
