@@ -4,6 +4,57 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 
 const testFiles = ['**/*.test.{ts,tsx}', 'e2e/**'];
 
+const textProps = [
+  'alt',
+  'aria-label',
+  'confirmLabel',
+  'description',
+  'hint',
+  'label',
+  'message',
+  'placeholder',
+  'submitLabel',
+  'title',
+];
+const textPropPattern = `/^(${textProps.join('|')})$/`;
+const wordLiteral = 'Literal[value=/[a-z]/i][value=type(string)]';
+
+// What i18next/no-literal-string lets through: a lowercase word, and text outside JSX.
+const untranslatedTextSelectors = [
+  'JSXText[value=/[a-z]/i]',
+  `JSXElement > JSXExpressionContainer > ${wordLiteral}`,
+  `JSXElement > JSXExpressionContainer > :matches(ConditionalExpression, LogicalExpression) > ${wordLiteral}`,
+  'JSXElement > JSXExpressionContainer > TemplateLiteral > TemplateElement[value.cooked=/[a-z]/i]',
+  `JSXAttribute[name.name=${textPropPattern}] > ${wordLiteral}`,
+  `CallExpression > ObjectExpression > Property[key.name=${textPropPattern}] > ${wordLiteral}`,
+  `CallExpression[callee.name=/^show(Toast|Menu)$/] > ${wordLiteral}:first-child`,
+];
+
+// Node has these, so no test would fail on them.
+const staticMembersMissingInHermes = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+};
+const methodsMissingInHermes = ['formatRange', 'formatRangeToParts', 'toSorted'];
+const globalsMissingInHermes = [
+  'Atomics',
+  'crypto',
+  'SharedArrayBuffer',
+  'Temporal',
+  'WebAssembly',
+];
+const hermesMessage = 'Hermes, the JavaScript engine on phones, may not implement it.';
+
 module.exports = defineConfig([
   globalIgnores([
     '**/generated/',
@@ -42,14 +93,30 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
-          'jsx-attributes': {
-            include: ['label', 'title', 'message', 'hint', 'placeholder', 'aria-label'],
-          },
+          'jsx-attributes': { include: textProps },
           // An identifier, such as a color or an icon name, or text with no letters.
           words: { exclude: [/^[a-z][\w-]*$/, /^[^\p{L}]+$/u] },
           callees: { exclude: ['.*'] },
           'object-properties': { include: ['label', 'title', 'message'] },
         },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...untranslatedTextSelectors.map((selector) => ({
+          selector,
+          message: 'Translate this text with t().',
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...Object.entries(staticMembersMissingInHermes).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message: hermesMessage })),
+        ),
+        ...methodsMissingInHermes.map((property) => ({ property, message: hermesMessage })),
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...globalsMissingInHermes.map((name) => ({ name, message: hermesMessage })),
       ],
       'no-restricted-imports': [
         'error',
