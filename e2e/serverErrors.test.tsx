@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createAnswer, createQuestion, listClassifieds, listQuestions } from '@/api/generated';
+import { client } from '@/api/generated/client.gen';
 
 import { type Account, createAccount } from '../dev/server/accounts';
 import { type StandInServer, startStandInServer } from '../dev/stand-in/process';
@@ -41,13 +42,14 @@ describe('a form', () => {
     await waitForRequests();
   });
 
-  test('a request with no response times out and keeps the text', async () => {
+  test('a request with no response times out after 15 s and keeps the text', async () => {
     await server.setFault('createQuestion', { delayMs: 600_000 });
 
     await pressControl('Post question');
 
     expect(await screen.findByText(UNREACHABLE_MESSAGE, {}, LONG_WAIT)).toBeVisible();
     expect(screen.getByLabelText('Your question')).toHaveDisplayValue(TITLE);
+    expect(client.getConfig().timeout).toBe(15_000);
   });
 
   test('a response that takes 5 s is awaited', async () => {

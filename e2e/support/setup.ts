@@ -10,6 +10,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+jest.mock('@mdi/font/fonts/materialdesignicons-webfont.ttf', () => 1);
 jest.mock('zustand', () => require('./stores').resettableZustand);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 

@@ -1,10 +1,15 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactNode } from 'react';
 
 import type { ColorName } from '@/theme/colors';
+import { fontAssets } from '@/theme/fonts';
 import { useColors } from '@/theme/useColors';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+import { iconGlyphs } from './iconGlyphs';
+
+const Glyph = createIconSet(iconGlyphs, 'MaterialDesignIcons', fontAssets.MaterialDesignIcons);
+
+export type IconName = keyof typeof iconGlyphs;
 
 interface IconProps {
   name: IconName;
@@ -15,5 +20,5 @@ interface IconProps {
 /** Decorative: the control or the text beside it carries the label. */
 export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
   const colors = useColors();
-  return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
+  return <Glyph name={name} size={size} color={colors[color]} aria-hidden />;
 }
