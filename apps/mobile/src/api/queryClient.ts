@@ -26,6 +26,8 @@ declare module '@tanstack/react-query' {
 }
 
 const STALE_TIME_MS = 30_000;
+/** Lets a response render before it is stored. */
+const SAVE_DELAY_MS = 1_000;
 /** Change this when a response type changes so that a cached copy would no longer render. */
 const CACHE_VERSION = '1';
 
@@ -60,6 +62,22 @@ export function stopCachePersistence(): void {
   activePersistence = undefined;
 }
 
+/** Calls `saveCache` once for all the changes within SAVE_DELAY_MS of the first. */
+function subscribeToDataChanges(saveCache: () => Promise<void>): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (timer !== undefined || !changesStoredData(event)) return;
+    timer = setTimeout(() => {
+      timer = undefined;
+      void saveCache();
+    }, SAVE_DELAY_MS);
+  });
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}
+
 export function buildCacheKey(session: Session | null): string {
   return `${buildAccountKeyPrefix(session)}queries`;
 }
@@ -76,6 +94,7 @@ export async function switchQueryCache(session: Session | null): Promise<void> {
   const persister = createAsyncStoragePersister({
     key,
     serialize: createCacheSerializer(),
+    throttleTime: 0,
     storage: {
       getItem: () => AsyncStorage.getItem(key).then((value) => (isCurrentAccount() ? value : null)),
       setItem: (_, value) => (isWritable() ? AsyncStorage.setItem(key, value) : undefined),
@@ -88,9 +107,9 @@ export async function switchQueryCache(session: Session | null): Promise<void> {
   if (isCurrentAccount()) {
     stopCachePersistence();
     const dehydrateOptions = { shouldDehydrateQuery: isPersistable };
-    const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-      if (changesStoredData(event)) void persistQueryClientSave({ ...options, dehydrateOptions });
-    });
+    const unsubscribe = subscribeToDataChanges(() =>
+      persistQueryClientSave({ ...options, dehydrateOptions }),
+    );
     activePersistence = { persister, unsubscribe };
   }
 }
