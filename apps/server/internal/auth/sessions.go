@@ -8,6 +8,7 @@ import (
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
@@ -30,6 +31,9 @@ func (s *Sessions) IssueToken(ctx context.Context, db database.Querier, userID u
 	expiresAt := time.Now().Add(sessionLifetime)
 	var sessionID uuid.UUID
 	err := db.QueryRow(ctx, `INSERT INTO sessions (user_id, expires_at) VALUES ($1, $2) RETURNING id`, userID, expiresAt).Scan(&sessionID)
+	if database.HasErrorCode(err, pgerrcode.ForeignKeyViolation) {
+		return "", ErrUnauthenticated // The account was deleted during the request.
+	}
 	if err != nil {
 		return "", fmt.Errorf("insert session of user %s: %w", userID, err)
 	}
@@ -61,6 +65,19 @@ func (s *Sessions) Authenticate(ctx context.Context, token string) (Viewer, erro
 		return Viewer{}, fmt.Errorf("load session: %w", err)
 	}
 	return viewer, nil
+}
+
+// ConvertDeletedAccountError returns ErrUnauthenticated if err is the foreign key violation of a
+// request whose viewer's account was deleted while it ran. Otherwise it returns err.
+func (s *Sessions) ConvertDeletedAccountError(ctx context.Context, err error) error {
+	viewer := GetViewer(ctx)
+	if !viewer.IsSignedIn() || !database.HasErrorCode(err, pgerrcode.ForeignKeyViolation) {
+		return err
+	}
+	if _, loadError := LoadUser(ctx, s.Pool, viewer.ID); loadError != nil {
+		return loadError
+	}
+	return err
 }
 
 // DeleteExpired removes the sessions whose tokens have expired.

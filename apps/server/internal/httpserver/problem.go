@@ -9,17 +9,14 @@ import (
 	"net/http"
 	"strconv"
 
-	"github.com/jackc/pgerrcode"
-
 	"rambla/internal/api"
 	"rambla/internal/apierror"
 	"rambla/internal/database"
 )
 
 var (
-	errInternal      = apierror.New(http.StatusInternalServerError, "internal", "unexpected server error")
-	errUnavailable   = apierror.New(http.StatusServiceUnavailable, "unavailable", "the database is unavailable")
-	errDeletedRecord = apierror.New(http.StatusNotFound, "not_found", "the account or another record was deleted during the request")
+	errInternal    = apierror.New(http.StatusInternalServerError, "internal", "unexpected server error")
+	errUnavailable = apierror.New(http.StatusServiceUnavailable, "unavailable", "the database is unavailable")
 )
 
 // writeError responds with err if it is an *apierror.Error. Any other error is logged and
@@ -31,11 +28,6 @@ func writeError(logger *slog.Logger, w http.ResponseWriter, r *http.Request, err
 	}
 	if errors.Is(r.Context().Err(), context.Canceled) {
 		writeProblem(w, errUnavailable) // The client has disconnected.
-		return
-	}
-	if database.HasErrorCode(err, pgerrcode.ForeignKeyViolation) {
-		logger.InfoContext(r.Context(), "request raced a deletion", "route", r.Pattern, "error", err)
-		writeProblem(w, errDeletedRecord)
 		return
 	}
 	logger.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "error", err)

@@ -63,7 +63,7 @@ func mountAPI(mux *http.ServeMux, handlers api.StrictServerInterface, sessions *
 	strictHandlers := api.NewStrictHandlerWithOptions(handlers, nil, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc: writeInvalidInput,
 		ResponseErrorHandlerFunc: func(w http.ResponseWriter, r *http.Request, err error) {
-			writeError(options.Logger, w, r, err)
+			writeError(options.Logger, w, r, sessions.ConvertDeletedAccountError(r.Context(), err))
 		},
 	})
 	api.HandlerWithOptions(strictHandlers, api.StdHTTPServerOptions{

@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"net/http"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -75,10 +76,19 @@ func TestEveryRoleReceivesLiveEventsWithoutEmailOrPhone(t *testing.T) {
 	}
 }
 
+func TestPublicPagesHaveNoAccountEmailOrPhone(t *testing.T) {
+	s := newScenario(t, startServer(t), visitor)
+	for _, pathPrefix := range []string{"/questions", "/providers", "/listings", "/classifieds", "/events", "/news", "/guides"} {
+		status, page := servertest.FetchURL(t, s.URL+pathPrefix+"/"+s.createTarget(pathPrefix))
+		require.Equal(t, http.StatusOK, status, pathPrefix)
+		requireNoAccountContact(t, []byte(page))
+	}
+}
+
 func requireNoAccountContact(t *testing.T, body []byte) {
 	t.Helper()
 	require.NotContains(t, string(body), accountEmailDomain)
-	require.NotContains(t, string(body), accountPhone)
+	require.NotContains(t, string(body), strings.TrimPrefix(accountPhone, "+598"))
 }
 
 func isAllowed(operation operation, callerRole role) bool {

@@ -9,7 +9,6 @@ import (
 	"rambla/internal/servertest"
 )
 
-// The deletion commits after the request has authenticated and while it waits for the account's row.
 func TestRequestThatRacesItsAccountsDeletionGetsNoServerError(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
@@ -20,16 +19,30 @@ func TestRequestThatRacesItsAccountsDeletionGetsNoServerError(t *testing.T) {
 		t.Run(operation.id, func(t *testing.T) {
 			s := newScenario(t, server, findAllowedRole(operation))
 			prepared := s.prepareRequest(operation)
-			// Otherwise the dispatcher could be the lock waiter, or deadlock with the deletion.
-			s.Exec(`DELETE FROM notification_events`)
-			deletion := servertest.BeginTransaction(t, s.Pool, `DELETE FROM users WHERE id = $1`, s.caller.UserID)
-
-			responses := make(chan *servertest.Response, 1)
-			go func() { responses <- s.sendRequest(s.caller, prepared) }()
-			servertest.WaitUntil(t, "the request blocks or finishes", func() bool { return len(responses) > 0 || servertest.CountLockWaiters(t, s.Pool) > 0 })
-			require.NoError(t, deletion.Commit(t.Context()))
-
-			require.Less(t, (<-responses).Status, http.StatusInternalServerError)
+			response := s.sendDuringDeletion(func() *servertest.Response { return s.sendRequest(s.caller, prepared) })
+			require.Less(t, response.Status, http.StatusInternalServerError)
 		})
 	}
+}
+
+func TestPostThatRacesItsAccountsDeletionIsUnauthenticated(t *testing.T) {
+	s := newScenario(t, startServer(t), author)
+	response := s.sendDuringDeletion(func() *servertest.Response { return s.caller.Post("/questions", servertest.BuildQuestionBody()) })
+	response.RequireProblem(http.StatusUnauthorized, "unauthenticated")
+}
+
+// sendDuringDeletion deletes the caller's account, and commits after the request has authenticated
+// and while it waits for the account's row.
+func (s *scenario) sendDuringDeletion(sendRequest func() *servertest.Response) *servertest.Response {
+	// Otherwise the dispatcher could be the lock waiter, or deadlock with the deletion.
+	s.Exec(`DELETE FROM notification_events`)
+	deletion := servertest.BeginTransaction(s.t, s.Pool, `DELETE FROM users WHERE id = $1`, s.caller.UserID)
+	responses := make(chan *servertest.Response, 1)
+	go func() {
+		defer close(responses)
+		responses <- sendRequest()
+	}()
+	servertest.WaitUntil(s.t, "the request blocks or finishes", func() bool { return len(responses) > 0 || servertest.CountLockWaiters(s.t, s.Pool) > 0 })
+	require.NoError(s.t, deletion.Commit(s.t.Context()))
+	return <-responses
 }

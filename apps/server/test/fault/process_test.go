@@ -2,7 +2,6 @@ package fault_test
 
 import (
 	"encoding/json"
-	"io"
 	"net/http"
 	"net/url"
 	"os"
@@ -128,24 +127,13 @@ const metricsSetting = "METRICS_ADDRESS=127.0.0.1:0"
 
 // readMetrics requires a process started with metricsSetting.
 func (p *process) readMetrics() string {
-	status, body := fetchURL(p.t, "http://"+p.waitForRecord("serving metrics").Address+"/metrics")
+	status, body := servertest.FetchURL(p.t, "http://"+p.waitForRecord("serving metrics").Address+"/metrics")
 	require.Equal(p.t, http.StatusOK, status)
 	return body
 }
 
 // fetchStatus requests a path outside the API.
 func (p *process) fetchStatus(path string) int {
-	status, _ := fetchURL(p.t, p.URL+path)
+	status, _ := servertest.FetchURL(p.t, p.URL+path)
 	return status
-}
-
-func fetchURL(t *testing.T, url string) (status int, body string) {
-	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, url, nil)
-	require.NoError(t, err)
-	response, err := http.DefaultClient.Do(request)
-	require.NoError(t, err)
-	defer response.Body.Close()
-	content, err := io.ReadAll(response.Body)
-	require.NoError(t, err)
-	return response.StatusCode, string(content)
 }
