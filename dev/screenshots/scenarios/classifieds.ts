@@ -46,9 +46,10 @@ export const scenarios: Scenario[] = [
     name: 'form-errors',
     ...newAd,
     async interact(page) {
+      await page.getByLabel('Title').fill('Desk lamp');
+      await page.getByRole('radio', { name: 'Home' }).click();
       await page.getByLabel('Price', { exact: true }).fill('1.20.5');
       await pressButtons(page, 'Publish');
-      await page.getByText(/Add a phone or an email/).scrollIntoViewIfNeeded();
     },
   },
   {

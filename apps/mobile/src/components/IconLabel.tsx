@@ -10,14 +10,20 @@ interface IconLabelProps {
   icon: IconName;
   label: string;
   color?: ColorName;
+  numberOfLines?: number;
 }
 
 /** A small fact with its icon, such as "3 answers". */
-export function IconLabel({ icon, label, color = 'textMuted' }: IconLabelProps): ReactNode {
+export function IconLabel({
+  icon,
+  label,
+  color = 'textMuted',
+  numberOfLines,
+}: IconLabelProps): ReactNode {
   return (
     <Row gap={4} flexShrink={1}>
       <Icon name={icon} size={16} color={color} />
-      <Text variant="caption" color={color} flexShrink={1}>
+      <Text variant="caption" color={color} numberOfLines={numberOfLines} flexShrink={1}>
         {label}
       </Text>
     </Row>

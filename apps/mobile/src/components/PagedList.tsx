@@ -58,6 +58,7 @@ export function PagedList<Item extends { id: string }>({
   const items = customItems ?? query.data ?? [];
   const hasData = query.data !== undefined;
   const showsEmptyState = hasData && items.length === 0 && !query.error && !onClearFilters;
+  const hasInlineCreateButton = showsEmptyState && !emptyState.action;
 
   function renderPlaceholder(): ReactNode {
     if (query.error && !query.isFetching) return <ErrorState query={query} />;
@@ -129,7 +130,7 @@ export function PagedList<Item extends { id: string }>({
         contentContainerStyle={{ paddingHorizontal: sizes.pageGutter }}
         {...listProps}
       />
-      {createAction && !showsEmptyState && <CreateButton {...createAction} />}
+      {createAction && !hasInlineCreateButton && <CreateButton {...createAction} />}
     </Column>
   );
 }

@@ -39,7 +39,7 @@ export function FieldButton({
       borderColor={isInvalid ? 'dangerText' : 'inputBorder'}
       backgroundColor="cardBackground"
     >
-      <Text flex={1} color={text ? 'text' : 'textMuted'}>
+      <Text flexGrow={1} flexShrink={1} color={text ? 'text' : 'textMuted'}>
         {displayedText}
       </Text>
       <Icon name={icon} color="textMuted" />

@@ -31,6 +31,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { value } = field.state;
+  const isTooLong = maxLength !== undefined && countCodePoints(value) > maxLength;
   return (
     <FieldFrame
       field={field}
@@ -43,7 +44,7 @@ export function TextField({
         label={label}
         value={value}
         onChangeText={(text) => field.handleChange(text)}
-        isInvalid={Boolean(getFieldError(field))}
+        isInvalid={isTooLong || Boolean(getFieldError(field))}
         {...inputProps}
       />
     </FieldFrame>

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { ContactButtons } from '@/features/contact/ContactButtons';
 import { ContactCard } from '@/features/contact/ContactCard';
+import { GlossaryText } from '@/features/glossary/GlossaryText';
 import { Photo } from '@/features/photo/Photo';
 import { PhotoCarousel } from '@/features/photo/PhotoCarousel';
 import { HiddenBanner } from '@/features/post/HiddenBanner';
@@ -46,7 +47,7 @@ function ClassifiedDetails({ ad }: { ad: Classified }): ReactNode {
         </Text>
         <ClassifiedPrice ad={ad} variant="pageTitle" />
       </Column>
-      {ad.description ? <Text userSelect="text">{ad.description}</Text> : null}
+      {ad.description ? <GlossaryText text={ad.description} userSelect="text" /> : null}
       <ContactCard post={ad} />
       {ad.status === 'active' && !isOwner && (
         <Banner tone="guide" icon="shield-alert-outline" message={t('detail.safety')} />

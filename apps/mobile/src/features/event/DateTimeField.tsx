@@ -39,8 +39,8 @@ export function DateTimeField({ pickerTitles, onPick, ...props }: DateTimeFieldP
 
   return (
     <FieldFrame {...props}>
-      <Row gap={8}>
-        <Column flex={3}>
+      <Row gap={8} flexWrap="wrap">
+        <Column flexGrow={1}>
           <FieldButton
             label={pickerTitles.date}
             text={formatEventDate(value, 'EEE d MMM yyyy', language)}
@@ -49,7 +49,7 @@ export function DateTimeField({ pickerTitles, onPick, ...props }: DateTimeFieldP
             onPress={() => openPicker('date')}
           />
         </Column>
-        <Column flex={2}>
+        <Column minWidth="35%">
           <FieldButton
             label={pickerTitles.time}
             text={uruguayTime.time}

@@ -56,7 +56,7 @@ export const EventCard = memo(function EventCard({ event }: { event: Event }): R
         <Text variant="cardTitle" numberOfLines={3}>
           {event.title}
         </Text>
-        <IconLabel icon="map-marker-outline" label={venue} />
+        <IconLabel icon="map-marker-outline" label={venue} numberOfLines={2} />
         {attendance || badge ? (
           <Row gap={6} justifyContent="space-between" flexWrap="wrap">
             {attendance ? <IconLabel icon="account-multiple-outline" label={attendance} /> : null}

@@ -64,5 +64,9 @@ function CarouselContent({
 /** A post's photos, edge to edge. It returns to the cover when an edit changes them. */
 export function PhotoCarousel(props: PhotoCarouselProps): ReactNode {
   const { photoKeys } = props;
-  return photoKeys.length > 0 ? <CarouselContent key={photoKeys.join()} {...props} /> : null;
+  // The pager measures its pages once, so it remounts when a phone folds or splits its screen.
+  const { width } = useWindowDimensions();
+  return photoKeys.length > 0 ? (
+    <CarouselContent key={[width, ...photoKeys].join()} {...props} />
+  ) : null;
 }
