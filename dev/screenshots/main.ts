@@ -5,6 +5,8 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import type { Browser } from 'playwright-core';
+
 import { loadDemoContent } from '../demo';
 import { repositoryDirectory } from '../server/paths';
 import { buildServer, startScratchServer } from '../server/process';
@@ -12,6 +14,7 @@ import { type CaptureRun, captureScenario } from './capture';
 import { writeContactSheets } from './contactSheet';
 import { openPhone, type Phone } from './phone';
 import { buildPreview, launchBrowser, servePreview } from './preview';
+import { capturePublicPage, listPublicPages } from './publicPages';
 import { routes } from './routes';
 import type { Scenario } from './scenario';
 import { stateNames } from './states';
@@ -28,6 +31,15 @@ function reportFault(fault: string): void {
   process.exitCode = 1;
 }
 
+function isSelected(name: string): boolean {
+  return prefixes.length === 0 || prefixes.some((prefix) => name.startsWith(prefix));
+}
+
+async function saveGroupSheets(groupName: string, capturePaths: string[]): Promise<void> {
+  const sheetPaths = await writeContactSheets(capturePaths, path.join(outputDirectory, groupName));
+  sheetPaths.forEach((sheetPath) => console.log(sheetPath));
+}
+
 async function captureGroup(
   run: CaptureRun,
   createPhone: () => Promise<Phone>,
@@ -37,11 +49,7 @@ async function captureGroup(
   const capturePaths: string[] = [];
   let phone: Phone | undefined;
   for (const scenario of scenarios) {
-    if (
-      prefixes.length > 0 &&
-      !prefixes.some((prefix) => `${groupName}/${scenario.name}`.startsWith(prefix))
-    )
-      continue;
+    if (!isSelected(`${groupName}/${scenario.name}`)) continue;
     phone ??= await createPhone();
     const { filePaths, faults } = await captureScenario(
       run,
@@ -61,12 +69,23 @@ async function captureGroup(
     }
   }
   await phone?.page.close();
-  for (const sheetPath of await writeContactSheets(
-    capturePaths,
-    path.join(outputDirectory, groupName),
-  )) {
-    console.log(sheetPath);
+  await saveGroupSheets(groupName, capturePaths);
+}
+
+async function capturePublicGroup(run: CaptureRun, browser: Browser): Promise<void> {
+  const capturePaths: string[] = [];
+  for (const publicPage of await listPublicPages(run.demo)) {
+    if (!isSelected(`public/${publicPage.name}`)) continue;
+    const { filePaths, faults } = await capturePublicPage(
+      run,
+      browser,
+      publicPage,
+      path.join(outputDirectory, 'public'),
+    );
+    capturePaths.push(...filePaths);
+    faults.forEach(reportFault);
   }
+  await saveGroupSheets('public', capturePaths);
 }
 
 async function captureScreenshots(): Promise<void> {
@@ -84,6 +103,7 @@ async function captureScreenshots(): Promise<void> {
         path.parse(fileName).name,
       );
     }
+    await capturePublicGroup(run, browser);
     for (const route of prefixes.length === 0 ? routes : []) {
       if (!run.capturedRoutes.has(route))
         reportFault(`route ${route} has no scenario without \`interact\``);

@@ -138,7 +138,7 @@ func TestEventShowsUruguayTime(t *testing.T) {
 	f := createFixture(t)
 	start := time.Date(time.Now().Year()+1, time.January, 3, 0, 30, 0, 0, time.UTC)
 	path := f.publishPost("/events", body{"startAt": start, "endAt": start.Add(2 * time.Hour)}).path
-	require.Contains(t, f.getPage(path, http.StatusOK), " 2 January "+start.Format("2006")+", 21:30–23:30 (Uruguay time)")
+	require.Contains(t, f.getPage(path, http.StatusOK), " 2 January "+start.Format("2006")+", 21:30–23:30 (Uruguay\u00a0time)")
 }
 
 func TestNewsItemUsesItsTranslation(t *testing.T) {
