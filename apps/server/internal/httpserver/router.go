@@ -2,6 +2,7 @@ package httpserver
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -58,6 +59,11 @@ func mountAPI(mux *http.ServeMux, handlers api.StrictServerInterface, sessions *
 		return err
 	}
 	writeInvalidInput := func(w http.ResponseWriter, _ *http.Request, err error) {
+		// A truncated link has a malformed ID, and the app shows it as a missing post.
+		if formatError, ok := errors.AsType[*api.InvalidParamFormatError](err); ok && formatError.ParamName == "id" {
+			writeProblem(w, apierror.NewNotFound("record", "with a malformed id"))
+			return
+		}
 		writeProblem(w, apierror.NewInvalidInput(err.Error()))
 	}
 	strictHandlers := api.NewStrictHandlerWithOptions(handlers, nil, api.StrictHTTPServerOptions{

@@ -50,3 +50,7 @@ func TestOversizedBodyIsRefused(t *testing.T) {
 	member := servertest.Start(t).CreateMember("Ana")
 	member.Patch("/me", servertest.Body{"displayName": strings.Repeat("a", 513<<10)}).RequireProblem(http.StatusRequestEntityTooLarge, "body_too_large")
 }
+
+func TestMalformedPathIDIsNotFound(t *testing.T) {
+	servertest.Start(t).Visitor.Get("/questions/00000000-0000").RequireProblem(http.StatusNotFound, "not_found")
+}
