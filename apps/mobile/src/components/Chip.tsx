@@ -94,15 +94,20 @@ export function FilterChip<Value>({
 }: FilterChipProps<Value>): ReactNode {
   const { t } = useTranslation();
   const selectedOption = options.find((option) => option.value === value);
+  const anyOption: Option<undefined> = {
+    value: undefined,
+    label: t('filters.any'),
+    icon: options[0]?.icon && 'view-grid-outline',
+  };
   return (
     <Chip
       label={selectedOption?.label ?? label}
       trailingIcon="chevron-down"
       isSelected={Boolean(selectedOption)}
       onPress={() =>
-        showOptionSheet({
+        showOptionSheet<Value | undefined>({
           title: label,
-          options: [{ value: undefined, label: t('filters.any') }, ...options],
+          options: [anyOption, ...options],
           value,
           onChange,
         })

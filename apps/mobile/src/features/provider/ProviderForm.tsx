@@ -52,7 +52,7 @@ export function ProviderForm({ provider }: { provider?: Provider }): ReactNode {
       {provider && provider.status !== 'pending' ? (
         <Banner tone="guide" icon="alert-outline" message={t('form.editNotice')} />
       ) : (
-        <Banner tone="provider" icon="shield-check-outline" message={t('form.newNotice')} />
+        <Banner tone="news" icon="shield-check-outline" message={t('form.newNotice')} />
       )}
       <form.Field name="name">
         {(field) => (

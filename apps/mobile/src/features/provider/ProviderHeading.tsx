@@ -11,9 +11,9 @@ import { useProviderSubtitle } from './useProviderSubtitle';
 export function ProviderHeading({ provider }: { provider: Provider }): ReactNode {
   const subtitle = useProviderSubtitle(provider);
   return (
-    <Row gap={14}>
+    <Row columnGap={14} rowGap={8} flexWrap="wrap">
       <IconTile icon={categoryIcons[provider.category]} tone="provider" size={64} />
-      <Column flex={1} gap={2}>
+      <Column flexShrink={1} gap={2}>
         <Text variant="detailTitle" role="heading">
           {provider.name}
         </Text>
