@@ -189,6 +189,7 @@ export const iconGlyphs = {
   'tshirt-crew-outline': 0xf053f,
   'tune-variant': 0xf1542,
   undo: 0xf054c,
+  'view-grid-outline': 0xf11d9,
   'wallet-outline': 0xf0bdd,
   web: 0xf059f,
   whatsapp: 0xf05a3,
