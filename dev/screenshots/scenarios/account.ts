@@ -40,8 +40,8 @@ export const scenarios: Scenario[] = [
     { name: 'reset-password', path: '/reset-password?email=member@example.com' },
     'Save password',
   ),
-  { name: 'profile-visitor', path: '/profile' },
   { name: 'profile', path: '/profile', account: 'resident' },
+  { name: 'profile-visitor', path: '/profile' },
   { name: 'profile-moderator', path: '/profile', account: 'moderator' },
   { name: 'profile-banned', path: '/profile', account: 'banned' },
   {

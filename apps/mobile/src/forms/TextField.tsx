@@ -51,6 +51,19 @@ export function TextField({
   );
 }
 
+/** For one long sentence: the text wraps, and Return adds no line break. */
+export function SentenceField(props: TextFieldProps): ReactNode {
+  return (
+    <TextField
+      multiline
+      submitBehavior="blurAndSubmit"
+      enterKeyHint="done"
+      style={{ minHeight: 68 }}
+      {...props}
+    />
+  );
+}
+
 export function PasswordField(props: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);

@@ -7,15 +7,12 @@ import { useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { OfflineBar } from '@/components/OfflineBar';
 import { PageTitle } from '@/components/PageTitle';
 import { navigateBack } from '@/components/Screen';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { ErrorText } from '@/forms/FieldFrame';
-import type { FormStatus } from '@/forms/useApiForm';
 import { sizes } from '@/theme/tokens';
 
 /** The sky of coast.svg, which continues behind the status bar in both themes. */
@@ -32,15 +29,6 @@ export function AuthHeading({ title, message }: { title: string; message: string
     <Column gap={4}>
       <PageTitle title={title} />
       <Text color="textMuted">{message}</Text>
-    </Column>
-  );
-}
-
-export function SubmitButton({ label, status }: { label: string; status: FormStatus }): ReactNode {
-  return (
-    <Column gap={8}>
-      {status.errorMessage ? <ErrorText message={status.errorMessage} /> : null}
-      <Button label={label} onPress={status.submit} isLoading={status.isSubmitting} />
     </Column>
   );
 }

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { requestPasswordReset } from '@/api/generated';
 import { vPasswordResetInput } from '@/api/generated/valibot.gen';
+import { SubmitButton } from '@/forms/SubmitButton';
 import { useApiForm } from '@/forms/useApiForm';
 
-import { AuthHeading, AuthLayout, SubmitButton } from './AuthLayout';
+import { AuthHeading, AuthLayout } from './AuthLayout';
 import { EmailField } from './credentialFields';
 
 export function ForgotPasswordScreen(): ReactNode {

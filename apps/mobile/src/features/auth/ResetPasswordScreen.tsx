@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { confirmPasswordReset, requestPasswordReset } from '@/api/generated';
 import { vPasswordResetConfirmationInput } from '@/api/generated/valibot.gen';
 import { showToast } from '@/components/Toast';
+import { SubmitButton } from '@/forms/SubmitButton';
 import { useApiForm } from '@/forms/useApiForm';
 
-import { AuthHeading, AuthLayout, SubmitButton } from './AuthLayout';
+import { AuthHeading, AuthLayout } from './AuthLayout';
 import { CodeField } from './CodeField';
 import { NewPasswordField } from './credentialFields';
 import { useAuthFlow } from './useAuthFlow';

@@ -7,11 +7,12 @@ import { vSignInInput } from '@/api/generated/valibot.gen';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { SubmitButton } from '@/forms/SubmitButton';
 import { useApiForm } from '@/forms/useApiForm';
 import { useServices } from '@/services';
 import type { SignInReason } from '@/session/requireAccount';
 
-import { AuthHeading, AuthLayout, SubmitButton } from './AuthLayout';
+import { AuthHeading, AuthLayout } from './AuthLayout';
 import { CredentialFields } from './credentialFields';
 import { GoogleButton } from './GoogleButton';
 import { TermsNotice } from './TermsNotice';

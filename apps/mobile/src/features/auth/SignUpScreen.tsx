@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { signUp } from '@/api/generated';
 import { vSignUpInput } from '@/api/generated/valibot.gen';
+import { SubmitButton } from '@/forms/SubmitButton';
 import { useApiForm } from '@/forms/useApiForm';
 
-import { AuthHeading, AuthLayout, SubmitButton } from './AuthLayout';
+import { AuthHeading, AuthLayout } from './AuthLayout';
 import { CredentialFields } from './credentialFields';
 import { GoogleButton } from './GoogleButton';
 import { TermsNotice } from './TermsNotice';

@@ -10,13 +10,13 @@ import { SwitchRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { ChoiceField } from '@/forms/ChoiceField';
+import { SubmitButton } from '@/forms/SubmitButton';
 import { TextField } from '@/forms/TextField';
 import { useApiForm } from '@/forms/useApiForm';
 import { getMaxLength } from '@/forms/validation';
 import { i18n } from '@/i18n';
 
 import { useReasonOptions } from './reasons';
-import { SheetForm } from './SheetForm';
 
 export const actionIcons: Record<ModerationAction, IconName> = {
   hide: 'eye-off-outline',
@@ -67,7 +67,7 @@ function DecisionForm({ action, targetId, suggestedReason }: Decision): ReactNod
     },
   });
   return (
-    <SheetForm status={status} submitLabel={t(`actions.${action}.label`)}>
+    <>
       <Text color="textMuted">{t(`actions.${action}.effect`)}</Text>
       {isSanction(action) && (
         <form.Field name="reasonCode">
@@ -99,7 +99,12 @@ function DecisionForm({ action, targetId, suggestedReason }: Decision): ReactNod
           </form.Field>
         </Card>
       )}
-    </SheetForm>
+      <SubmitButton
+        status={status}
+        label={t(`actions.${action}.label`)}
+        variant={isSanction(action) ? 'danger' : 'primary'}
+      />
+    </>
   );
 }
 

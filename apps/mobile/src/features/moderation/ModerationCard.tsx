@@ -44,9 +44,11 @@ function MemberSummary({ member }: { member: MemberHistory }): ReactNode {
   const facts = [
     t('history.joined', { date: formatDate(member.createdAt, language) }),
     t('history.posts', { count: member.postCount }),
-    t('history.reported', { count: member.reportedCount }),
-    t('history.hidden', { count: member.hiddenCount }),
   ];
+  const incidents = [
+    member.reportedCount > 0 && t('history.reported', { count: member.reportedCount }),
+    member.hiddenCount > 0 && t('history.hidden', { count: member.hiddenCount }),
+  ].filter(Boolean);
   return (
     <Row gap={10}>
       <Avatar name={member.displayName} size={36} />
@@ -60,6 +62,11 @@ function MemberSummary({ member }: { member: MemberHistory }): ReactNode {
         <Text variant="caption" color="textMuted">
           {facts.join(' · ')}
         </Text>
+        {incidents.length > 0 && (
+          <Text variant="caption" weight="semibold" color="dangerText">
+            {incidents.join(' · ')}
+          </Text>
+        )}
       </Column>
     </Row>
   );

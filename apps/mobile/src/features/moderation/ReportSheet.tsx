@@ -7,13 +7,13 @@ import { closeSheet, showSheet } from '@/components/ActionSheet';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { ChoiceField } from '@/forms/ChoiceField';
+import { SubmitButton } from '@/forms/SubmitButton';
 import { TextField } from '@/forms/TextField';
 import { useApiForm } from '@/forms/useApiForm';
 import { getMaxLength } from '@/forms/validation';
 import { requireMember } from '@/session/requireAccount';
 
 import { useReasonOptions } from './reasons';
-import { SheetForm } from './SheetForm';
 
 type ReportTarget = Pick<ReportInput, 'targetType' | 'targetId'>;
 
@@ -32,7 +32,7 @@ function ReportForm({ target }: { target: ReportTarget }): ReactNode {
     },
   });
   return (
-    <SheetForm status={status} submitLabel={t('report.submit')}>
+    <>
       <Text color="textMuted">{t('report.introduction')}</Text>
       <form.Field name="reason">
         {(field) => (
@@ -51,7 +51,8 @@ function ReportForm({ target }: { target: ReportTarget }): ReactNode {
           />
         )}
       </form.Field>
-    </SheetForm>
+      <SubmitButton status={status} label={t('report.submit')} />
+    </>
   );
 }
 

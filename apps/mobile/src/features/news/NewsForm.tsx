@@ -19,7 +19,7 @@ import {
 } from '@/features/translation/languageFields';
 import { ChoiceField } from '@/forms/ChoiceField';
 import { FormLayout } from '@/forms/FormLayout';
-import { TextField } from '@/forms/TextField';
+import { SentenceField, TextField } from '@/forms/TextField';
 import { type Form, useApiForm } from '@/forms/useApiForm';
 import { getMaxLength } from '@/forms/validation';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -40,7 +40,7 @@ function TextFields({ form, prefix = '', formatLabel = String }: TextFieldsProps
     <>
       <form.Field name={`${prefix}headline`}>
         {(field) => (
-          <TextField
+          <SentenceField
             field={field}
             label={formatLabel(t('headline'))}
             maxLength={getMaxLength(vNewsHeadline)}

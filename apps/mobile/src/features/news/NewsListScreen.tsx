@@ -46,7 +46,9 @@ const NewsCard = memo(function NewsCard({ record, isFeatured }: NewsCardProps): 
     <TouchableCard label={`${item.headline}, ${age}`} onPress={openItem}>
       {item.imageKey ? <Photo photoKey={item.imageKey} size="card" aspectRatio={16 / 9} /> : null}
       <Column gap={6} padding={14}>
-        <Text variant="price">{item.headline}</Text>
+        <Text variant="price" numberOfLines={4}>
+          {item.headline}
+        </Text>
         <Text color="textMuted" numberOfLines={3}>
           {item.body.split('\n')[0]}
         </Text>

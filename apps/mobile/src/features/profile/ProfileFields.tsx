@@ -50,9 +50,9 @@ function ArrivalFields({ form }: { form: Form<ProfileValues> }): ReactNode {
   ] as const;
   return (
     <Column gap={6}>
-      <Row gap={12} alignItems="flex-start">
+      <Row gap={12} alignItems="flex-start" flexWrap="wrap">
         {pickers.map(({ name, options }) => (
-          <Column key={name} flex={1}>
+          <Column key={name} flexGrow={1} minWidth="47.5%" maxWidth="100%">
             <form.Field name={name}>
               {(field) => (
                 <PickerField

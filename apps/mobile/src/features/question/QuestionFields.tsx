@@ -5,7 +5,7 @@ import type { City, Topic } from '@/api/generated';
 import { vQuestionInput } from '@/api/generated/valibot.gen';
 import { useCityOptions, useTopicOptions } from '@/features/post/options';
 import { PickerField } from '@/forms/PickerField';
-import { TextField } from '@/forms/TextField';
+import { SentenceField, TextField } from '@/forms/TextField';
 import type { Form } from '@/forms/useApiForm';
 import { getMaxLength } from '@/forms/validation';
 
@@ -30,17 +30,12 @@ export function QuestionFields({ form, renderUnderTitle }: QuestionFieldsProps):
       <form.Field name="title">
         {(field) => (
           <>
-            <TextField
+            <SentenceField
               field={field}
               label={t('form.title')}
               placeholder={t('form.titlePlaceholder')}
               hint={t('form.titleHint')}
               maxLength={getMaxLength(vQuestionInput.entries.title)}
-              // The text wraps, and Return adds no line break.
-              multiline
-              submitBehavior="blurAndSubmit"
-              enterKeyHint="done"
-              style={{ minHeight: 68 }}
             />
             {renderUnderTitle?.(field.state.value)}
           </>
