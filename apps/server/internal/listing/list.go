@@ -7,7 +7,6 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"rambla/internal/api"
-	"rambla/internal/database"
 	"rambla/internal/textsearch"
 )
 
@@ -33,7 +32,11 @@ func loadPage(ctx context.Context, pool *pgxpool.Pool, selected selection, param
 		return api.ListingPage{}, err
 	}
 	sort := *cmp.Or(params.Sort, new(api.ListingSortNewest))
-	list := sortedList{db: selectQuerier(pool, selected, sort), filter: &filter, area: selected.area, params: params}
+	db, err := selectQuerier(ctx, pool, selected, sort)
+	if err != nil {
+		return api.ListingPage{}, err
+	}
+	list := sortedList{db: db, filter: &filter, area: selected.area, params: params}
 	switch sort {
 	case api.ListingSortPrice, api.ListingSortPriceDesc:
 		return list.loadByPrice(ctx)
@@ -51,19 +54,4 @@ func listByRelevance(ctx context.Context, pool *pgxpool.Pool, selected selection
 	}
 	items, nextCursor, err := textsearch.ListPage(ctx, pool, *selected.textQuery, filter, params.Cursor, params.Limit, selectItemsSQL, scanItem)
 	return api.ListingPage{Items: items, NextCursor: nextCursor}, err
-}
-
-// selectQuerier chooses how PostgreSQL plans a sorted list.
-func selectQuerier(pool *pgxpool.Pool, selected selection, sort api.ListingSort) database.Querier {
-	usesSpatialIndex := selected.area.Bounds != nil || selected.area.RadiusKm != nil || sort == api.ListingSortDistance
-	// No index holds one neighborhood in price order.
-	needsSort := selected.textQuery != nil || (selected.filters.Neighborhood != nil && sort != api.ListingSortNewest)
-	switch {
-	case !usesSpatialIndex && !needsSort:
-		return database.IndexOrderQuerier{Pool: pool}
-	case selected.filters.MinPrice != nil && selected.filters.MaxPrice != nil:
-		return database.CustomPlanQuerier{Pool: pool}
-	default:
-		return pool
-	}
 }

@@ -56,6 +56,22 @@ func TestPriceRangeIsInclusiveAndWithinOneCurrency(t *testing.T) {
 	requireMatches(t, server.Visitor, "currency=USD&minPrice=500&maxPrice=1000", lowest, highest)
 }
 
+func TestPriceRangeWithManyListingsIsPagedNewestFirst(t *testing.T) {
+	server, _ := startServer(t)
+	ids := make([]uuid.UUID, 300)
+	for index := range ids {
+		ids[index] = uuid.New()
+	}
+	server.Exec(`
+		WITH inserted AS (INSERT INTO posts (id, type) SELECT unnest($1::uuid[]), 'listing')
+		INSERT INTO listings (id, status, deal_type, kind, price, currency, city, lat, lng, photo_keys, contact_phone, published_at)
+		SELECT id, 'active', 'rent', 'room', n, 'USD', 'other', -34, -56, ARRAY[md5(n::text)], '+59899123456', now() - n * interval '1 hour'
+		FROM unnest($1::uuid[]) WITH ORDINALITY AS added (id, n)`, ids)
+	const query = "currency=USD&minPrice=11&maxPrice=290&limit=100"
+
+	require.Equal(t, ids[10:290], collectRemainingIDs(server.Visitor, query, getPage(server.Visitor, query)))
+}
+
 func TestNoLocalGuarantorMeansNoneOrDeposit(t *testing.T) {
 	server, owner := startServer(t)
 	none := createListing(owner, body{"acceptedGuarantees": []string{"none"}})
