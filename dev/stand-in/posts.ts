@@ -18,7 +18,7 @@ const defaultFields: Record<PostType, { status: string; [name: string]: unknown 
   classified: { status: 'active', currency: 'UYU' },
   event: { status: 'active' },
   news: { status: 'published', language: 'es' },
-  guide: { status: 'published', language: 'es', phase: 'none', audience: 'everyone' },
+  guide: { status: 'published', language: 'es', phase: 'none', audience: 'everyone', version: 1 },
 };
 
 function assignFields(post: Post, fields: object): Post {
