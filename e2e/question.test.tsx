@@ -367,7 +367,7 @@ describe('a thread with one answer', () => {
 
     await pressControl('Ask a follow-up');
 
-    expect(await screen.findByRole('button', { name: 'Topic: Banks' })).toBeVisible();
+    expect(await screen.findByLabelText('Topic: Banks')).toBeVisible();
   });
 
   test('the profile counts the member’s answers', async () => {

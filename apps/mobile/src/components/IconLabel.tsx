@@ -23,7 +23,13 @@ export function IconLabel({
   return (
     <Row gap={4} flexShrink={1}>
       <Icon name={icon} size={16} color={color} />
-      <Text variant="caption" color={color} numberOfLines={numberOfLines} flexShrink={1}>
+      <Text
+        variant="caption"
+        color={color}
+        numberOfLines={numberOfLines}
+        flexShrink={1}
+        minWidth={0}
+      >
         {label}
       </Text>
     </Row>
