@@ -114,7 +114,7 @@ describe('reading', () => {
 
     await pressControl('Ask about this');
 
-    expect(await screen.findByRole('button', { name: 'Topic: Cédula' })).toBeVisible();
+    expect(await screen.findByLabelText('Topic: Cédula')).toBeVisible();
   });
 });
 
