@@ -17,7 +17,7 @@ import type { DemoContext } from './context';
 interface PostLink {
   type: PostType;
   path: string;
-  /** A text that the post shows to a reader of English. */
+  /** All or part of the title that the post has in English. */
   text: string;
 }
 
@@ -40,7 +40,7 @@ export function findPostLinks({ accounts }: DemoContext): Promise<PostLink[]> {
       listQuestions({ client, query: { status: 'answered' } }),
       (item) => item.title,
     ),
-    buildFirstLink('listing', listListings({ client }), (item) => String(item.description)),
+    buildFirstLink('listing', listListings({ client }), (item) => item.neighborhood),
     buildFirstLink('classified', listClassifieds({ client }), (item) => item.title),
     buildFirstLink('event', listEvents({ client }), (item) => item.title),
     buildFirstLink('provider', listProviders({ client }), (item) => item.name),
