@@ -33,6 +33,9 @@ const fieldDerivers: Partial<Record<PostType, (post: Post, viewer?: StoredUser) 
     isUpvoted: viewer && hasRelation('upvote', viewer, post.id),
   }),
   provider: deriveRating,
+  listing: (post) => ({
+    pricePeriod: post.dealType === 'rent' ? (post.pricePeriod ?? 'month') : null,
+  }),
   review: (post) => ({ providerId: post.parentId }),
   event: (post, viewer) => ({
     goingCount: store.relations.findAll({ kind: 'attendance', targetId: post.id }).length,

@@ -2,7 +2,7 @@ import type { ModerationAction, ModerationActionInput, ReportInput } from '@/api
 
 import { type AccountRequest, buildPage, type Handlers, type Query } from '../operation';
 import { changePost } from '../posts';
-import { addRelation, removeRelation, store } from '../store';
+import { addRelation, removeRelation, store, type StoredUser } from '../store';
 import { listSummaries } from '../views';
 import { notifyAuthor } from './notifications';
 
@@ -18,6 +18,16 @@ const actions: Record<ModerationAction, (targetId: string, reason: string) => un
   dismiss: () => undefined,
 };
 
+function buildHistory(member: StoredUser): object {
+  const posts = store.posts.findAll({ authorId: member.id });
+  return {
+    ...member,
+    postCount: posts.length,
+    reportedCount: posts.filter(({ id }) => store.reports.findOne({ targetId: id })).length,
+    hiddenCount: posts.filter((post) => post.hiddenReason).length,
+  };
+}
+
 /** `id` is the ID of a post or of a user. */
 function buildItem(id: string): object {
   const [post] = listSummaries([id]);
@@ -27,7 +37,7 @@ function buildItem(id: string): object {
     id,
     targetType: post?.type ?? 'user',
     post,
-    member: member && { ...member, postCount: store.posts.findAll({ authorId: member.id }).length },
+    member: member && buildHistory(member),
     reports,
     createdAt: (reports[0] ?? post ?? member)?.createdAt,
   };
