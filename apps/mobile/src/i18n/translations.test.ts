@@ -35,7 +35,8 @@ const englishTexts = indexTexts(en);
 const spanishTexts = indexTexts(es);
 const keys = [...new Set([...englishTexts.keys()].map((key) => key.replace(PLURAL_SUFFIX, '')))];
 
-const goSource = readSources('../../../server/internal', /\.go$/).join('\n');
+// The public pages translate their own codes, which never reach the app.
+const goSource = readSources('../../../server/internal', /^(?!publicpage).*\.go$/).join('\n');
 // The app shows `errors.unreachable` for any 503, whatever its code.
 const errorCodes = extractMatches(
   goSource,

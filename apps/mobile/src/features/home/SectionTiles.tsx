@@ -11,6 +11,8 @@ import { postTypes } from '@/features/post/postTypes';
 import { fontSizes, sizes } from '@/theme/tokens';
 
 const TILE_GAP = 8;
+/** Keeps pixel rounding from wrapping a row's last tile. */
+const ROUNDING_TOLERANCE = 0.25;
 /** The width of the longest one-word label, in multiples of the font size. */
 const LABEL_WIDTH_EM = 5.5;
 
@@ -29,10 +31,11 @@ const tiles = [
 export function SectionTiles(): ReactNode {
   const { t } = useTranslation('home');
   const { width, fontScale } = useWindowDimensions();
-  // One spare pixel keeps rounding from wrapping a row's last tile.
-  const quarterWidth = Math.floor((width - 2 * sizes.pageGutter - 3 * TILE_GAP - 1) / 4);
+  const quarterWidth = (width - 2 * sizes.pageGutter - 3 * TILE_GAP) / 4;
   const maxFontSize = quarterWidth / LABEL_WIDTH_EM / fontScale;
-  const isNarrow = maxFontSize < fontSizes.caption;
+  const hasFourColumns = maxFontSize >= fontSizes.overline;
+  const isNarrow = hasFourColumns && maxFontSize < fontSizes.caption;
+  const tileWidth = hasFourColumns ? quarterWidth : 2 * quarterWidth + TILE_GAP;
   return (
     <Row flexWrap="wrap" alignItems="stretch" gap={TILE_GAP}>
       {tiles.map(({ name, path, icon, tone }) => (
@@ -41,7 +44,7 @@ export function SectionTiles(): ReactNode {
           label={t(`tiles.${name}`)}
           onPress={() => router.navigate(path)}
           flexGrow={1}
-          minWidth={maxFontSize < fontSizes.overline ? 2 * quarterWidth + TILE_GAP : quarterWidth}
+          minWidth={tileWidth - ROUNDING_TOLERANCE}
           minHeight={64}
           alignItems="center"
           justifyContent="center"
