@@ -11,7 +11,7 @@ import { queryClient, stopCachePersistence } from '@/api/queryClient';
 import { type AppServices, ServicesContext } from '@/services';
 
 import { createStandInServices } from '../../dev/services';
-import { type NetworkProxy, startNetworkProxy } from './network';
+import { closeHttpConnections, type NetworkProxy, startNetworkProxy } from './network';
 import { resetStores } from './stores';
 
 export const APP_DIRECTORY = './apps/mobile/src/app';
@@ -35,6 +35,8 @@ async function terminateApp() {
   cleanup();
   stopCachePersistence();
   await queryClient.cancelQueries();
+  // A request that failed after this point would put the next launch offline.
+  await closeHttpConnections();
   queryClient.clear();
   resetStores();
   onlineManager.setOnline(true);

@@ -1,5 +1,7 @@
 import { once } from 'node:events';
+import { globalAgent } from 'node:http';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+import { setImmediate } from 'node:timers/promises';
 
 export type NetworkProxy = Awaited<ReturnType<typeof startNetworkProxy>>;
 
@@ -48,4 +50,15 @@ export async function startNetworkProxy(serverUrl: string) {
       proxy.close();
     },
   };
+}
+
+/** Closes this process's HTTP connections, and waits until their pending requests have failed. */
+export async function closeHttpConnections() {
+  const sockets = [globalAgent.sockets, globalAgent.freeSockets].flatMap((pool) =>
+    Object.values(pool).flat(),
+  );
+  await Promise.all(
+    sockets.map((socket) => new Promise((resolve) => socket?.once('close', resolve).destroy())),
+  );
+  await setImmediate();
 }
