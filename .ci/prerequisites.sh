@@ -11,6 +11,7 @@ command -v go >/dev/null || micromamba create -y -p /opt/rambla-go -c conda-forg
 command -v gcc >/dev/null || install_packages gcc libc6-dev
 export CC=gcc CGO_ENABLED=1
 command -v chromium >/dev/null || install_packages chromium
+command -v pg_dump >/dev/null || install_packages postgresql-client
 
 if [ -z "${DATABASE_URL:-}" ]; then
   command -v pg_ctlcluster >/dev/null || install_packages postgresql
