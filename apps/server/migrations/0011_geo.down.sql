@@ -1,1 +1,2 @@
+DROP INDEX posts_located;
 DROP FUNCTION to_position;

@@ -6,3 +6,7 @@ CREATE EXTENSION IF NOT EXISTS cube;
 CREATE FUNCTION to_position(lat double precision, lng double precision) RETURNS cube
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
     RETURN cube(cube(cube(cosd(lat) * cosd(lng)), cosd(lat) * sind(lng)), sind(lat));
+
+-- Lets a wide map hash the public posts that have a location, without reading the posts table.
+CREATE INDEX posts_located ON posts (id) INCLUDE (author_id)
+    WHERE is_public AND type IN ('listing', 'provider', 'event');

@@ -1,4 +1,4 @@
-// Package classified implements the ads in which members sell or give away things.
+// Package classified implements the ads in which members sell or give away goods.
 package classified
 
 import (
