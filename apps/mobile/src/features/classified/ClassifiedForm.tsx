@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Classified } from '@/api/generated';
 import { vClassifiedInput } from '@/api/generated/valibot.gen';
-import { RecordLoader } from '@/components/DetailLayout';
 import { ContactFields } from '@/features/contact/ContactFields';
 import { PhotoField } from '@/features/photo/PhotoField';
 import { useCityOptions } from '@/features/post/options';
+import { OwnPostLoader } from '@/features/post/OwnPostLoader';
 import { ChoiceField } from '@/forms/ChoiceField';
 import { FormLayout } from '@/forms/FormLayout';
 import { PickerField } from '@/forms/PickerField';
@@ -103,8 +103,8 @@ export function EditClassifiedScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation('classified');
   const query = useCompleteClassified(id);
   return (
-    <RecordLoader title={t('form.editTitle')} query={query} skeletonShape="form">
+    <OwnPostLoader title={t('form.editTitle')} query={query}>
       {(ad) => <ClassifiedForm ad={ad} />}
-    </RecordLoader>
+    </OwnPostLoader>
   );
 }

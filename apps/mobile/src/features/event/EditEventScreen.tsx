@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordLoader } from '@/components/DetailLayout';
+import { OwnPostLoader } from '@/features/post/OwnPostLoader';
 
 import { EventForm } from './EventForm';
 import { useEvent } from './useEvent';
@@ -11,8 +11,8 @@ export function EditEventScreen(): ReactNode {
   const { t } = useTranslation('event');
   const query = useEvent(useLocalSearchParams<{ id: string }>().id);
   return (
-    <RecordLoader title={t('form.editTitle')} query={query} skeletonShape="form">
+    <OwnPostLoader title={t('form.editTitle')} query={query}>
       {(event) => <EventForm event={event} />}
-    </RecordLoader>
+    </OwnPostLoader>
   );
 }

@@ -7,11 +7,11 @@ import { createListing, type Listing, updateListing } from '@/api/generated';
 import { getListingOptions, getListingQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { vListingInput } from '@/api/generated/valibot.gen';
 import { Button } from '@/components/Button';
-import { RecordLoader } from '@/components/DetailLayout';
 import { showToast } from '@/components/Toast';
 import { ContactFields } from '@/features/contact/ContactFields';
 import { PhotoField } from '@/features/photo/PhotoField';
 import { useSendWithPhotos } from '@/features/photo/useSendWithPhotos';
+import { OwnPostLoader } from '@/features/post/OwnPostLoader';
 import { showSubmittedPost } from '@/features/post/showSubmittedPost';
 import { FormLayout } from '@/forms/FormLayout';
 import { useApiForm } from '@/forms/useApiForm';
@@ -102,8 +102,8 @@ export function EditListingScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation('listing');
   const query = useQuery(getListingOptions({ path: { id } }));
   return (
-    <RecordLoader title={t('form.editTitle')} query={query} skeletonShape="form">
+    <OwnPostLoader title={t('form.editTitle')} query={query}>
       {(listing) => <ListingForm listing={listing} />}
-    </RecordLoader>
+    </OwnPostLoader>
   );
 }

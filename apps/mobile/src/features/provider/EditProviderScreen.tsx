@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordLoader } from '@/components/DetailLayout';
+import { OwnPostLoader } from '@/features/post/OwnPostLoader';
 
 import { ProviderForm } from './ProviderForm';
 import { useProvider } from './useProvider';
@@ -11,8 +11,8 @@ export function EditProviderScreen(): ReactNode {
   const { t } = useTranslation('provider');
   const query = useProvider(useLocalSearchParams<{ id: string }>().id);
   return (
-    <RecordLoader title={t('form.editTitle')} query={query} skeletonShape="form">
+    <OwnPostLoader title={t('form.editTitle')} query={query}>
       {(provider) => <ProviderForm provider={provider} />}
-    </RecordLoader>
+    </OwnPostLoader>
   );
 }

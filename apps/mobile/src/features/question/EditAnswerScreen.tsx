@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { type Answer, updateAnswer } from '@/api/generated';
 import { getAnswerOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { vAnswerInput } from '@/api/generated/valibot.gen';
-import { RecordLoader } from '@/components/DetailLayout';
+import { OwnPostLoader } from '@/features/post/OwnPostLoader';
 import { navigateBack } from '@/components/Screen';
 import { FormLayout } from '@/forms/FormLayout';
 import { TextField } from '@/forms/TextField';
@@ -60,8 +60,8 @@ export function EditAnswerScreen(): ReactNode {
     meta: { persistence: 'none' },
   });
   return (
-    <RecordLoader title={t('answer.editTitle')} query={query} skeletonShape="form">
+    <OwnPostLoader title={t('answer.editTitle')} query={query}>
       {(answer) => <EditAnswerForm answer={answer} />}
-    </RecordLoader>
+    </OwnPostLoader>
   );
 }

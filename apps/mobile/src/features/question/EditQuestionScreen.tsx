@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type Question, updateQuestion } from '@/api/generated';
 import { vQuestionPatch } from '@/api/generated/valibot.gen';
-import { RecordLoader } from '@/components/DetailLayout';
+import { OwnPostLoader } from '@/features/post/OwnPostLoader';
 import { navigateBack } from '@/components/Screen';
 import { FormLayout } from '@/forms/FormLayout';
 import { useApiForm } from '@/forms/useApiForm';
@@ -42,8 +42,8 @@ export function EditQuestionScreen(): ReactNode {
   const { t } = useTranslation('question');
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <RecordLoader title={t('form.editTitle')} query={useQuestion(id)} skeletonShape="form">
+    <OwnPostLoader title={t('form.editTitle')} query={useQuestion(id)}>
       {(question) => <EditQuestionForm question={question} />}
-    </RecordLoader>
+    </OwnPostLoader>
   );
 }
