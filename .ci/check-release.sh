@@ -16,7 +16,7 @@ fi
     npx expo export --platform ios --platform android --source-maps --output-dir "$output_directory/app"
 )
 for platform in ios android; do
-  bundle_sources=$(node -p 'JSON.parse(fs.readFileSync(process.argv[1])).sources.join("\n")' \
+  bundle_sources=$(node -p 'JSON.parse(fs.readFileSync(process.argv[1])).sources.join("\n").replaceAll("\0", "")' \
     "$output_directory"/app/_expo/static/js/$platform/*.map)
   if grep -v node_modules/ <<<"$bundle_sources" | grep -E '(^|/)(dev|e2e)/'; then
     echo "The $platform bundle includes the development files above." >&2
