@@ -28,7 +28,7 @@ function tapMap() {
 
 async function submitForm() {
   await pressControl('Send for approval');
-  await screen.findByText(/^Pending/);
+  await screen.findByText(/^In review\./);
   const { client } = member;
   const { data: posts } = await listMyPosts({ client });
   return (await getProvider({ client, path: { id: posts.items[0].id } })).data;
