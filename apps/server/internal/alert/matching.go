@@ -11,6 +11,7 @@ import (
 	"rambla/internal/api"
 	"rambla/internal/database"
 	"rambla/internal/listing"
+	"rambla/internal/notification"
 )
 
 const queriesPerBatch = 500
@@ -20,9 +21,24 @@ type subscription struct {
 	UserIDs []uuid.UUID
 }
 
-// FindSubscribers is a notification.RecipientFinder. It tests the listing against each distinct set
-// of filters with the list's own SQL, so an alert and its list cannot disagree.
-func FindSubscribers(ctx context.Context, db database.Querier, listingID *uuid.UUID) ([]uuid.UUID, error) {
+// FindSubscribers is a notification.RecipientFinder.
+func FindSubscribers(ctx context.Context, db database.Querier, listingIDs []*uuid.UUID) ([]notification.Recipient, error) {
+	var recipients []notification.Recipient
+	for index, listingID := range listingIDs {
+		userIDs, err := matchListing(ctx, db, listingID)
+		if err != nil {
+			return nil, err
+		}
+		for _, userID := range userIDs {
+			recipients = append(recipients, notification.Recipient{EventIndex: index, UserID: userID})
+		}
+	}
+	return recipients, nil
+}
+
+// matchListing tests the listing against each distinct set of filters with the list's own SQL, so
+// an alert and its list cannot disagree. It returns the owners of the matching alerts.
+func matchListing(ctx context.Context, db database.Querier, listingID *uuid.UUID) ([]uuid.UUID, error) {
 	subscriptions, err := database.QueryRows(ctx, db, pgx.RowToStructByPos[subscription],
 		`SELECT filters, array_agg(user_id) FROM alerts GROUP BY filters`)
 	if err != nil {

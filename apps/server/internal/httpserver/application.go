@@ -117,7 +117,7 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 	questions := &question.Handler{Pool: pool, Posts: posts}
 	notifications := &notification.Handler{Pool: pool, Posts: posts}
 	digests := &notification.DigestSender{Pool: pool, Posts: posts, PublicURL: options.Config.PublicURL}
-	dispatcher := &notification.Dispatcher{Pool: pool, Finders: notification.BuildRecipientFinders(), BatchSize: 50}
+	dispatcher := &notification.Dispatcher{Pool: pool, Finders: notification.BuildRecipientFinders(), BatchSize: 200}
 	alertDispatcher := &notification.Dispatcher{Pool: pool, BatchSize: 1, Finders: map[api.NotificationKind]notification.RecipientFinder{
 		api.NotificationKindListingMatched: alert.FindSubscribers,
 	}}

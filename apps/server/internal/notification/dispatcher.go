@@ -46,43 +46,54 @@ func (d *Dispatcher) dispatchBatch(ctx context.Context, tx pgx.Tx) (int, error) 
 	if err != nil {
 		return 0, fmt.Errorf("claim notification events: %w", err)
 	}
-	var batch pgx.Batch
-	for _, event := range events {
-		recipientIDs, err := d.Finders[event.Kind](ctx, tx, event.PostID)
-		if err != nil {
-			return 0, fmt.Errorf("find recipients of %s event: %w", event.Kind, err)
-		}
-		queueDelivery(&batch, event, recipientIDs)
-	}
 	var changedUserIDs []uuid.UUID
-	for _, query := range batch.QueuedQueries {
-		query.Query(func(rows pgx.Rows) (err error) {
-			changedUserIDs, err = pgx.AppendRows(changedUserIDs, rows, pgx.RowTo[uuid.UUID])
-			return err
-		})
-	}
-	if err := tx.SendBatch(ctx, &batch).Close(); err != nil {
-		return 0, fmt.Errorf("deliver %d events: %w", len(events), err)
+	// Each run of events of one kind is delivered together, which keeps the inbox in the events' order.
+	for remaining := events; len(remaining) > 0; {
+		kind := remaining[0].Kind
+		runLength := slices.IndexFunc(remaining, func(event Event) bool { return event.Kind != kind })
+		if runLength < 0 {
+			runLength = len(remaining)
+		}
+		userIDs, err := d.deliverEvents(ctx, tx, kind, remaining[:runLength])
+		if err != nil {
+			return 0, fmt.Errorf("deliver %s events: %w", kind, err)
+		}
+		changedUserIDs, remaining = append(changedUserIDs, userIDs...), remaining[runLength:]
 	}
 	return len(events), publishCounts(ctx, tx, changedUserIDs...)
 }
 
-// queueDelivery adds the statements for event. Each returns the users whose unread count may have changed.
-func queueDelivery(batch *pgx.Batch, event Event, recipientIDs []uuid.UUID) {
-	// The subquery hides the length of $1 from the planner, which then reuses one plan.
-	batch.Queue(`
-		INSERT INTO notifications (user_id, kind, post_id, actor_id)
-		SELECT id, $2, $3, $4 FROM users
-		WHERE id = ANY((SELECT $1::uuid[])::uuid[]) AND id IS DISTINCT FROM $4
-			AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = users.id AND blocked_id = $4)
-			AND NOT EXISTS (SELECT FROM notification_settings WHERE user_id = users.id AND $2 = ANY(disabled_kinds))
-		ON CONFLICT (post_id, user_id, kind) DO UPDATE
-			SET actor_id = $4, is_read = false, is_mailed = false, created_at = excluded.created_at WHERE NOT $5
-		RETURNING user_id`, recipientIDs, event.Kind, event.PostID, event.ActorID, slices.Contains(singleKinds, event.Kind))
-	if event.Kind == api.NotificationKindPostHidden || event.Kind == api.NotificationKindPostRestored {
-		// Other members' notifications about the post have just disappeared or come back.
-		batch.Queue(`
-			SELECT DISTINCT user_id FROM notifications JOIN posts ON posts.id = post_id
-			WHERE (posts.id = $1 OR posts.parent_id = $1) AND NOT is_read`, event.PostID)
+// deliverEvents returns the users whose unread count may have changed.
+func (d *Dispatcher) deliverEvents(ctx context.Context, tx pgx.Tx, kind api.NotificationKind, events []Event) ([]uuid.UUID, error) {
+	postIDs, actorIDs := make([]*uuid.UUID, len(events)), make([]*uuid.UUID, len(events))
+	for index, event := range events {
+		postIDs[index], actorIDs[index] = event.PostID, event.ActorID
 	}
+	recipients, err := d.Finders[kind](ctx, tx, postIDs)
+	if err != nil {
+		return nil, err
+	}
+	userIDs, ordinals := make([]uuid.UUID, len(recipients)), make([]int, len(recipients))
+	for index, recipient := range recipients {
+		userIDs[index], ordinals[index] = recipient.UserID, recipient.EventIndex+1
+	}
+	notifiedIDs, err := database.QueryRows(ctx, tx, pgx.RowTo[uuid.UUID], `
+		INSERT INTO notifications (user_id, kind, post_id, actor_id)
+		SELECT DISTINCT ON (event.post_id, recipient.id) recipient.id, $1::text, event.post_id, event.actor_id
+		FROM unnest($2::uuid[], $3::uuid[]) WITH ORDINALITY AS event (post_id, actor_id, ordinal)
+		JOIN unnest($4::uuid[], $5::bigint[]) AS recipient (id, ordinal) USING (ordinal)
+		WHERE recipient.id IS DISTINCT FROM event.actor_id
+			AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = recipient.id AND blocked_id = event.actor_id)
+			AND NOT EXISTS (SELECT FROM notification_settings WHERE user_id = recipient.id AND $1 = ANY(disabled_kinds))
+		ON CONFLICT (post_id, user_id, kind) DO UPDATE
+			SET actor_id = excluded.actor_id, is_read = false, is_mailed = false, created_at = excluded.created_at WHERE NOT $6
+		RETURNING user_id`, kind, postIDs, actorIDs, userIDs, ordinals, slices.Contains(singleKinds, kind))
+	if err != nil || (kind != api.NotificationKindPostHidden && kind != api.NotificationKindPostRestored) {
+		return notifiedIDs, err
+	}
+	// Other members' notifications about these posts have just disappeared or come back.
+	otherIDs, err := database.QueryRows(ctx, tx, pgx.RowTo[uuid.UUID], `
+		SELECT DISTINCT user_id FROM notifications JOIN posts ON posts.id = post_id
+		WHERE (posts.id = ANY($1) OR posts.parent_id = ANY($1)) AND NOT is_read`, postIDs)
+	return append(notifiedIDs, otherIDs...), err
 }

@@ -74,11 +74,11 @@ func TestInterruptedDispatchDeliversEachEventOnceLater(t *testing.T) {
 		INSERT INTO notification_events (kind) VALUES ('event_changed'), ('event_cancelled')`, userID)
 	require.NoError(t, err)
 	callCount := 0
-	failSecondCall := func(context.Context, database.Querier, *uuid.UUID) ([]uuid.UUID, error) {
+	failSecondCall := func(context.Context, database.Querier, []*uuid.UUID) ([]notification.Recipient, error) {
 		if callCount++; callCount == 2 {
 			return nil, errors.New("interrupted")
 		}
-		return []uuid.UUID{userID}, nil
+		return []notification.Recipient{{UserID: userID}}, nil
 	}
 	dispatcher := notification.Dispatcher{Pool: pool, BatchSize: 10, Finders: map[api.NotificationKind]notification.RecipientFinder{
 		"event_changed": failSecondCall, "event_cancelled": failSecondCall,
