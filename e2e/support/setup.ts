@@ -16,7 +16,8 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 
 globalThis.WebSocket = require('ws');
 
-configure({ asyncUtilTimeout: 20_000 });
+// With an empty cache, a first render also waits for Babel to transform the modules that it loads.
+configure({ asyncUtilTimeout: 60_000 });
 
 // Responses from the real server arrive between the awaited steps of a test, outside any act() scope.
 const logError = console.error;
