@@ -34,9 +34,7 @@ func (h *Handler) ListClassifieds(ctx context.Context, request api.ListClassifie
 	if err != nil {
 		return nil, err
 	}
-	if page.After != nil {
-		filter.Add("(classifieds.created_at, classifieds.id) < (" + filter.Bind(page.After.Time) + ", " + filter.Bind(page.After.ID) + ")")
-	}
+	pagination.RequireOlder(&filter, "classifieds.created_at, classifieds.id", page.After)
 	var db database.Querier = h.Pool
 	if params.Currency != nil {
 		// A wide price range is best read in date order and a narrow one by price.

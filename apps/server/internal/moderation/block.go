@@ -51,9 +51,7 @@ func (h *Handler) ListBlockedMembers(ctx context.Context, request api.ListBlocke
 	}
 	var filter database.Filter
 	filter.Add("blocker_id = " + filter.Bind(auth.GetViewer(ctx).ID))
-	if after := page.After; after != nil {
-		filter.Add("(blocks.created_at, blocked_id) < (" + filter.Bind(after.Time) + ", " + filter.Bind(after.ID) + ")")
-	}
+	pagination.RequireOlder(&filter, "blocks.created_at, blocked_id", page.After)
 	members, err := database.QueryRows(ctx, h.Pool, pgx.RowToStructByName[api.BlockedMember],
 		selectBlocksSQL+filter.BuildWhere()+"ORDER BY blocks.created_at DESC, blocked_id DESC"+page.BuildLimit(), filter.Arguments...)
 	if err != nil {

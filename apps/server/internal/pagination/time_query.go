@@ -41,3 +41,11 @@ func (q TimeQuery[Item]) ListPage(ctx context.Context, db database.Querier, filt
 	items, nextCursor := Trim(page, rows, q.GetKey)
 	return items, nextCursor, nil
 }
+
+// RequireOlder continues a newest-first list that does not fit TimeQuery. keyColumns names its
+// timestamp and ID columns, and after is nil on the first page.
+func RequireOlder(filter *database.Filter, keyColumns string, after *TimeKey) {
+	if after != nil {
+		filter.Add("(" + keyColumns + ") < (" + filter.Bind(after.Time) + ", " + filter.Bind(after.ID) + ")")
+	}
+}

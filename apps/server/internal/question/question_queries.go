@@ -67,9 +67,7 @@ func loadNewestPage(ctx context.Context, db database.Querier, viewer auth.Viewer
 		return api.QuestionPage{}, err
 	}
 	filter := buildListFilter(viewer, params)
-	if page.After != nil {
-		filter.Add("(questions.created_at, questions.id) < (" + filter.Bind(page.After.Time) + ", " + filter.Bind(page.After.ID) + ")")
-	}
+	pagination.RequireOlder(&filter, "questions.created_at, questions.id", page.After)
 	sortColumns := "questions.created_at DESC, questions.id DESC"
 	if params.Status != nil {
 		// This selects an index that starts with status. Status correlates with age, so any other

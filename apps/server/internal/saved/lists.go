@@ -48,9 +48,7 @@ func (h *Handler) loadPage(ctx context.Context, query listQuery, cursor *string,
 		return api.PostSummaryPage{}, err
 	}
 	filter := query.filter
-	if page.After != nil {
-		filter.Add("(" + query.keyColumns + ") < (" + filter.Bind(page.After.Time) + ", " + filter.Bind(page.After.ID) + ")")
-	}
+	pagination.RequireOlder(filter, query.keyColumns, page.After)
 	keys, err := database.QueryRows(ctx, h.Pool, pgx.RowToStructByPos[pagination.TimeKey],
 		"SELECT "+query.keyColumns+query.tables+filter.BuildWhere()+"ORDER BY 1 DESC, 2 DESC"+page.BuildLimit(), filter.Arguments...)
 	if err != nil {
