@@ -83,3 +83,15 @@ func TestDataExportNamesCompletedSteps(t *testing.T) {
 
 	require.Contains(t, string(member.Get("/me/export").Body), `"stepTitle":"Book"`)
 }
+
+func TestDataExportHasNoTextOfADraft(t *testing.T) {
+	f := createFixture(t)
+	guide, member := f.startGuide()
+	guide.Steps[0].Title = "Unreviewed step"
+	f.updateGuide(guide, servertest.Body{"status": "draft", "title": "Unreviewed guide", "steps": guide.Steps})
+
+	export := string(member.Get("/me/export").Body)
+
+	require.Contains(t, export, guide.Steps[0].ID.String())
+	require.NotContains(t, export, "Unreviewed")
+}

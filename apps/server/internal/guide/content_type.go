@@ -16,9 +16,10 @@ import (
 type ContentType struct{ post.NoAggregates }
 
 type exportedStep struct {
-	StepID     uuid.UUID `json:"stepId"`
-	GuideTitle string    `json:"guideTitle"`
-	// StepTitle is nil if the step has been removed from the guide.
+	StepID uuid.UUID `json:"stepId"`
+	// GuideTitle is nil if the viewer may not open the guide.
+	GuideTitle *string `json:"guideTitle"`
+	// StepTitle is nil in that case too, and if the step has been removed from the guide.
 	StepTitle *string `json:"stepTitle"`
 }
 
@@ -41,10 +42,17 @@ func (ContentType) ExportRecords(ctx context.Context, db database.Querier, viewe
 	if err != nil {
 		return nil, err
 	}
-	completedSteps, err := database.QueryRows(ctx, db, pgx.RowToStructByPos[exportedStep], `
-		SELECT step_id, guides.title, steps.title
-		FROM completed_steps JOIN guides ON guides.id = guide_id
-		LEFT JOIN jsonb_to_recordset(guides.steps) AS steps (id uuid, title text) ON steps.id = step_id
-		WHERE user_id = $1 ORDER BY guides.created_at, guides.id`, viewer.ID)
+	completedSteps, err := exportCompletedSteps(ctx, db, viewer)
 	return map[string]any{"guides": guides, "completedSteps": completedSteps}, err
+}
+
+func exportCompletedSteps(ctx context.Context, db database.Querier, viewer auth.Viewer) ([]exportedStep, error) {
+	var visibility database.Filter
+	post.RequireVisible(&visibility, viewer)
+	sql := `
+		SELECT step_id, guides.title, steps.title FROM completed_steps
+		LEFT JOIN (SELECT guides.* FROM guides JOIN posts USING (id)` + visibility.BuildWhere() + `) AS guides ON guides.id = guide_id
+		LEFT JOIN jsonb_to_recordset(guides.steps) AS steps (id uuid, title text) ON steps.id = step_id
+		WHERE user_id = ` + visibility.Bind(viewer.ID) + ` ORDER BY guides.created_at, guide_id`
+	return database.QueryRows(ctx, db, pgx.RowToStructByPos[exportedStep], sql, visibility.Arguments...)
 }
