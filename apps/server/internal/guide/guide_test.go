@@ -181,3 +181,12 @@ func TestEditOfAStaleVersionIsRefused(t *testing.T) {
 	response := f.moderator.Patch(buildPath(guide), servertest.Body{"title": "Second moderator's title", "version": guide.Version})
 	response.RequireProblem(http.StatusConflict, "guide_changed")
 }
+
+func TestStatusChangeWithAVersionIsNotAnEdit(t *testing.T) {
+	f := createFixture(t)
+	guide := f.createGuide(nil)
+
+	f.updateGuide(guide, servertest.Body{"status": "draft", "version": guide.Version})
+
+	require.False(t, f.IsPostEdited(guide.ID))
+}

@@ -113,7 +113,7 @@ func updateGuide(ctx context.Context, tx pgx.Tx, viewer auth.Viewer, id uuid.UUI
 			return err
 		}
 	}
-	if isStatusOnly := reflect.DeepEqual(patch, api.GuidePatch{Status: patch.Status}); !isStatusOnly {
+	if isStatusOnly := reflect.DeepEqual(patch, api.GuidePatch{Status: patch.Status, Version: patch.Version}); !isStatusOnly {
 		if err := post.MarkEdited(ctx, tx, id); err != nil {
 			return err
 		}

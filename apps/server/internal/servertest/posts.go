@@ -5,12 +5,20 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 )
 
 // CreateRecord posts body, requires a 201 and returns the new record's ID.
 func (c *Client) CreateRecord(path string, body Body) uuid.UUID {
 	c.server.t.Helper()
 	return Decode[struct{ ID uuid.UUID }](c.Post(path, body), http.StatusCreated).ID
+}
+
+// IsPostEdited reports whether post.MarkEdited has been called for id.
+func (s *Server) IsPostEdited(id uuid.UUID) (isEdited bool) {
+	s.t.Helper()
+	require.NoError(s.t, s.Pool.QueryRow(s.t.Context(), `SELECT edited_at IS NOT NULL FROM posts WHERE id = $1`, id).Scan(&isEdited))
+	return isEdited
 }
 
 // BuildQuestionBody returns a valid body for POST /questions.
