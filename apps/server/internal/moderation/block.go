@@ -3,6 +3,7 @@ package moderation
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
@@ -27,7 +28,7 @@ func (h *Handler) BlockMember(ctx context.Context, request api.BlockMemberReques
 	if request.ID == viewer.ID {
 		return nil, apierror.NewInvalidField("id", "invalid", "a user cannot block themselves")
 	}
-	if len(viewer.BlockedIDs) >= maxBlockCount {
+	if len(viewer.BlockedIDs) >= maxBlockCount && !slices.Contains(viewer.BlockedIDs, request.ID) {
 		return nil, apierror.NewConflict("too_many_blocks", "the limit of %d blocked members is reached", maxBlockCount)
 	}
 	_, err := h.Pool.Exec(ctx, `INSERT INTO blocks (blocker_id, blocked_id) VALUES ($1, $2) ON CONFLICT DO NOTHING`, viewer.ID, request.ID)

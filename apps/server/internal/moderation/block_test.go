@@ -48,11 +48,23 @@ func TestBlockingAnUnknownMemberIsNotFound(t *testing.T) {
 	createFixture(t).owner.Put("/me/blocks/"+uuid.NewString(), nil).RequireStatus(http.StatusNotFound)
 }
 
+// addBlocks has blocker block blockCount new members.
+func (f fixture) addBlocks(blocker *servertest.Client, blockCount int) {
+	f.Exec(`
+		WITH added AS (INSERT INTO users (email) SELECT n || '@example.com' FROM generate_series(1, $2::int) AS n RETURNING id)
+		INSERT INTO blocks (blocker_id, blocked_id) SELECT $1, id FROM added`, blocker.UserID, blockCount)
+}
+
 func TestBlockPastTheLimitIsRefused(t *testing.T) {
 	f := createFixture(t)
 	blocker := f.CreateMember("Ana")
-	f.Exec(`
-		WITH added AS (INSERT INTO users (email) SELECT n || '@example.com' FROM generate_series(1, 1000) AS n RETURNING id)
-		INSERT INTO blocks (blocker_id, blocked_id) SELECT $1, id FROM added`, blocker.UserID)
+	f.addBlocks(blocker, 1000)
 	blocker.Put("/me/blocks/"+f.owner.UserID.String(), nil).RequireProblem(http.StatusConflict, "too_many_blocks")
+}
+
+func TestRepeatedBlockAtTheLimitSucceeds(t *testing.T) {
+	f := createFixture(t)
+	blocker := f.createBlocker()
+	f.addBlocks(blocker, 999)
+	blocker.Put("/me/blocks/"+f.owner.UserID.String(), nil).RequireStatus(http.StatusNoContent)
 }
