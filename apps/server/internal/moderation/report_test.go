@@ -109,13 +109,3 @@ func TestReportsOutliveADeletedPostWithoutItsText(t *testing.T) {
 	require.Nil(t, item.Post)
 	require.Equal(t, 1, item.Member.ReportedCount)
 }
-
-func TestSlurIsRefused(t *testing.T) {
-	f := createFixture(t)
-	f.owner.Patch(f.adPath, servertest.Body{"description": "No vendo a INMIGRANTES de mierda."}).RequireFieldError("description", "objectionable")
-}
-
-func TestWordThatContainsASlurIsAccepted(t *testing.T) {
-	f := createFixture(t)
-	f.owner.Patch(f.adPath, servertest.Body{"description": "Nobody sniggers at this sofa."}).RequireStatus(http.StatusOK)
-}

@@ -8,7 +8,7 @@ import (
 
 // publishedFields are the request fields whose text other members read. A report's note is not
 // among them, since it may have to quote a slur.
-var publishedFields = []string{"title", "body", "description", "text", "name", "displayName", "venue"}
+var publishedFields = []string{"title", "body", "description", "text", "name", "displayName", "venue", "address", "neighborhood"}
 
 // objectionablePattern holds only slurs and threats with no innocent use in Spanish, English or
 // Portuguese. Swearing and anything that depends on context are left to reports.
