@@ -1,10 +1,5 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { confirmAction } from '@/components/ActionSheet';
@@ -15,11 +10,10 @@ import { IconLabel } from '@/components/IconLabel';
 import { OfflineBar } from '@/components/OfflineBar';
 import { Screen } from '@/components/Screen';
 import { Row } from '@/components/Stack';
-import { useScrollIntoView } from '@/components/useScrollIntoView';
 import { sizes } from '@/theme/tokens';
 
 import { ErrorText } from './FieldFrame';
-import { InvalidFieldsContext } from './invalidFields';
+import { FormScrollView } from './FormScrollView';
 import { KeyboardClearanceContext } from './keyboardClearance';
 import type { FormStatus } from './useApiForm';
 
@@ -47,16 +41,6 @@ export function FormLayout({
   const draftState = useStore(status.draftStore);
   const [footerHeight, setFooterHeight] = useState(0);
   const [extraClearance, setExtraClearance] = useState(0);
-  const [invalidFields] = useState(() => new Set<View>());
-  const { scrollViewRef, contentRef, scrollIntoView } =
-    useScrollIntoView<KeyboardAwareScrollViewRef>();
-
-  const revealFirstError = useEffectEvent(() =>
-    scrollIntoView([...invalidFields], sizes.pageGutter),
-  );
-  useEffect(() => {
-    if (status.failureCount > 0) void revealFirstError();
-  }, [status.failureCount]);
 
   function confirmDiscard(): void {
     confirmAction({
@@ -80,33 +64,25 @@ export function FormLayout({
       }
     >
       <OfflineBar />
-      <KeyboardAwareScrollView
-        ref={scrollViewRef}
-        style={{ flex: 1 }}
+      <FormScrollView
+        failureCount={status.failureCount}
         bottomOffset={footerHeight + FIELD_CLEARANCE + extraClearance}
-        keyboardShouldPersistTaps="handled"
+        contentStyle={{
+          padding: sizes.pageGutter,
+          paddingBottom: footerHeight + sizes.pageGutter,
+          gap: 18,
+        }}
       >
-        <View
-          ref={contentRef}
-          style={{
-            padding: sizes.pageGutter,
-            paddingBottom: footerHeight + sizes.pageGutter,
-            gap: 18,
-          }}
-        >
-          {draftState === 'restored' && (
-            <Banner
-              tone="question"
-              icon="history"
-              message={t('form.draftRestored')}
-              action={{ label: t('form.discardDraft'), onPress: confirmDiscard }}
-            />
-          )}
-          <KeyboardClearanceContext value={setExtraClearance}>
-            <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
-          </KeyboardClearanceContext>
-        </View>
-      </KeyboardAwareScrollView>
+        {draftState === 'restored' && (
+          <Banner
+            tone="question"
+            icon="history"
+            message={t('form.draftRestored')}
+            action={{ label: t('form.discardDraft'), onPress: confirmDiscard }}
+          />
+        )}
+        <KeyboardClearanceContext value={setExtraClearance}>{children}</KeyboardClearanceContext>
+      </FormScrollView>
       <Footer onHeightChange={setFooterHeight}>
         {status.errorMessage ? <ErrorText message={status.errorMessage} /> : null}
         <Row gap={8} flexWrap="wrap">

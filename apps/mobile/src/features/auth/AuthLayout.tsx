@@ -4,7 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
@@ -13,6 +12,8 @@ import { PageTitle } from '@/components/PageTitle';
 import { navigateBack } from '@/components/Screen';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { FormScrollView } from '@/forms/FormScrollView';
+import type { FormStatus } from '@/forms/useApiForm';
 import { sizes } from '@/theme/tokens';
 
 /** The sky of coast.svg, which continues behind the status bar in both themes. */
@@ -35,11 +36,12 @@ export function AuthHeading({ title, message }: { title: string; message: string
 
 interface AuthLayoutProps {
   backIcon: 'close' | 'arrow-left';
+  status: FormStatus;
   children: ReactNode;
 }
 
 /** A short form under the coast illustration. */
-export function AuthLayout({ backIcon, children }: AuthLayoutProps): ReactNode {
+export function AuthLayout({ backIcon, status, children }: AuthLayoutProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -50,11 +52,7 @@ export function AuthLayout({ backIcon, children }: AuthLayoutProps): ReactNode {
       {isFocused && <StatusBar style="dark" />}
       <Column height={insets.top} backgroundColor={SKY_COLOR} />
       <OfflineBar />
-      <KeyboardAwareScrollView
-        style={{ flex: 1 }}
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-      >
+      <FormScrollView failureCount={status.failureCount} bottomOffset={KEYBOARD_CLEARANCE}>
         <Column>
           <Image
             source={require('../../../assets/illustrations/coast.svg')}
@@ -74,7 +72,7 @@ export function AuthLayout({ backIcon, children }: AuthLayoutProps): ReactNode {
         <Column gap={14} padding={sizes.pageGutter} paddingBottom={insets.bottom + 16}>
           {children}
         </Column>
-      </KeyboardAwareScrollView>
+      </FormScrollView>
     </Column>
   );
 }

@@ -21,7 +21,7 @@ export function ForgotPasswordScreen(): ReactNode {
     updatesCache: true,
   });
   return (
-    <AuthLayout backIcon="arrow-left">
+    <AuthLayout backIcon="arrow-left" status={status}>
       <AuthHeading title={t('forgotPassword.title')} message={t('forgotPassword.message')} />
       <form.Field name="email">
         {(field) => (

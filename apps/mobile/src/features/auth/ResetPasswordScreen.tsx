@@ -31,7 +31,7 @@ export function ResetPasswordScreen(): ReactNode {
     return <Redirect href="/forgot-password" />;
   }
   return (
-    <AuthLayout backIcon="arrow-left">
+    <AuthLayout backIcon="arrow-left" status={status}>
       <AuthHeading
         title={t('resetPassword.title')}
         message={t('resetPassword.message', { email })}

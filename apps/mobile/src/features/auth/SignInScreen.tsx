@@ -36,7 +36,7 @@ export function SignInScreen(): ReactNode {
   }
 
   return (
-    <AuthLayout backIcon="close">
+    <AuthLayout backIcon="close" status={status}>
       <AuthHeading
         title={t([`signIn.titles.${reason}`, 'signIn.titles.continue'])}
         message={reason === 'expired' ? t('signIn.expiredMessage') : t('signIn.message')}

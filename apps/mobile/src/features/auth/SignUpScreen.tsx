@@ -25,7 +25,7 @@ export function SignUpScreen(): ReactNode {
     updatesCache: true,
   });
   return (
-    <AuthLayout backIcon="arrow-left">
+    <AuthLayout backIcon="arrow-left" status={status}>
       <AuthHeading title={t('signUp.title')} message={t('signUp.message')} />
       <CredentialFields isNewAccount form={form} onSubmit={status.submit} />
       <TermsNotice message={t('terms.signUpNotice')} />
