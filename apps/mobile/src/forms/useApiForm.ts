@@ -146,6 +146,7 @@ export function useApiForm<Values extends object, Input, Result>(
     void draft?.remove();
     idempotencyKey.reset();
     draftStore.setState('none');
+    setErrorMessage(undefined);
     setInitialValues(defaultValues);
     form.reset(defaultValues);
   }
