@@ -20,3 +20,10 @@ export const usePreferences = create<Preferences>()(
     skipHydration: true,
   }),
 );
+
+/** Calls `listener` each time the selected city changes, for the lifetime of the app. */
+export function subscribeToCityChange(listener: () => void): void {
+  usePreferences.subscribe(({ city }, previous) => {
+    if (city !== previous.city) listener();
+  });
+}

@@ -7,7 +7,7 @@ import type {
   ListClassifiedsData,
 } from '@/api/generated';
 import type { PriceRange } from '@/format/price';
-import { usePreferences } from '@/session/preferences';
+import { subscribeToCityChange } from '@/session/preferences';
 
 /** The filters that the sheet edits. */
 export interface SheetFilters {
@@ -27,9 +27,7 @@ export interface ClassifiedFilters extends SheetFilters {
 
 export const useClassifiedFilters = create<ClassifiedFilters>(() => ({}));
 
-usePreferences.subscribe(({ city }, previous) => {
-  if (city !== previous.city) updateFilters({ isCountryWide: false });
-});
+subscribeToCityChange(() => updateFilters({ isCountryWide: false }));
 
 export function updateFilters(changes: ClassifiedFilters): void {
   useClassifiedFilters.setState(changes);

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { ListEventsData } from '@/api/generated';
 import { type OriginFallback, useOrigin } from '@/features/location/useOrigin';
-import { usePreferences } from '@/session/preferences';
+import { subscribeToCityChange } from '@/session/preferences';
 import { useCurrentUser } from '@/session/store';
 
 import { buildWeekendQuery } from './schedule';
@@ -35,9 +35,7 @@ export function clearEventFilters(): void {
 }
 
 // Both would override the city that the user has just chosen.
-usePreferences.subscribe(({ city }, previous) => {
-  if (city !== previous.city) setEventFilters({ isNearMe: false, bounds: undefined });
-});
+subscribeToCityChange(() => setEventFilters({ isNearMe: false, bounds: undefined }));
 
 export function useEventFilters(): EventFilters {
   const filters = useFilterStore();

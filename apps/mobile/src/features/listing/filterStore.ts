@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import type { City, ListingFilters, ListingSort } from '@/api/generated';
-import { usePreferences } from '@/session/preferences';
+import { subscribeToCityChange } from '@/session/preferences';
 
 /** The city is the header's, unless `isCountryWide` is set. */
 export type FilterValues = Omit<ListingFilters, 'city'> & { isCountryWide?: true };
@@ -45,11 +45,9 @@ export function setSort(sort: ListingSort): void {
   }));
 }
 
-usePreferences.subscribe((preferences, previous) => {
-  if (preferences.city !== previous.city) {
-    updateFilters({ isCountryWide: undefined, neighborhood: undefined, bounds: undefined });
-  }
-});
+subscribeToCityChange(() =>
+  updateFilters({ isCountryWide: undefined, neighborhood: undefined, bounds: undefined }),
+);
 
 /** A price range counts as one filter, through its currency. */
 export function countActiveFilters(filters: FilterValues): number {

@@ -29,13 +29,13 @@ export function ProviderList({ onShowMap }: { onShowMap(): void }): ReactNode {
   const { t } = useTranslation('provider');
   const selectedCity = usePreferences((state) => state.city);
   const filters = useProviderFilters();
-  const { isAllCities, bounds, sort } = filters;
+  const { isCountryWide, bounds, sort } = filters;
   const { origin, isLoading, fallback } = useOrigin({
     enabled: sort === 'distance',
     mayPrompt: true,
   });
   const filterParams = { ...buildFilterParams(filters), bounds };
-  const city = isAllCities || bounds ? undefined : selectedCity;
+  const city = isCountryWide || bounds ? undefined : selectedCity;
   const params = {
     ...filterParams,
     ...origin,

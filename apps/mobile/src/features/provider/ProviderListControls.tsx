@@ -45,7 +45,7 @@ function InlineSelect<Value>({ icon, ...request }: InlineSelectProps<Value>): Re
 
 function selectCity(city: City | undefined): void {
   if (city) usePreferences.setState({ city });
-  setProviderFilters({ isAllCities: !city });
+  setProviderFilters({ isCountryWide: !city });
 }
 
 /** The city and the order of the list. */
@@ -53,7 +53,7 @@ export function ProviderListControls(): ReactNode {
   const { t } = useTranslation('provider');
   const cityOptions = useCityOptions();
   const city = usePreferences((state) => state.city);
-  const { isAllCities, bounds, sort, searchText } = useProviderFilters();
+  const { isCountryWide, bounds, sort, searchText } = useProviderFilters();
   const isSearching = searchText.trim() !== '';
   const orders = [...(isSearching ? (['relevance'] as const) : []), ...vProviderSort.options];
   return (
@@ -63,7 +63,7 @@ export function ProviderListControls(): ReactNode {
           title={t('filters.city')}
           icon="map-marker-outline"
           options={[{ value: undefined, label: t('filters.allCities') }, ...cityOptions]}
-          value={isAllCities ? undefined : city}
+          value={isCountryWide ? undefined : city}
           onChange={selectCity}
         />
       )}

@@ -41,7 +41,7 @@ export function ProviderMap({ onShowList }: { onShowList(): void }): ReactNode {
         </>
       }
       area={filters.bounds}
-      onSearchArea={(bounds) => setProviderFilters({ bounds, isAllCities: false })}
+      onSearchArea={(bounds) => setProviderFilters({ bounds, isCountryWide: false })}
       onShowList={onShowList}
       queryKey={getProviderMapQueryKey({ query: params })}
       fetchMarkers={(bounds, signal) => getProviderMap({ query: { ...params, bounds }, signal })}

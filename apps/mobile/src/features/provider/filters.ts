@@ -6,7 +6,7 @@ import type {
   ProviderSort,
   SpokenLanguage,
 } from '@/api/generated';
-import { usePreferences } from '@/session/preferences';
+import { subscribeToCityChange } from '@/session/preferences';
 
 interface ProviderFilters {
   searchText: string;
@@ -14,13 +14,13 @@ interface ProviderFilters {
   category?: ProviderCategory;
   language?: SpokenLanguage;
   /** Ignores the city selected in the header. */
-  isAllCities: boolean;
+  isCountryWide: boolean;
   bounds?: string;
   /** Absent for the server's default: by rating, or by relevance during a search. */
   sort?: ProviderSort;
 }
 
-const noFilters: ProviderFilters = { searchText: '', isTrustedOnly: false, isAllCities: false };
+const noFilters: ProviderFilters = { searchText: '', isTrustedOnly: false, isCountryWide: false };
 
 export const useProviderFilters = create(() => noFilters);
 
@@ -30,15 +30,13 @@ export function setProviderFilters(changes: Partial<ProviderFilters>): void {
 
 export function clearProviderFilters(): void {
   useProviderFilters.setState(
-    ({ sort, isAllCities }) => ({ ...noFilters, sort, isAllCities }),
+    ({ sort, isCountryWide }) => ({ ...noFilters, sort, isCountryWide }),
     true,
   );
 }
 
 // Both would override the city that the user has just chosen.
-usePreferences.subscribe(({ city }, previous) => {
-  if (city !== previous.city) setProviderFilters({ isAllCities: false, bounds: undefined });
-});
+subscribeToCityChange(() => setProviderFilters({ isCountryWide: false, bounds: undefined }));
 
 /** The parameters that the list and the map share. An inactive filter is undefined. */
 export function buildFilterParams(

@@ -22,10 +22,10 @@ export function QuestionListHeader(): ReactNode {
       <PageTitle title={t('list.title')}>
         <Chip
           role="checkbox"
-          icon={filters.includesAllCities ? 'check' : 'map-marker-multiple-outline'}
+          icon={filters.isCountryWide ? 'check' : 'map-marker-multiple-outline'}
           label={t('list.allCities')}
-          isSelected={filters.includesAllCities}
-          onPress={() => setFilters({ includesAllCities: !filters.includesAllCities })}
+          isSelected={filters.isCountryWide}
+          onPress={() => setFilters({ isCountryWide: !filters.isCountryWide })}
         />
       </PageTitle>
       <SearchField

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { City, ListQuestionsData, PublicQuestionStatus, Topic } from '@/api/generated';
+import { subscribeToCityChange } from '@/session/preferences';
 
 export type StatusFilter = PublicQuestionStatus | 'unanswered';
 
@@ -9,28 +10,30 @@ interface QuestionFilters {
   topic: Topic | undefined;
   status: StatusFilter | undefined;
   /** Overrides the city selected in the header. */
-  includesAllCities: boolean;
+  isCountryWide: boolean;
 }
 
 const clearedFilters = { searchText: '', topic: undefined, status: undefined };
 
 export const useQuestionFilters = create<QuestionFilters>(() => ({
   ...clearedFilters,
-  includesAllCities: false,
+  isCountryWide: false,
 }));
 
 export function clearQuestionFilters(): void {
   useQuestionFilters.setState(clearedFilters);
 }
 
+subscribeToCityChange(() => useQuestionFilters.setState({ isCountryWide: false }));
+
 export function buildListQuery(
-  { searchText, topic, status, includesAllCities }: QuestionFilters,
+  { searchText, topic, status, isCountryWide }: QuestionFilters,
   city: City,
 ): NonNullable<ListQuestionsData['query']> {
   return {
     q: searchText.trim() || undefined,
     topic,
-    city: includesAllCities ? undefined : city,
+    city: isCountryWide ? undefined : city,
     ...(status === 'unanswered' ? { unanswered: true } : { status }),
   };
 }
