@@ -1,52 +1,11 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { getErrorStatus } from '@/api/errors';
-
-import { ErrorState, NotFoundState, RefreshErrorBanner } from './ErrorState';
+import { RefreshErrorBanner } from './ErrorState';
 import { Footer } from './Footer';
 import { OfflineBar } from './OfflineBar';
-import { type PageShape, PageSkeleton } from './PageSkeleton';
+import { RecordLoader, type RecordLoaderProps } from './RecordLoader';
 import { Screen } from './Screen';
 import { ScrollPage } from './ScrollPage';
-
-interface RecordLoaderProps<Data> {
-  title: string;
-  query: UseQueryResult<Data>;
-  skeletonShape?: PageShape;
-  children(data: Data): ReactNode;
-}
-
-/** Shows a loading, error or not-found screen until `query` has data; `children` then draws the screen. */
-export function RecordLoader<Data>({
-  title,
-  query,
-  skeletonShape,
-  children,
-}: RecordLoaderProps<Data>): ReactNode {
-  const status = getErrorStatus(query.error);
-  // A link with a malformed ID gets a 400.
-  const isNotFound = status === 404 || status === 400;
-  // A query drops its placeholder when the request fails. Keeping it lets a listed record open offline.
-  const [placeholder] = useState(query.isPlaceholderData ? query.data : undefined);
-  const data = query.data ?? (query.error ? placeholder : undefined);
-  if (data !== undefined && !isNotFound) {
-    return children(data);
-  }
-
-  function renderPlaceholder(): ReactNode {
-    if (isNotFound) return <NotFoundState />;
-    if (query.error) return <ErrorState query={query} />;
-    return <PageSkeleton shape={skeletonShape} />;
-  }
-
-  return (
-    <Screen title={title}>
-      <OfflineBar />
-      <ScrollPage>{renderPlaceholder()}</ScrollPage>
-    </Screen>
-  );
-}
 
 interface DetailLayoutProps<Data> extends RecordLoaderProps<Data> {
   renderActions?(data: Data): ReactNode;

@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes } from '@/theme/tokens';
 
-import { RecordLoader } from './DetailLayout';
 import { RefreshErrorBanner } from './ErrorState';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { OfflineBar } from './OfflineBar';
+import { RecordLoader } from './RecordLoader';
 import { FocusedStatusBar, navigateBack } from './Screen';
 import { ScrollPage } from './ScrollPage';
 import { Column, Row } from './Stack';

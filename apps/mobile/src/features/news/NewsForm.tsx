@@ -7,7 +7,7 @@ import { createNewsItem, type NewsItem, updateNewsItem } from '@/api/generated';
 import { vNewsBody, vNewsHeadline, vNewsInput } from '@/api/generated/valibot.gen';
 import { closeSheet, showSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
-import { RecordLoader } from '@/components/DetailLayout';
+import { RecordLoader } from '@/components/RecordLoader';
 import { navigateBack } from '@/components/Screen';
 import { ImageField } from '@/features/photo/PhotoField';
 import { useSendWithPhotos } from '@/features/photo/useSendWithPhotos';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Author } from '@/api/generated';
-import { RecordLoader } from '@/components/DetailLayout';
+import { RecordLoader } from '@/components/RecordLoader';
 import { Screen } from '@/components/Screen';
 import { StateMessage } from '@/components/StateMessage';
 import { useCurrentUser } from '@/session/store';

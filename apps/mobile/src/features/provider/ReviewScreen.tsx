@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createReview, type Provider, updateReview } from '@/api/generated';
 import { vReviewInput } from '@/api/generated/valibot.gen';
-import { RecordLoader } from '@/components/DetailLayout';
+import { RecordLoader } from '@/components/RecordLoader';
 import { navigateBack } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { FormLayout } from '@/forms/FormLayout';

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordLoader } from '@/components/DetailLayout';
+import { RecordLoader } from '@/components/RecordLoader';
 import { Screen } from '@/components/Screen';
 
 import { AnswerList } from './AnswerList';

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordLoader } from '@/components/DetailLayout';
+import { RecordLoader } from '@/components/RecordLoader';
 
 import { useGuide } from '../queries';
 import { GuideForm } from './GuideForm';
