@@ -8,7 +8,7 @@ import { useIsFocused } from 'expo-router';
 
 import { queryClient } from './queryClient';
 
-export interface Page<Item> {
+interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }

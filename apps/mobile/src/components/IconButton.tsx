@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export type IconButtonProps = TouchableProps & {
+type IconButtonProps = TouchableProps & {
   icon: IconName;
   color?: ColorName;
   /** Draws a disc behind the icon, for use over a photo or a map. */

@@ -25,7 +25,7 @@ export function FocusedStatusBar({ isOverDark }: { isOverDark?: boolean }): Reac
   return useIsFocused() ? <StatusBar style={isOverDark || isDarkTheme ? 'light' : 'dark'} /> : null;
 }
 
-export interface ScreenProps {
+interface ScreenProps {
   title: string;
   /** Shown in place of the title, such as a search field. */
   titleControl?: ReactNode;

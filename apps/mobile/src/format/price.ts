@@ -15,7 +15,7 @@ const PLAIN_NUMBER_PATTERN = /^(\d*)(?:[.,](\d{1,2}))?$/;
 /** Groups of three digits under one separator, then optional cents under another. */
 const GROUPED_NUMBER_PATTERN = /^([1-9]\d{0,2}([.,'’ ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d{1,2}))?$/;
 
-export type ParsedPrice =
+type ParsedPrice =
   | { amount: number; currency?: Currency; error?: undefined }
   | {
       amount?: undefined;

@@ -7,7 +7,7 @@ const UTC_OFFSET_MINUTES = -180;
 type Instant = string | number | Date;
 
 /** What a calendar and a clock in Uruguay show. */
-export interface UruguayTime {
+interface UruguayTime {
   /** `YYYY-MM-DD` */
   date: string;
   /** `HH:mm` */

@@ -1,5 +1,5 @@
 /** Must give the same result as normalizeText on the server, so that both count the same length. */
-export function normalizeText(text: string): string {
+function normalizeText(text: string): string {
   return text
     .replace(/^[\s\u0085]+|[\s\u0085]+$/g, '')
     .replace(/\r\n?/g, '\n')

@@ -19,7 +19,7 @@ export const tailoringQuestions = [
   'willWork',
 ] as const;
 
-export type TailoringQuestion = (typeof tailoringQuestions)[number];
+type TailoringQuestion = (typeof tailoringQuestions)[number];
 
 export interface ChecklistAnswers extends Partial<Record<TailoringQuestion, boolean>> {
   /** As YYYY-MM. It is asked only of someone whose profile has none. */

@@ -15,8 +15,8 @@ function getDayGroup(createdAt: string, now: number): DayGroup {
 export function findDayHeading(
   items: { createdAt: string }[],
   index: number,
-  now = Date.now(),
 ): DayGroup | undefined {
+  const now = Date.now();
   const [previousGroup, group] = [items[index - 1], items[index]].map(
     (item) => item && getDayGroup(item.createdAt, now),
   );

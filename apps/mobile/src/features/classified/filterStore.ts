@@ -10,7 +10,7 @@ import type { PriceRange } from '@/format/price';
 import { subscribeToCityChange } from '@/session/preferences';
 
 /** The filters that the sheet edits. */
-export interface SheetFilters {
+interface SheetFilters {
   condition?: ClassifiedCondition;
   /** Has at least one bound. */
   priceRange?: PriceRange;
@@ -19,7 +19,7 @@ export interface SheetFilters {
 }
 
 /** `isFree` and `priceRange` are never both set. */
-export interface ClassifiedFilters extends SheetFilters {
+interface ClassifiedFilters extends SheetFilters {
   searchText?: string;
   category?: ClassifiedCategory;
   isFree?: boolean;

@@ -24,7 +24,7 @@ export interface GeocodeState {
 /** Geocodes `text` when typing pauses. */
 export function useGeocodeResults(
   text: string,
-  { enabled = true, ...filters }: GeocodeOptions = {},
+  { enabled = true, ...filters }: GeocodeOptions,
 ): GeocodeState {
   const currentText = Array.from(text.trim()).slice(0, MAX_QUERY_LENGTH).join('');
   const [q] = useDebounce(currentText, DEBOUNCE_MS);

@@ -1,6 +1,6 @@
 import { type GlossaryTerm, glossaryTerms } from './terms';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   term?: GlossaryTerm;
 }

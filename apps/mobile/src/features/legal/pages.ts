@@ -7,7 +7,7 @@ import es from '../../../../server/internal/legal/es.json';
 
 type LegalPageName = keyof typeof en;
 
-export type LegalPage = (typeof en)[LegalPageName] & { name: LegalPageName; icon: IconName };
+type LegalPage = (typeof en)[LegalPageName] & { name: LegalPageName; icon: IconName };
 
 const pageIcons: [LegalPageName, IconName][] = [
   ['rules', 'account-heart-outline'],

@@ -16,6 +16,7 @@ const DEFAULT_ASPECT_RATIO = 4 / 3;
 const MAX_HEIGHT_FRACTION = 0.35;
 
 interface PhotoCarouselProps {
+  /** At least one. */
   photoKeys: string[];
   aspectRatio?: number;
 }
@@ -63,10 +64,7 @@ function CarouselContent({
 
 /** A post's photos, edge to edge. It returns to the cover when an edit changes them. */
 export function PhotoCarousel(props: PhotoCarouselProps): ReactNode {
-  const { photoKeys } = props;
   // The pager measures its pages once, so it remounts when a phone folds or splits its screen.
   const { width } = useWindowDimensions();
-  return photoKeys.length > 0 ? (
-    <CarouselContent key={[width, ...photoKeys].join()} {...props} />
-  ) : null;
+  return <CarouselContent key={[width, ...props.photoKeys].join()} {...props} />;
 }

@@ -16,25 +16,16 @@ import { useSummaryDetails, useSummaryPrice, useSummaryTitle } from './summaryTe
 
 interface PostSummaryCardProps {
   summary: PostSummary;
-  /** Replaces opening the post. */
-  onPress?(): void;
-  /** Draws the title and the excerpt, for example with highlighted matches. */
-  renderText?(text: string): ReactNode;
   showsExcerpt?: boolean;
   /** A control at the end of the row. */
   trailing?: ReactNode;
-  /** Shown under the row, outside its touch target. */
-  children?: ReactNode;
 }
 
 /** A post of any type in a mixed list. */
 export const PostSummaryCard = memo(function PostSummaryCard({
   summary,
-  onPress,
-  renderText,
   showsExcerpt,
   trailing,
-  children,
 }: PostSummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const { icon, tone } = postTypes[summary.type];
@@ -52,7 +43,7 @@ export const PostSummaryCard = memo(function PostSummaryCard({
           label={[title, typeLabel, statusBadge?.label, price, excerpt, details]
             .filter(Boolean)
             .join(', ')}
-          onPress={onPress ?? (() => router.push(buildPostPath(summary)))}
+          onPress={() => router.push(buildPostPath(summary))}
           flex={1}
           flexDirection="row"
         >
@@ -71,11 +62,11 @@ export const PostSummaryCard = memo(function PostSummaryCard({
               {statusBadge && <Badge {...statusBadge} />}
             </Row>
             <Text variant="cardTitle" numberOfLines={2}>
-              {renderText?.(title) ?? title}
+              {title}
             </Text>
             {excerpt ? (
               <Text color="textMuted" numberOfLines={2}>
-                {renderText?.(excerpt) ?? excerpt}
+                {excerpt}
               </Text>
             ) : null}
             {price ? <Text weight="bold">{price}</Text> : null}
@@ -88,11 +79,6 @@ export const PostSummaryCard = memo(function PostSummaryCard({
         </Touchable>
         {trailing}
       </Row>
-      {children ? (
-        <Column gap={10} padding={12} borderTopWidth={1} borderColor="border">
-          {children}
-        </Column>
-      ) : null}
     </Card>
   );
 });

@@ -10,7 +10,7 @@ import type {
   Topic,
 } from '@/api/generated';
 
-export interface StepValues {
+interface StepValues {
   /** The server's ID, which keeps readers' progress, or a temporary one for a new step. */
   id: string;
   title: string;
