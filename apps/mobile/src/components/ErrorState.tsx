@@ -48,12 +48,8 @@ export function ErrorState({ query }: { query: RetryableQuery }): ReactNode {
   );
 }
 
-/** A failed refresh, above the cached content. `OfflineBar` covers an unreachable server. */
-export function RefreshErrorBanner({ query }: { query: RetryableQuery }): ReactNode {
+export function ErrorBanner({ query }: { query: RetryableQuery }): ReactNode {
   const { t } = useTranslation();
-  if (!query.error || isUnreachableError(query.error)) {
-    return null;
-  }
   return (
     <Banner
       tone="danger"
@@ -62,4 +58,9 @@ export function RefreshErrorBanner({ query }: { query: RetryableQuery }): ReactN
       action={{ label: t('actions.retry'), onPress: () => void query.refetch() }}
     />
   );
+}
+
+/** A failed refresh, above the cached content. `OfflineBar` covers an unreachable server. */
+export function RefreshErrorBanner({ query }: { query: RetryableQuery }): ReactNode {
+  return query.error && !isUnreachableError(query.error) ? <ErrorBanner query={query} /> : null;
 }

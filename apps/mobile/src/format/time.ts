@@ -17,6 +17,11 @@ export function formatDate(date: string | number | Date, language: Language): st
   return format(date, 'd MMM yyyy', { locale: dateLocales[language] });
 }
 
+/** Formats as "Jan 2027". */
+export function formatMonth(date: Date, language: Language): string {
+  return format(date, 'MMM yyyy', { locale: dateLocales[language] });
+}
+
 /** Formats as "2 h ago", or as a date after a week. */
 export function formatAge(date: string | number | Date, language: Language): string {
   const t = i18n.getFixedT(language);

@@ -13,6 +13,10 @@ export function useCurrentUser(): User | null {
   return useSessionStore((state) => state.session?.user ?? null);
 }
 
+export function useIsSignedIn(): boolean {
+  return useSessionStore((state) => state.session !== null);
+}
+
 export function useIsModerator(): boolean {
   return useSessionStore((state) => state.session?.user.role === 'moderator');
 }

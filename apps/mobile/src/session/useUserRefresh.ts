@@ -4,11 +4,11 @@ import { useEffect } from 'react';
 import { getMeOptions } from '@/api/generated/@tanstack/react-query.gen';
 
 import { updateSessionUser } from './lifecycle';
-import { useSessionStore } from './store';
+import { useIsSignedIn } from './store';
 
 /** Picks up a new role, a ban or a lifted ban at launch and when the app returns to the foreground. */
 export function useUserRefresh(): void {
-  const isSignedIn = useSessionStore((state) => state.session !== null);
+  const isSignedIn = useIsSignedIn();
   const { data: user, dataUpdatedAt } = useQuery({
     ...getMeOptions(),
     enabled: isSignedIn,

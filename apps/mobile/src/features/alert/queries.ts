@@ -5,13 +5,13 @@ import { type ApiMutation, useApiMutation } from '@/api/useApiMutation';
 import { type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
 import { showToast } from '@/components/Toast';
 import { i18n } from '@/i18n';
-import { useCurrentUser } from '@/session/store';
+import { useIsSignedIn } from '@/session/store';
 
 export function useAlerts(): PagedQuery<Alert> {
   return usePagedQuery({
     queryKey: listAlertsQueryKey(),
     fetchPage: (_, signal) => listAlerts({ signal }),
-    enabled: useCurrentUser() !== null,
+    enabled: useIsSignedIn(),
   });
 }
 

@@ -1,5 +1,4 @@
 import { addMonths } from 'date-fns/addMonths';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -15,10 +14,10 @@ import { Column, Divider, Row } from '@/components/Stack';
 import { StateMessage } from '@/components/StateMessage';
 import { SectionHeading, Text } from '@/components/Text';
 import { useGuides } from '@/features/guide/queries';
-import { dateLocales } from '@/format/time';
+import { formatMonth } from '@/format/time';
 import { useLanguage } from '@/i18n/useLanguage';
 import { openSignIn } from '@/session/requireAccount';
-import { useCurrentUser } from '@/session/store';
+import { useIsSignedIn } from '@/session/store';
 
 import { ChecklistGuide } from './ChecklistGuide';
 import { ProgressBar } from './progressIndicators';
@@ -36,7 +35,7 @@ const phaseEndOffsets: Record<ChecklistPhase, number> = {
 
 function PhaseTiming({ phase, arrival }: { phase: ChecklistPhase; arrival: Arrival }): ReactNode {
   const { t } = useTranslation('guide', { keyPrefix: 'checklist' });
-  const locale = dateLocales[useLanguage()];
+  const language = useLanguage();
   const endMonth = addMonths(parseISO(arrival.month), phaseEndOffsets[phase]);
   return (
     <>
@@ -44,7 +43,7 @@ function PhaseTiming({ phase, arrival }: { phase: ChecklistPhase; arrival: Arriv
         <Badge tone="guide" label={t('now')} />
       )}
       <Text variant="caption" color="textMuted" marginLeft="auto">
-        {t(`timing.${phase}`, { month: format(endMonth, 'MMM yyyy', { locale }) })}
+        {t(`timing.${phase}`, { month: formatMonth(endMonth, language) })}
       </Text>
     </>
   );
@@ -52,7 +51,7 @@ function PhaseTiming({ phase, arrival }: { phase: ChecklistPhase; arrival: Arriv
 
 function Checklist({ guides }: { guides: Guide[] }): ReactNode {
   const { t } = useTranslation(['guide', 'common']);
-  const isSignedIn = useCurrentUser() !== null;
+  const isSignedIn = useIsSignedIn();
   const arrival = useArrival();
   const checklist = useChecklist(guides);
   const { next, ...counts } = useChecklistSummary(checklist);

@@ -10,7 +10,7 @@ import { IconLabel } from '@/components/IconLabel';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useCurrentMinute } from '@/features/event/useCurrentMinute';
-import { dateLocales } from '@/format/time';
+import { formatMonth } from '@/format/time';
 import { i18n } from '@/i18n';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useCurrentUser } from '@/session/store';
@@ -71,7 +71,7 @@ function TailoringQuestions(): ReactNode {
   const monthOptions = ARRIVAL_MONTH_OFFSETS.map((offset) => addMonths(now, offset)).map(
     (month) => ({
       value: format(month, 'yyyy-MM'),
-      label: format(month, 'MMM yyyy', { locale: dateLocales[language] }),
+      label: formatMonth(month, language),
     }),
   );
   const booleanOptions = [

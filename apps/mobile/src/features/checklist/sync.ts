@@ -3,7 +3,7 @@ import { selectionAsync } from 'expo-haptics';
 
 import { getChecklistProgress, updateChecklistProgress } from '@/api/generated';
 import { queryClient } from '@/api/queryClient';
-import { getSession, useSessionStore } from '@/session/store';
+import { getSession, useIsSignedIn } from '@/session/store';
 
 import { buildChecklistKey, updateChecklist, useChecklistStore } from './store';
 
@@ -45,7 +45,7 @@ const syncOptions = queryOptions({
 });
 
 export function useChecklistSync(): void {
-  const isSignedIn = useSessionStore((state) => state.session !== null);
+  const isSignedIn = useIsSignedIn();
   useQuery({ ...syncOptions, enabled: isSignedIn, notifyOnChangeProps: [] });
 }
 

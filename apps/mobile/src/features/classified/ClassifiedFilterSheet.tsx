@@ -8,6 +8,7 @@ import { Row } from '@/components/Stack';
 import { useCityOptions } from '@/features/post/options';
 import type { PriceRange } from '@/format/price';
 import { ChoiceField } from '@/forms/ChoiceField';
+import { buildControlledField } from '@/forms/controlledField';
 import type { FormField } from '@/forms/FieldFrame';
 import { PriceRangeField } from '@/forms/PriceRangeField';
 import { usePreferences } from '@/session/preferences';
@@ -16,8 +17,8 @@ import { applySheetFilters, useClassifiedFilters } from './filterStore';
 import { useConditionOptions } from './options';
 
 function useLocalField<Value>(initialValue: Value): FormField<Value> {
-  const [value, handleChange] = useState(initialValue);
-  return { state: { value, meta: { errors: [] } }, handleChange };
+  const [value, setValue] = useState(initialValue);
+  return buildControlledField(value, setValue);
 }
 
 /** The list changes only when the choices are applied. */

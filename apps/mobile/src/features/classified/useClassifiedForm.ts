@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -10,8 +9,8 @@ import {
   type FieldError,
   updateClassified,
 } from '@/api/generated';
+import { getClassifiedQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { vClassifiedInput } from '@/api/generated/valibot.gen';
-import { navigateBack } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import {
   buildContactInput,
@@ -20,6 +19,7 @@ import {
   findContactErrors,
 } from '@/features/contact/contactValues';
 import { useSendWithPhotos } from '@/features/photo/useSendWithPhotos';
+import { showSubmittedPost } from '@/features/post/showSubmittedPost';
 import {
   createPriceValue,
   findPriceErrors,
@@ -28,8 +28,6 @@ import {
 } from '@/forms/priceValue';
 import { type ApiForm, useApiForm } from '@/forms/useApiForm';
 import { usePreferences } from '@/session/preferences';
-
-import { cacheClassified } from './queries';
 
 interface ClassifiedValues extends ContactValues {
   photoKeys: string[];
@@ -92,14 +90,10 @@ export function useClassifiedForm(ad: Classified | undefined): ApiForm<Classifie
           : createClassified({ body, headers }));
         return response.data;
       }),
-    onSuccess(savedAd) {
-      cacheClassified(savedAd);
-      if (ad) {
-        navigateBack();
-      } else {
-        showToast(t('form.published'));
-        router.replace(`/classifieds/${savedAd.id}`);
-      }
+    onSuccess(record) {
+      const queryKey = getClassifiedQueryKey({ path: { id: record.id } });
+      showSubmittedPost({ type: 'classified', record, queryKey, isNew: !ad });
+      if (!ad) showToast(t('form.published'));
     },
   });
 }

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DividedRows } from '@/components/Card';
+import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ScrollPage } from '@/components/ScrollPage';
 import { SearchField } from '@/components/SearchField';
 import { Column } from '@/components/Stack';
 import { StateMessage } from '@/components/StateMessage';
-import { SectionHeading, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { openAskForm } from '@/features/question/navigation';
 import { sizes } from '@/theme/tokens';
 
@@ -34,19 +34,14 @@ function useMatchingEntries(searchText: string): Entry[] {
 
 function LetterSection({ letter, entries }: { letter: string; entries: Entry[] }): ReactNode {
   return (
-    <Column gap={8}>
-      <SectionHeading>{letter}</SectionHeading>
-      <Card>
-        <DividedRows>
-          {entries.map(({ name, definition }) => (
-            <Column key={name} accessible gap={2} paddingHorizontal={14} paddingVertical={12}>
-              <Text variant="cardTitle">{name}</Text>
-              <Text color="textMuted">{definition}</Text>
-            </Column>
-          ))}
-        </DividedRows>
-      </Card>
-    </Column>
+    <RowGroup title={letter} marginTop={0}>
+      {entries.map(({ name, definition }) => (
+        <Column key={name} accessible gap={2} paddingHorizontal={14} paddingVertical={12}>
+          <Text variant="cardTitle">{name}</Text>
+          <Text color="textMuted">{definition}</Text>
+        </Column>
+      ))}
+    </RowGroup>
   );
 }
 

@@ -7,10 +7,10 @@ import { Card, DividedRows } from '@/components/Card';
 import { CreateButton } from '@/components/CreateButton';
 import { DetailLayout } from '@/components/DetailLayout';
 import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
 import { SearchField } from '@/components/SearchField';
 import { Column } from '@/components/Stack';
 import { StateMessage } from '@/components/StateMessage';
-import { SectionHeading } from '@/components/Text';
 import { containsEveryWord } from '@/features/glossary/matching';
 import { postTypes } from '@/features/post/postTypes';
 import { openAskForm } from '@/features/question/navigation';
@@ -34,16 +34,11 @@ function filterGuides(guides: Guide[], searchText: string): Guide[] {
 
 function GuideGroup({ title, guides }: { title: string; guides: Guide[] }): ReactNode {
   return (
-    <Column gap={8} marginTop={4}>
-      <SectionHeading>{title}</SectionHeading>
-      <Card>
-        <DividedRows>
-          {guides.map((guide) => (
-            <GuideRow key={guide.id} guide={guide} onPress={() => openGuide(guide.id)} />
-          ))}
-        </DividedRows>
-      </Card>
-    </Column>
+    <RowGroup title={title} marginTop={4}>
+      {guides.map((guide) => (
+        <GuideRow key={guide.id} guide={guide} onPress={() => openGuide(guide.id)} />
+      ))}
+    </RowGroup>
   );
 }
 

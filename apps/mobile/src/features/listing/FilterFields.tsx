@@ -9,6 +9,7 @@ import { Row } from '@/components/Stack';
 import { MapAreaChip } from '@/features/map/chips';
 import { useCityOptions } from '@/features/post/options';
 import { ChoiceField } from '@/forms/ChoiceField';
+import { buildControlledField } from '@/forms/controlledField';
 import { PriceRangeField } from '@/forms/PriceRangeField';
 
 import { DEFAULT_CURRENCY, type FilterValues } from './filterStore';
@@ -40,7 +41,7 @@ function FilterChoice<Value>({
     <ChoiceField<Value | undefined>
       label={label}
       options={[{ value: undefined, label: t('filters.any') }, ...options]}
-      field={{ state: { value, meta: { errors: [] } }, handleChange: onChange }}
+      field={buildControlledField(value, onChange)}
     />
   );
 }

@@ -27,7 +27,7 @@ import {
 import { LocationFields } from './LocationFields';
 import { ConditionFields, OfferFields } from './OfferFields';
 
-const MAX_PHOTO_COUNT = 12;
+const MAX_PHOTO_COUNT = vListingInput.entries.photoKeys.wrapped.pipe[1].requirement;
 
 /** Creates a listing, or edits `listing`. */
 export function ListingForm({ listing }: { listing?: Listing }): ReactNode {

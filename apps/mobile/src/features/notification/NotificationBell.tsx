@@ -14,7 +14,7 @@ import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { requireAccount } from '@/session/requireAccount';
-import { useCurrentUser } from '@/session/store';
+import { useIsSignedIn } from '@/session/store';
 
 import { applyUnreadCount } from './queries';
 
@@ -22,7 +22,7 @@ const MAX_DISPLAYED_COUNT = 99;
 
 export function NotificationBell(): ReactNode {
   const { t } = useTranslation('notification');
-  const isSignedIn = useCurrentUser() !== null;
+  const isSignedIn = useIsSignedIn();
   const unreadCount =
     useQuery({ ...countNotificationsOptions(), enabled: isSignedIn }).data?.unreadCount ?? 0;
   useSocketSubscription({

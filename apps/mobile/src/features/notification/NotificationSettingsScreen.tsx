@@ -21,7 +21,7 @@ import { Column } from '@/components/Stack';
 import { SectionHeading, Text } from '@/components/Text';
 import { useCityOptions, useTopicOptions } from '@/features/post/options';
 import { MultipleChoiceField } from '@/forms/ChoiceField';
-import type { FormField } from '@/forms/FieldFrame';
+import { buildControlledField } from '@/forms/controlledField';
 import { useCurrentUser, useIsModerator } from '@/session/store';
 
 import { kindStyles } from './kinds';
@@ -29,10 +29,6 @@ import { kindStyles } from './kinds';
 interface SectionProps {
   settings: NotificationSettings;
   onChange(patch: NotificationSettingsPatch): void;
-}
-
-function buildField<Value>(value: Value, handleChange: (value: Value) => void): FormField<Value> {
-  return { state: { value, meta: { errors: [] } }, handleChange };
 }
 
 function KindSwitches({ settings: { disabledKinds }, onChange }: SectionProps): ReactNode {
@@ -103,13 +99,17 @@ function HelpTopics({ settings, onChange }: SectionProps): ReactNode {
           <MultipleChoiceField
             label={t('settings.topics')}
             options={topicOptions}
-            field={buildField(settings.helpTopics, (helpTopics) => onChange({ helpTopics }))}
+            field={buildControlledField(settings.helpTopics, (helpTopics) =>
+              onChange({ helpTopics }),
+            )}
           />
           <MultipleChoiceField
             label={t('settings.cities')}
             hint={t('settings.citiesHint')}
             options={cityOptions}
-            field={buildField(settings.helpCities, (helpCities) => onChange({ helpCities }))}
+            field={buildControlledField(settings.helpCities, (helpCities) =>
+              onChange({ helpCities }),
+            )}
           />
         </Column>
       ) : (

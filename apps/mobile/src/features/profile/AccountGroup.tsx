@@ -8,11 +8,10 @@ import { exportMyData, type User } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
 import { confirmAction } from '@/components/ActionSheet';
 import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
 import { useServices } from '@/services';
 import { revokeSession } from '@/session/lifecycle';
 import { useColors } from '@/theme/useColors';
-
-import { RowGroup } from './RowGroup';
 
 function ExportRow(): ReactNode {
   const { t } = useTranslation('profile');

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { showOptionSheet } from '@/components/ActionSheet';
 import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
 import { type Preferences, usePreferences } from '@/session/preferences';
-
-import { RowGroup } from './RowGroup';
 
 const languages: Preferences['language'][] = ['system', 'es', 'en'];
 const themes: Preferences['theme'][] = ['system', 'light', 'dark'];

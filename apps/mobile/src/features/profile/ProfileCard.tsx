@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { isFuture } from 'date-fns/isFuture';
 import { parseISO } from 'date-fns/parseISO';
 import { Image } from 'expo-image';
@@ -14,7 +13,7 @@ import { Card } from '@/components/Card';
 import { IconLabel } from '@/components/IconLabel';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { dateLocales } from '@/format/time';
+import { formatMonth } from '@/format/time';
 import { useLanguage } from '@/i18n/useLanguage';
 import { openSignIn } from '@/session/requireAccount';
 
@@ -22,7 +21,7 @@ function ArrivalLabel({ arrivalMonth }: { arrivalMonth: string }): ReactNode {
   const { t } = useTranslation('profile');
   const language = useLanguage();
   const date = parseISO(arrivalMonth);
-  const month = format(date, 'MMM yyyy', { locale: dateLocales[language] });
+  const month = formatMonth(date, language);
   return (
     <IconLabel
       icon="airplane-landing"

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { ListRow } from '@/components/ListRow';
 import { OfflineBar } from '@/components/OfflineBar';
+import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ScrollPage } from '@/components/ScrollPage';
 import { Text } from '@/components/Text';
@@ -17,7 +18,6 @@ import { useCurrentUser, useIsModerator } from '@/session/store';
 import { AccountGroup } from './AccountGroup';
 import { PreferencesGroup } from './PreferencesGroup';
 import { MemberCard, VisitorCard } from './ProfileCard';
-import { RowGroup } from './RowGroup';
 
 const activityRows = [
   { name: 'moderation', href: '/moderation', icon: 'shield-check-outline', tone: 'event' },

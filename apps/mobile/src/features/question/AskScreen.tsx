@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { is } from 'valibot';
@@ -6,7 +6,7 @@ import { is } from 'valibot';
 import { createQuestion } from '@/api/generated';
 import { getQuestionQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { vQuestionInput, vTopic } from '@/api/generated/valibot.gen';
-import { queryClient } from '@/api/queryClient';
+import { showSubmittedPost } from '@/features/post/showSubmittedPost';
 import { SimilarPosts } from '@/features/search/SimilarPosts';
 import { FormLayout } from '@/forms/FormLayout';
 import { useApiForm } from '@/forms/useApiForm';
@@ -30,9 +30,9 @@ export function AskScreen(): ReactNode {
     volatileDefaults: ['title', 'topic', 'city'],
     schema: vQuestionInput,
     sendRequest: (body, headers) => createQuestion({ body, headers }),
-    onSuccess: ({ data: question }) => {
-      queryClient.setQueryData(getQuestionQueryKey({ path: { id: question.id } }), question);
-      router.replace(`/questions/${question.id}`);
+    onSuccess: ({ data }) => {
+      const queryKey = getQuestionQueryKey({ path: { id: data.id } });
+      showSubmittedPost({ type: 'question', record: data, queryKey, isNew: true });
     },
   });
   return (

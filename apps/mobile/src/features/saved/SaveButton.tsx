@@ -13,7 +13,7 @@ import { queryClient } from '@/api/queryClient';
 import { useApiMutation } from '@/api/useApiMutation';
 import { IconButton } from '@/components/IconButton';
 import { requireAccount } from '@/session/requireAccount';
-import { useSessionStore } from '@/session/store';
+import { useIsSignedIn } from '@/session/store';
 
 const MUTATION_NAME = 'setSaved';
 
@@ -46,7 +46,7 @@ function refetchAfterLastChange(): void {
 
 /** Every button reads one query, and renders again only when its own post's flag changes. */
 function useIsSaved(postId: string): boolean {
-  const isSignedIn = useSessionStore((state) => state.session !== null);
+  const isSignedIn = useIsSignedIn();
   const { data } = useQuery({
     ...listSavedIdsOptions(),
     enabled: isSignedIn,
