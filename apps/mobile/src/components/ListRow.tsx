@@ -5,6 +5,7 @@ import type { Tone } from '@/theme/colors';
 import { useColors } from '@/theme/useColors';
 
 import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,29 +18,6 @@ const rowStyle = {
   paddingHorizontal: 14,
   paddingVertical: 10,
 } as const;
-
-export function IconTile({
-  icon,
-  tone,
-  size = 36,
-}: {
-  icon: IconName;
-  tone: Tone;
-  size?: number;
-}): ReactNode {
-  return (
-    <Column
-      width={size}
-      height={size}
-      borderRadius={size * 0.3}
-      alignItems="center"
-      justifyContent="center"
-      backgroundColor={`${tone}Tint`}
-    >
-      <Icon name={icon} size={size * 0.55} color={`${tone}Text`} />
-    </Column>
-  );
-}
 
 interface RowContentProps {
   label: string;

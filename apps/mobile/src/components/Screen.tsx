@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,16 +8,9 @@ import { sizes } from '@/theme/tokens';
 import { useThemeName } from '@/theme/useColors';
 
 import { IconButton } from './IconButton';
+import { navigateBack } from './navigation';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-
-export function navigateBack(): void {
-  if (router.canGoBack()) {
-    router.back();
-  } else {
-    router.replace('/');
-  }
-}
 
 /** Screens lower in the stack stay mounted, so only the focused one may set the status bar. */
 export function FocusedStatusBar({ isOverDark }: { isOverDark?: boolean }): ReactNode {

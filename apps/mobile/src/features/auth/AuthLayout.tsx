@@ -7,11 +7,9 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
+import { navigateBack } from '@/components/navigation';
 import { OfflineBar } from '@/components/OfflineBar';
-import { PageTitle } from '@/components/PageTitle';
-import { navigateBack } from '@/components/Screen';
 import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import { FormScrollView } from '@/forms/FormScrollView';
 import type { FormStatus } from '@/forms/useApiForm';
 import { sizes } from '@/theme/tokens';
@@ -24,15 +22,6 @@ const MAX_HERO_HEIGHT = 220;
 const FORM_HEIGHT = 620;
 /** Room under the focused field for the submit button. */
 const KEYBOARD_CLEARANCE = 180;
-
-export function AuthHeading({ title, message }: { title: string; message: string }): ReactNode {
-  return (
-    <Column gap={4}>
-      <PageTitle title={title} />
-      <Text color="textMuted">{message}</Text>
-    </Column>
-  );
-}
 
 interface AuthLayoutProps {
   backIcon: 'close' | 'arrow-left';

@@ -5,7 +5,7 @@ import { ProfileFields } from '@/features/profile/ProfileFields';
 import { useProfileForm } from '@/features/profile/useProfileForm';
 import { FormLayout } from '@/forms/FormLayout';
 
-import { AuthHeading } from './AuthLayout';
+import { AuthHeading } from './AuthHeading';
 import { useAuthFlow } from './useAuthFlow';
 
 export function ProfileSetupScreen(): ReactNode {

@@ -8,7 +8,8 @@ import { showToast } from '@/components/Toast';
 import { SubmitButton } from '@/forms/SubmitButton';
 import { useApiForm } from '@/forms/useApiForm';
 
-import { AuthHeading, AuthLayout } from './AuthLayout';
+import { AuthHeading } from './AuthHeading';
+import { AuthLayout } from './AuthLayout';
 import { CodeField } from './CodeField';
 import { NewPasswordField } from './credentialFields';
 import { useAuthFlow } from './useAuthFlow';

@@ -12,7 +12,8 @@ import { useApiForm } from '@/forms/useApiForm';
 import { useServices } from '@/services';
 import type { SignInReason } from '@/session/requireAccount';
 
-import { AuthHeading, AuthLayout } from './AuthLayout';
+import { AuthHeading } from './AuthHeading';
+import { AuthLayout } from './AuthLayout';
 import { CredentialFields } from './credentialFields';
 import { GoogleButton } from './GoogleButton';
 import { TermsNotice } from './TermsNotice';

@@ -7,7 +7,8 @@ import { vSignUpInput } from '@/api/generated/valibot.gen';
 import { SubmitButton } from '@/forms/SubmitButton';
 import { useApiForm } from '@/forms/useApiForm';
 
-import { AuthHeading, AuthLayout } from './AuthLayout';
+import { AuthHeading } from './AuthHeading';
+import { AuthLayout } from './AuthLayout';
 import { CredentialFields } from './credentialFields';
 import { GoogleButton } from './GoogleButton';
 import { TermsNotice } from './TermsNotice';

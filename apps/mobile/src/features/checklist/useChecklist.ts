@@ -1,5 +1,5 @@
 import type { Guide, GuideStep } from '@/api/generated';
-import { useCurrentMinute } from '@/features/event/useCurrentMinute';
+import { useCurrentMinute } from '@/format/useCurrentMinute';
 import { useCurrentUser } from '@/session/store';
 
 import { buildChecklist, countMonthsSinceArrival, listStepsByPriority } from './rules';

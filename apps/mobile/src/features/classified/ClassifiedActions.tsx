@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type Classified, deleteClassified, updateClassified } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Button } from '@/components/Button';
-import { navigateBack } from '@/components/Screen';
+import { navigateBack } from '@/components/navigation';
 import { Row } from '@/components/Stack';
 import { showToast } from '@/components/Toast';
 import { useDeleteAction, useEditAction } from '@/features/post/ownerActions';

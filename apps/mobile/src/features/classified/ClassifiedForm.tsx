@@ -6,7 +6,6 @@ import { vClassifiedInput } from '@/api/generated/valibot.gen';
 import { ContactFields } from '@/features/contact/ContactFields';
 import { PhotoField } from '@/features/photo/PhotoField';
 import { useCityOptions } from '@/features/post/options';
-import { OwnPostLoader } from '@/features/post/OwnPostLoader';
 import { ChoiceField } from '@/forms/ChoiceField';
 import { FormLayout } from '@/forms/FormLayout';
 import { PickerField } from '@/forms/PickerField';
@@ -15,7 +14,6 @@ import { TextField } from '@/forms/TextField';
 import { getMaxLength } from '@/forms/validation';
 
 import { useCategoryOptions, useConditionOptions } from './options';
-import { useCompleteClassified } from './queries';
 import { useClassifiedForm } from './useClassifiedForm';
 
 const schemas = vClassifiedInput.entries;
@@ -96,15 +94,5 @@ export function ClassifiedForm({ ad }: { ad?: Classified }): ReactNode {
       </form.Field>
       <ContactFields form={form} />
     </FormLayout>
-  );
-}
-
-export function EditClassifiedScreen({ id }: { id: string }): ReactNode {
-  const { t } = useTranslation('classified');
-  const query = useCompleteClassified(id);
-  return (
-    <OwnPostLoader title={t('form.editTitle')} query={query}>
-      {(ad) => <ClassifiedForm ad={ad} />}
-    </OwnPostLoader>
   );
 }

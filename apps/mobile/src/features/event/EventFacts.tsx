@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Event } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { IconTile } from '@/components/ListRow';
+import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useLanguage } from '@/i18n/useLanguage';

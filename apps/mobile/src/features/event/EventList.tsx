@@ -12,6 +12,7 @@ import { Column } from '@/components/Stack';
 import { SectionHeading } from '@/components/Text';
 import { LocationBanner } from '@/features/location/LocationBanner';
 import { MapAreaChip, ShowMapChip } from '@/features/map/chips';
+import { useCurrentMinute } from '@/format/useCurrentMinute';
 import { useLanguage } from '@/i18n/useLanguage';
 import { usePreferences } from '@/session/preferences';
 import { requireMember } from '@/session/requireAccount';
@@ -26,7 +27,6 @@ import {
   useEventSearch,
 } from './filters';
 import { formatDayHeading } from './scheduleText';
-import { useCurrentMinute } from './useCurrentMinute';
 import { useUpcomingEvents } from './useUpcomingEvents';
 
 function getEmptyReason(filters: EventFilters): 'filtered' | 'notGoing' | 'none' {

@@ -13,11 +13,11 @@ import { PhotoCarousel } from '@/features/photo/PhotoCarousel';
 import { AuthorLine } from '@/features/post/AuthorLine';
 import { HiddenBanner } from '@/features/post/HiddenBanner';
 import { PostActions } from '@/features/post/PostActions';
+import { useCurrentMinute } from '@/format/useCurrentMinute';
 
 import { AttendanceBar } from './AttendanceBar';
 import { EventFacts } from './EventFacts';
 import { hasEnded } from './schedule';
-import { useCurrentMinute } from './useCurrentMinute';
 import { useEvent } from './useEvent';
 import { useOrganizerActions } from './useOrganizerActions';
 

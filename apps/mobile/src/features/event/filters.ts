@@ -2,11 +2,11 @@ import { create } from 'zustand';
 
 import type { ListEventsData } from '@/api/generated';
 import { type OriginFallback, useOrigin } from '@/features/location/useOrigin';
+import { useCurrentMinute } from '@/format/useCurrentMinute';
 import { subscribeToCityChange } from '@/session/preferences';
 import { useCurrentUser } from '@/session/store';
 
 import { buildWeekendQuery } from './schedule';
-import { useCurrentMinute } from './useCurrentMinute';
 
 export const NEARBY_RADIUS_KM = 25;
 

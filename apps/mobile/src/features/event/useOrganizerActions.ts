@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { deleteEvent, type Event, type EventLifecycleStatus, updateEvent } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
 import { confirmAction, type MenuAction } from '@/components/ActionSheet';
-import { navigateBack } from '@/components/Screen';
+import { navigateBack } from '@/components/navigation';
 import { showToast } from '@/components/Toast';
 import { useDeleteAction, useEditAction } from '@/features/post/ownerActions';
+import { useCurrentMinute } from '@/format/useCurrentMinute';
 
 import { hasEnded } from './schedule';
-import { useCurrentMinute } from './useCurrentMinute';
 
 export function useOrganizerActions(event: Event): MenuAction[] {
   const { t } = useTranslation('event');

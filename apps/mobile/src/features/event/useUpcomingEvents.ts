@@ -1,5 +1,6 @@
+import { useCurrentMinute } from '@/format/useCurrentMinute';
+
 import { hasEnded, type Schedule } from './schedule';
-import { useCurrentMinute } from './useCurrentMinute';
 
 /** Drops the events that have ended since `events` was fetched. */
 export function useUpcomingEvents<Item extends Schedule>(events: Item[] | undefined): Item[] {

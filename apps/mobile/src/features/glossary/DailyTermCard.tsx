@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionCard } from '@/components/Card';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useCurrentMinute } from '@/features/event/useCurrentMinute';
+import { useCurrentMinute } from '@/format/useCurrentMinute';
 
 import { glossaryTerms } from './terms';
 

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Card, DividedRows, SectionCard, TouchableCard } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconLabel } from '@/components/IconLabel';
-import { IconTile } from '@/components/ListRow';
+import { IconTile } from '@/components/IconTile';
 import { Screen } from '@/components/Screen';
 import { ScrollPage } from '@/components/ScrollPage';
 import { Column, Row } from '@/components/Stack';

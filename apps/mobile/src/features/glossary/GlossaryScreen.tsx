@@ -9,9 +9,9 @@ import { Column } from '@/components/Stack';
 import { StateMessage } from '@/components/StateMessage';
 import { Text } from '@/components/Text';
 import { openAskForm } from '@/features/question/navigation';
+import { containsEveryWord, foldText } from '@/features/search/textMatching';
 import { sizes } from '@/theme/tokens';
 
-import { containsEveryWord, foldText } from './matching';
 import { glossaryTerms } from './terms';
 
 interface Entry {

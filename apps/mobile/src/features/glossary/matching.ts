@@ -1,3 +1,5 @@
+import { foldText } from '@/features/search/textMatching';
+
 import { type GlossaryTerm, glossaryTerms } from './terms';
 
 interface TextSegment {
@@ -8,8 +10,6 @@ interface TextSegment {
 const WORD_CHARACTER = '[0-9A-Za-zÀ-ÖØ-öø-ÿ\\u0300-\\u036f]';
 /** A web or email address counts as one word, so that "bps.gub.uy" is not marked as BPS. */
 const WORD_PATTERN = new RegExp(`${WORD_CHARACTER}+(?:[.@]${WORD_CHARACTER}\\S*)?`, 'g');
-/** Hermes delegates `normalize` to the operating system, which is slow for every word of a text. */
-const NON_ASCII_PATTERN = /[\u0080-\uffff]+/g;
 const MAX_TERM_WORD_COUNT = 3;
 
 const termsBySpelling = new Map(
@@ -25,23 +25,6 @@ const termsByExactSpelling = new Map(
     (term.exactSpellings ?? []).map((spelling) => [spelling, term] as const),
   ),
 );
-
-/** Converts to lower case, removes accents and collapses runs of spaces. */
-export function foldText(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(NON_ASCII_PATTERN, (characters) => characters.normalize('NFD'))
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ \u00a0]+/g, ' ');
-}
-
-/** Whether each word of `searchText` occurs in one of `texts`, ignoring case and accents. */
-export function containsEveryWord(texts: string[], searchText: string): boolean {
-  const foldedText = foldText(texts.join(' '));
-  return foldText(searchText)
-    .split(/[\s¿?¡!,.]+/)
-    .every((word) => foldedText.includes(word));
-}
 
 /** Finds the longest term that starts at `startIndex` and ends with one of `words`. */
 function findTerm(

@@ -11,9 +11,9 @@ import { RowGroup } from '@/components/RowGroup';
 import { SearchField } from '@/components/SearchField';
 import { Column } from '@/components/Stack';
 import { StateMessage } from '@/components/StateMessage';
-import { containsEveryWord } from '@/features/glossary/matching';
 import { postTypes } from '@/features/post/postTypes';
 import { openAskForm } from '@/features/question/navigation';
+import { containsEveryWord } from '@/features/search/textMatching';
 import { useIsModerator } from '@/session/store';
 
 import { GuideRow } from './GuideRow';

@@ -12,7 +12,7 @@ import {
 import { type ApiMutation, useApiMutation } from '@/api/useApiMutation';
 import type { MenuAction } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
-import { navigateBack } from '@/components/Screen';
+import { navigateBack } from '@/components/navigation';
 import { Row } from '@/components/Stack';
 import { showToast } from '@/components/Toast';
 import { useDeleteAction, useEditAction } from '@/features/post/ownerActions';

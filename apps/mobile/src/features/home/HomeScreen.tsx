@@ -9,9 +9,9 @@ import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { NextStepCard } from '@/features/checklist/NextStepCard';
 import { useArrival } from '@/features/checklist/useChecklist';
-import { useCurrentMinute } from '@/features/event/useCurrentMinute';
 import { DailyTermCard } from '@/features/glossary/DailyTermCard';
 import { useGuides } from '@/features/guide/queries';
+import { useCurrentMinute } from '@/format/useCurrentMinute';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useCurrentUser } from '@/session/store';
 

@@ -11,8 +11,8 @@ import { usePreferences } from '@/session/preferences';
 
 import { FilterFields, type PendingFilters } from './FilterFields';
 import { buildApiFilters, setFilters, useFilterStore } from './filterStore';
+import { buildCountValues } from './listingText';
 import { useListingCount } from './queries';
-import { buildCountValues } from './ResultSummary';
 
 const COUNT_DEBOUNCE_MS = 250;
 

@@ -1,22 +1,21 @@
-import { useQuery } from '@tanstack/react-query';
 import { useStore } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createListing, type Listing, updateListing } from '@/api/generated';
-import { getListingOptions, getListingQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import { getListingQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { vListingInput } from '@/api/generated/valibot.gen';
 import { Button } from '@/components/Button';
 import { showToast } from '@/components/Toast';
 import { ContactFields } from '@/features/contact/ContactFields';
 import { PhotoField } from '@/features/photo/PhotoField';
 import { useSendWithPhotos } from '@/features/photo/useSendWithPhotos';
-import { OwnPostLoader } from '@/features/post/OwnPostLoader';
 import { showSubmittedPost } from '@/features/post/showSubmittedPost';
 import { FormLayout } from '@/forms/FormLayout';
 import { useApiForm } from '@/forms/useApiForm';
 import { usePreferences } from '@/session/preferences';
 
+import { ConditionFields } from './ConditionFields';
 import { FactFields } from './FactFields';
 import {
   buildListingInput,
@@ -25,7 +24,7 @@ import {
   type ListingValues,
 } from './formValues';
 import { LocationFields } from './LocationFields';
-import { ConditionFields, OfferFields } from './OfferFields';
+import { OfferFields } from './OfferFields';
 
 const MAX_PHOTO_COUNT = vListingInput.entries.photoKeys.wrapped.pipe[1].requirement;
 
@@ -94,16 +93,5 @@ export function ListingForm({ listing }: { listing?: Listing }): ReactNode {
       <ConditionFields form={form} />
       <ContactFields form={form} />
     </FormLayout>
-  );
-}
-
-/** Waits for the full record: saving the list's copy would erase the description and the contact. */
-export function EditListingScreen({ id }: { id: string }): ReactNode {
-  const { t } = useTranslation('listing');
-  const query = useQuery(getListingOptions({ path: { id } }));
-  return (
-    <OwnPostLoader title={t('form.editTitle')} query={query}>
-      {(listing) => <ListingForm listing={listing} />}
-    </OwnPostLoader>
   );
 }

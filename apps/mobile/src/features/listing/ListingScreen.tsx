@@ -5,8 +5,9 @@ import { PhotoDetailLayout } from '@/components/PhotoDetailLayout';
 import { Photo } from '@/features/photo/Photo';
 import { PhotoCarousel } from '@/features/photo/PhotoCarousel';
 
-import { ListingActions, ListingFooter } from './ListingActions';
+import { ListingActions } from './ListingActions';
 import { ListingDetails } from './ListingDetails';
+import { ListingFooter } from './ListingFooter';
 import { useListing } from './queries';
 
 export function ListingScreen({ id }: { id: string }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Language, ListingFilters } from '@/api/generated';
+import type { ListingFilters } from '@/api/generated';
 import { vListingSort } from '@/api/generated/valibot.gen';
 import { showOptionSheet } from '@/components/ActionSheet';
 import { IconLabel } from '@/components/IconLabel';
@@ -9,23 +9,14 @@ import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { AlertButton } from '@/features/alert/AlertButton';
-import { formatNumber } from '@/format/number';
 import { useLanguage } from '@/i18n/useLanguage';
 import { sizes } from '@/theme/tokens';
 
 import { setSort, updateFilters, useFilterStore } from './filterStore';
+import { buildCountValues } from './listingText';
 import { useListingCount } from './queries';
 
 const textButtonStyle = { minHeight: sizes.minTouchTarget, justifyContent: 'center' } as const;
-
-/** The placeholders of a message with a capped count, such as "1,000+ homes". */
-export function buildCountValues(
-  count: number,
-  isCapped: boolean,
-  language: Language,
-): { count: number; value: string } {
-  return { count, value: formatNumber(count, language) + (isCapped ? '+' : '') };
-}
 
 function SortButton(): ReactNode {
   const { t } = useTranslation('listing');

@@ -4,7 +4,7 @@ import { type GenericSchema, safeParse } from 'valibot';
 
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { IconTile } from '@/components/ListRow';
+import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { FormField } from '@/forms/FieldFrame';

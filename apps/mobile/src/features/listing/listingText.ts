@@ -63,3 +63,12 @@ export function listFacts(listing: Listing, language: Language): Fact[] {
   }
   return facts;
 }
+
+/** The placeholders of a message with a capped count, such as "1,000+ homes". */
+export function buildCountValues(
+  count: number,
+  isCapped: boolean,
+  language: Language,
+): { count: number; value: string } {
+  return { count, value: formatNumber(count, language) + (isCapped ? '+' : '') };
+}

@@ -11,7 +11,7 @@ import { getListingQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/api/queryClient';
 import { useApiMutation } from '@/api/useApiMutation';
 import type { MenuAction } from '@/components/ActionSheet';
-import { navigateBack } from '@/components/Screen';
+import { navigateBack } from '@/components/navigation';
 import { showToast } from '@/components/Toast';
 import { useDeleteAction, useEditAction } from '@/features/post/ownerActions';
 

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { applyModerationAction, type ModerationAction, type ReportReason } from '@/api/generated';
+import { applyModerationAction, type ReportReason } from '@/api/generated';
 import { vModerationActionInput } from '@/api/generated/valibot.gen';
 import { closeSheet, showSheet } from '@/components/ActionSheet';
 import { Card } from '@/components/Card';
-import type { IconName } from '@/components/Icon';
 import { SwitchRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
@@ -16,28 +15,8 @@ import { useApiForm } from '@/forms/useApiForm';
 import { getMaxLength } from '@/forms/validation';
 import { i18n } from '@/i18n';
 
+import { type Decision, isSanction } from './decisions';
 import { useReasonOptions } from './reasons';
-
-export const actionIcons: Record<ModerationAction, IconName> = {
-  hide: 'eye-off-outline',
-  restore: 'eye-outline',
-  dismiss: 'flag-off-outline',
-  approve: 'check',
-  verify: 'check-decagram-outline',
-  ban: 'account-cancel-outline',
-  unban: 'account-check-outline',
-};
-
-/** An action against a member, which needs a reason. */
-export function isSanction(action: ModerationAction): boolean {
-  return action === 'hide' || action === 'ban';
-}
-
-export interface Decision {
-  action: ModerationAction;
-  targetId: string;
-  suggestedReason?: ReportReason;
-}
 
 function DecisionForm({ action, targetId, suggestedReason }: Decision): ReactNode {
   const { t } = useTranslation('moderation');

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import type { ModerationLogEntry } from '@/api/generated';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
-import { IconTile } from '@/components/ListRow';
+import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { buildPostPath } from '@/features/post/postTypes';
 import { formatAge } from '@/format/time';
 import { useLanguage } from '@/i18n/useLanguage';
 
-import { actionIcons, isSanction } from './DecisionSheet';
+import { actionIcons, isSanction } from './decisions';
 import { useReasonText } from './reasons';
 
 export const LogEntryCard = memo(function LogEntryCard({

@@ -13,8 +13,8 @@ import { PostSummaryCard } from '@/features/post/PostSummaryCard';
 import { formatAge, formatDate } from '@/format/time';
 import { useLanguage } from '@/i18n/useLanguage';
 
-import { listDecisions } from './decisions';
-import { isSanction, openDecisionSheet } from './DecisionSheet';
+import { isSanction, listDecisions } from './decisions';
+import { openDecisionSheet } from './DecisionSheet';
 import { useReasonOptions } from './reasons';
 
 function ReportDetails({ reports }: { reports: Report[] }): ReactNode {

@@ -1,6 +1,26 @@
-import type { ModerationItem } from '@/api/generated';
+import type { ModerationAction, ModerationItem, ReportReason } from '@/api/generated';
+import type { IconName } from '@/components/Icon';
 
-import type { Decision } from './DecisionSheet';
+export interface Decision {
+  action: ModerationAction;
+  targetId: string;
+  suggestedReason?: ReportReason;
+}
+
+export const actionIcons: Record<ModerationAction, IconName> = {
+  hide: 'eye-off-outline',
+  restore: 'eye-outline',
+  dismiss: 'flag-off-outline',
+  approve: 'check',
+  verify: 'check-decagram-outline',
+  ban: 'account-cancel-outline',
+  unban: 'account-check-outline',
+};
+
+/** An action against a member, which needs a reason. */
+export function isSanction(action: ModerationAction): boolean {
+  return action === 'hide' || action === 'ban';
+}
 
 /** What a moderator can do with an item in its present state. */
 export function listDecisions({ id, post, member, reports }: ModerationItem): Decision[] {

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { blockMember, type ModerationAction } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
 import { confirmAction, type MenuAction } from '@/components/ActionSheet';
-import { navigateBack } from '@/components/Screen';
+import { navigateBack } from '@/components/navigation';
 import { showToast } from '@/components/Toast';
 import { isEditorial, type PostReference } from '@/features/post/postTypes';
 import { requireAccount } from '@/session/requireAccount';
 import { useIsCurrentUser, useIsModerator } from '@/session/store';
 
-import { actionIcons, openDecisionSheet } from './DecisionSheet';
+import { actionIcons } from './decisions';
+import { openDecisionSheet } from './DecisionSheet';
 import { openReportSheet } from './ReportSheet';
 
 /** The menu entries of any post for reporting, blocking and, for a moderator, hiding and banning. */

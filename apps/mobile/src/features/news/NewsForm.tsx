@@ -7,8 +7,7 @@ import { createNewsItem, type NewsItem, updateNewsItem } from '@/api/generated';
 import { vNewsBody, vNewsHeadline, vNewsInput } from '@/api/generated/valibot.gen';
 import { closeSheet, showSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
-import { RecordLoader } from '@/components/RecordLoader';
-import { navigateBack } from '@/components/Screen';
+import { navigateBack } from '@/components/navigation';
 import { ImageField } from '@/features/photo/PhotoField';
 import { useSendWithPhotos } from '@/features/photo/useSendWithPhotos';
 import { useCityOptions } from '@/features/post/options';
@@ -26,7 +25,6 @@ import { useLanguage } from '@/i18n/useLanguage';
 
 import { buildNewsInput, buildNewsValues, type NewsValues } from './formValues';
 import { NewsPreview } from './NewsPreview';
-import { useNewsItem } from './useNewsItem';
 
 interface TextFieldsProps {
   form: Form<NewsValues>;
@@ -125,15 +123,5 @@ export function NewsForm({ item }: { item?: NewsItem }): ReactNode {
     >
       <NewsFields form={form} />
     </FormLayout>
-  );
-}
-
-export function EditNewsScreen(): ReactNode {
-  const { t } = useTranslation('news');
-  const query = useNewsItem();
-  return (
-    <RecordLoader title={t('editor.editTitle')} query={query} skeletonShape="form">
-      {(item) => <NewsForm item={item} />}
-    </RecordLoader>
   );
 }

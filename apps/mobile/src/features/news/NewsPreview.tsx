@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Divider } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useCurrentMinute } from '@/features/event/useCurrentMinute';
 import { isLocalPhotoId } from '@/features/photo/localPhotos';
 import { buildUploadOptions } from '@/features/photo/uploads';
 import { getOtherLanguage } from '@/features/translation/languageFields';
+import { useCurrentMinute } from '@/format/useCurrentMinute';
 import { useServices } from '@/services';
 
 import type { NewsValues } from './formValues';

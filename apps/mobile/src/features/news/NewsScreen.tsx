@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteNewsItem, type NewsItem } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
 import { DetailLayout } from '@/components/DetailLayout';
-import { navigateBack } from '@/components/Screen';
+import { navigateBack } from '@/components/navigation';
 import { HiddenBanner } from '@/features/post/HiddenBanner';
 import { useDeleteAction, useEditAction } from '@/features/post/ownerActions';
 import { PostActions } from '@/features/post/PostActions';

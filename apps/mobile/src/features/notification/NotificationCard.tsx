@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { markNotificationRead, type Notification, type PostSummary } from '@/api/generated';
 import { queryClient } from '@/api/queryClient';
 import { TouchableCard } from '@/components/Card';
-import { IconTile } from '@/components/ListRow';
+import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Photo } from '@/features/photo/Photo';

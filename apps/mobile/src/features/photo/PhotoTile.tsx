@@ -14,7 +14,7 @@ import { useServices } from '@/services';
 
 import { findLocalUri, isLocalPhotoId } from './localPhotos';
 import { Photo } from './Photo';
-import { PhotoCaption } from './PhotoCounter';
+import { PhotoCaption } from './PhotoCaption';
 import { buildUploadOptions, useUploadProgress } from './uploads';
 
 interface PhotoTileProps {

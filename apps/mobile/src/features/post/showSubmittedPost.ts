@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import type { PostType } from '@/api/generated';
 import { queryClient } from '@/api/queryClient';
-import { navigateBack } from '@/components/Screen';
+import { navigateBack } from '@/components/navigation';
 
 import { buildPostPath } from './postTypes';
 

@@ -6,7 +6,7 @@ import { changePassword } from '@/api/generated';
 import { vPasswordChangeInput } from '@/api/generated/valibot.gen';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { navigateBack } from '@/components/Screen';
+import { navigateBack } from '@/components/navigation';
 import { showToast } from '@/components/Toast';
 import { NewPasswordField } from '@/features/auth/credentialFields';
 import { FormLayout } from '@/forms/FormLayout';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack } from '@/components/Screen';
+import { navigateBack } from '@/components/navigation';
 import { showToast } from '@/components/Toast';
 import { PhoneField } from '@/features/contact/PhoneField';
 import { FormLayout } from '@/forms/FormLayout';

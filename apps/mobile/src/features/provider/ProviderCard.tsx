@@ -7,7 +7,7 @@ import { Badge } from '@/components/Badge';
 import { TouchableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconLabel } from '@/components/IconLabel';
-import { IconTile } from '@/components/ListRow';
+import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatDistance } from '@/features/location/distance';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Provider } from '@/api/generated';
-import { IconTile } from '@/components/ListRow';
+import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 

@@ -9,7 +9,7 @@ import { usePagedQuery } from '@/api/usePagedQuery';
 import { Banner } from '@/components/Banner';
 import { DetailLayout } from '@/components/DetailLayout';
 import { IconLabel } from '@/components/IconLabel';
-import { navigateBack } from '@/components/Screen';
+import { navigateBack } from '@/components/navigation';
 import { Column } from '@/components/Stack';
 import { SectionHeading } from '@/components/Text';
 import { showToast } from '@/components/Toast';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Provider } from '@/api/generated';
-import { IconTile } from '@/components/ListRow';
+import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useLanguage } from '@/i18n/useLanguage';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { createReview, type Provider, updateReview } from '@/api/generated';
 import { vReviewInput } from '@/api/generated/valibot.gen';
+import { navigateBack } from '@/components/navigation';
 import { RecordLoader } from '@/components/RecordLoader';
-import { navigateBack } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { FormLayout } from '@/forms/FormLayout';
 import { TextField } from '@/forms/TextField';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getAnswerCountsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Card } from '@/components/Card';
-import { IconTile } from '@/components/ListRow';
+import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatNumber } from '@/format/number';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { type Question, updateQuestion } from '@/api/generated';
 import { vQuestionPatch } from '@/api/generated/valibot.gen';
+import { navigateBack } from '@/components/navigation';
 import { OwnPostLoader } from '@/features/post/OwnPostLoader';
-import { navigateBack } from '@/components/Screen';
 import { FormLayout } from '@/forms/FormLayout';
 import { useApiForm } from '@/forms/useApiForm';
 

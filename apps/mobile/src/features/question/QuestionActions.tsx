@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteQuestion, type Question } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
-import { navigateBack } from '@/components/Screen';
+import { navigateBack } from '@/components/navigation';
 import { showToast } from '@/components/Toast';
 import { useDeleteAction, useEditAction } from '@/features/post/ownerActions';
 import { PostActions } from '@/features/post/PostActions';

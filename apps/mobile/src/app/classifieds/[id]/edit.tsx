@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { EditClassifiedScreen } from '@/features/classified/ClassifiedForm';
+import { EditClassifiedScreen } from '@/features/classified/EditClassifiedScreen';
 import { AccessGate } from '@/session/AccessGate';
 
 export default function EditClassifiedRoute(): ReactNode {

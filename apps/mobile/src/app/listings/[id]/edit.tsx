@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { EditListingScreen } from '@/features/listing/ListingForm';
+import { EditListingScreen } from '@/features/listing/EditListingScreen';
 import { AccessGate } from '@/session/AccessGate';
 
 export default function EditListingRoute(): ReactNode {

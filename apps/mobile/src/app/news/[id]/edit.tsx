@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { EditNewsScreen } from '@/features/news/NewsForm';
+import { EditNewsScreen } from '@/features/news/EditNewsScreen';
 import { AccessGate } from '@/session/AccessGate';
 
 export default function EditNewsItemRoute(): ReactNode {

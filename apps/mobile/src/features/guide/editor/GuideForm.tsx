@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { createGuide, type Guide, type GuideInputStatus, updateGuide } from '@/api/generated';
 import { vGuideInput, vGuidePhase, vGuideSummary, vGuideTitle } from '@/api/generated/valibot.gen';
 import { Button } from '@/components/Button';
-import { navigateBack } from '@/components/Screen';
+import { navigateBack } from '@/components/navigation';
 import { showToast } from '@/components/Toast';
 import { useTopicOptions } from '@/features/post/options';
 import {
