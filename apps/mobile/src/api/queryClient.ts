@@ -37,7 +37,7 @@ export const queryClient = new QueryClient({
       staleTime: STALE_TIME_MS,
       // The persisted copy is bounded by size in `createCacheSerializer`, not by age.
       gcTime: Infinity,
-      // A request is the best test of the connection, so none is held back while offline.
+      // A request is the best test of the connection, so none is paused while offline.
       networkMode: 'always',
       refetchOnReconnect: true,
       retry: (failureCount, error) =>

@@ -75,13 +75,15 @@ function SheetHeader({ title, onClose, dragOffset }: SheetHeaderProps): ReactNod
 /** The keyboard shrinks the body, so the focused input is scrolled to its top. */
 function SheetBody({ children }: { children: ReactNode }): ReactNode {
   const { scrollViewRef, contentRef, scrollIntoView } = useScrollIntoView<ScrollView>();
-  const revealFocusedInput = useEffectEvent(() => {
+  const scrollToFocusedInput = useEffectEvent(() => {
     const input = TextInput.State.currentlyFocusedInput();
     if (input) void scrollIntoView([input], INPUT_LABEL_CLEARANCE);
   });
 
   useEffect(() => {
-    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => revealFocusedInput());
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+      scrollToFocusedInput(),
+    );
     return () => subscription.remove();
   }, []);
 

@@ -17,7 +17,7 @@ import { FormScrollView } from './FormScrollView';
 import { KeyboardClearanceContext } from './keyboardClearance';
 import type { FormStatus } from './useApiForm';
 
-/** Room under the focused field for its hint or error. */
+/** Pixels under the focused field for its hint or error. */
 const FIELD_CLEARANCE = 48;
 
 interface FormLayoutProps {

@@ -15,7 +15,7 @@ interface AccessGateProps {
   children: ReactNode;
 }
 
-function useRefusal(access: AccessGateProps['access']): StateMessageProps | undefined {
+function useAccessDeniedState(access: AccessGateProps['access']): StateMessageProps | undefined {
   const { t } = useTranslation();
   const user = useCurrentUser();
   if (!user) {
@@ -58,15 +58,15 @@ function useRefusal(access: AccessGateProps['access']): StateMessageProps | unde
   return undefined;
 }
 
-/** Wraps a route that needs an account. Its screen starts afresh when the account changes. */
+/** Wraps a route that needs an account. Its screen remounts when the account changes. */
 export function AccessGate({ access, children }: AccessGateProps): ReactNode {
   const userId = useCurrentUser()?.id;
-  const refusal = useRefusal(access);
-  if (refusal) {
+  const deniedState = useAccessDeniedState(access);
+  if (deniedState) {
     return (
       <Screen title="">
         <ScrollPage>
-          <StateMessage {...refusal} />
+          <StateMessage {...deniedState} />
         </ScrollPage>
       </Screen>
     );

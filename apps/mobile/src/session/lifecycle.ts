@@ -45,7 +45,7 @@ export async function updateSessionUser(user: User): Promise<void> {
   }
 }
 
-/** Signs out on this device. The account's cache is removed; its drafts wait for its next sign-in. */
+/** Signs out on this device. The account's cache is removed; its drafts stay stored. */
 export async function endSession(tokenStore: TokenStore): Promise<void> {
   const cacheKey = buildCacheKey(getSession());
   await activateSession(null);

@@ -21,7 +21,7 @@ import { useCurrentUser } from '@/session/store';
 import { sizes } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
-// On a narrower screen, these give up their room to the longest city name.
+// On a narrower screen, the icon or the logo is hidden so that the longest city name fits.
 const MIN_WIDTH_WITH_CITY_ICON = 380;
 const MIN_WIDTH_WITH_LOGO = 360;
 

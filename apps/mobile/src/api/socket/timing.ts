@@ -1,6 +1,6 @@
 export const socketTiming = {
   connectTimeoutMs: 15_000,
-  /** The silence after which the app sends a ping. JavaScript cannot observe protocol pings. */
+  /** The idle time after which the app sends a ping. JavaScript cannot observe protocol pings. */
   pingIntervalMs: 20_000,
   pongTimeoutMs: 10_000,
   baseReconnectDelayMs: 1_000,

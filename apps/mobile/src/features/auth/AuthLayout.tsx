@@ -20,7 +20,7 @@ const MIN_HERO_HEIGHT = 84;
 const MAX_HERO_HEIGHT = 220;
 /** The hero takes the height that the form leaves. */
 const FORM_HEIGHT = 620;
-/** Room under the focused field for the submit button. */
+/** Pixels under the focused field for the submit button. */
 const KEYBOARD_CLEARANCE = 180;
 
 interface AuthLayoutProps {
@@ -34,8 +34,8 @@ export function AuthLayout({ backIcon, status, children }: AuthLayoutProps): Rea
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const spareHeight = useWindowDimensions().height - insets.top - FORM_HEIGHT;
-  const heroHeight = Math.min(Math.max(spareHeight, MIN_HERO_HEIGHT), MAX_HERO_HEIGHT);
+  const availableHeight = useWindowDimensions().height - insets.top - FORM_HEIGHT;
+  const heroHeight = Math.min(Math.max(availableHeight, MIN_HERO_HEIGHT), MAX_HERO_HEIGHT);
   return (
     <Column flex={1} backgroundColor="pageBackground">
       {isFocused && <StatusBar style="dark" />}

@@ -20,13 +20,13 @@ import { openSignIn } from '@/session/requireAccount';
 import { useIsSignedIn } from '@/session/store';
 
 import { ChecklistGuide } from './ChecklistGuide';
+import { showPersonalizationSheet } from './PersonalizationSheet';
 import { ProgressBar } from './progressIndicators';
 import { type ChecklistPhase, checklistPhases, findCurrentPhase } from './rules';
-import { showTailoringSheet } from './TailoringSheet';
 import { type Arrival, useArrival, useChecklist, useChecklistSummary } from './useChecklist';
 
 /** The month in which each phase ends, counted from the arrival month. */
-const phaseEndOffsets: Record<ChecklistPhase, number> = {
+const phaseEndMonthOffsets: Record<ChecklistPhase, number> = {
   before_travel: 0,
   first_week: 0,
   first_month: 1,
@@ -36,7 +36,7 @@ const phaseEndOffsets: Record<ChecklistPhase, number> = {
 function PhaseTiming({ phase, arrival }: { phase: ChecklistPhase; arrival: Arrival }): ReactNode {
   const { t } = useTranslation('guide', { keyPrefix: 'checklist' });
   const language = useLanguage();
-  const endMonth = addMonths(parseISO(arrival.month), phaseEndOffsets[phase]);
+  const endMonth = addMonths(parseISO(arrival.month), phaseEndMonthOffsets[phase]);
   return (
     <>
       {findCurrentPhase(arrival.monthsSinceArrival) === phase && (
@@ -75,9 +75,9 @@ function Checklist({ guides }: { guides: Guide[] }): ReactNode {
         <Divider />
         <ListRow
           icon="tune-variant"
-          label={t('tailoring.title')}
-          description={t('tailoring.description')}
-          onPress={showTailoringSheet}
+          label={t('personalization.title')}
+          description={t('personalization.description')}
+          onPress={showPersonalizationSheet}
         />
       </Card>
       {phases.map((phase) => (

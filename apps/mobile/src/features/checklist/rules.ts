@@ -12,16 +12,16 @@ export const checklistPhases: ChecklistPhase[] = [
   'first_three_months',
 ];
 
-export const tailoringQuestions = [
+export const personalizationQuestions = [
   'hasMercosurPassport',
   'hasChildren',
   'willDrive',
   'willWork',
 ] as const;
 
-type TailoringQuestion = (typeof tailoringQuestions)[number];
+type PersonalizationQuestion = (typeof personalizationQuestions)[number];
 
-export interface ChecklistAnswers extends Partial<Record<TailoringQuestion, boolean>> {
+export interface ChecklistAnswers extends Partial<Record<PersonalizationQuestion, boolean>> {
   /** As YYYY-MM. It is asked only of someone whose profile has none. */
   arrivalMonth?: string;
 }

@@ -29,8 +29,8 @@ interface ContactButtonsProps {
 }
 
 /** Where no app handles the link, as on a tablet without a dialer, `address` is shown for copying. */
-function showAddressOnFailure(opening: Promise<unknown>, address: string): void {
-  opening.catch(() =>
+function showAddressOnFailure(openResult: Promise<unknown>, address: string): void {
+  openResult.catch(() =>
     showSheet({
       title: i18n.t('contact:noApp'),
       content: (
@@ -42,7 +42,7 @@ function showAddressOnFailure(opening: Promise<unknown>, address: string): void 
   );
 }
 
-/** The most direct way to get in touch comes first. */
+/** The most direct contact method comes first. */
 function useContactActions({
   phone,
   email,

@@ -10,11 +10,11 @@ import { Text } from '@/components/Text';
 
 import { formatPhone } from './phone';
 
-/** The author of a listing or an ad, with their contact details while it is on offer. */
+/** The author of a listing or an ad, with their contact details while it is available. */
 export function ContactCard({ post }: { post: Classified | Listing }): ReactNode {
   const { t } = useTranslation();
   const { author, city, contactPhone, contactEmail, status } = post;
-  const isOnOffer = status !== 'sold' && status !== 'rented_sold';
+  const isAvailable = status !== 'sold' && status !== 'rented_sold';
   return (
     <Card flexDirection="row" alignItems="center" gap={12} padding={14}>
       <Avatar name={author?.displayName} size={44} />
@@ -22,10 +22,10 @@ export function ContactCard({ post }: { post: Classified | Listing }): ReactNode
         <Text variant="cardTitle">{author?.displayName ?? t('formerMember')}</Text>
         <Row flexWrap="wrap" columnGap={12} rowGap={2}>
           {city && <IconLabel icon="map-marker-outline" label={t(`cities.${city}`)} />}
-          {isOnOffer && contactPhone ? (
+          {isAvailable && contactPhone ? (
             <IconLabel icon="phone-outline" label={formatPhone(contactPhone)} />
           ) : null}
-          {isOnOffer && contactEmail ? (
+          {isAvailable && contactEmail ? (
             <IconLabel icon="email-outline" label={contactEmail} />
           ) : null}
         </Row>

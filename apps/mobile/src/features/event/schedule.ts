@@ -59,7 +59,7 @@ export function hasEnded({ endAt }: Schedule, now: number): boolean {
   return Date.parse(endAt) <= now;
 }
 
-/** The server accepts a past event, but in a form it is a slip: no list would show it. */
+/** The server accepts a past event, but in a form it is an input error: no list would show it. */
 export function findPastScheduleErrors(schedule: Schedule, now: number): FieldError[] {
   return hasEnded(schedule, now) ? [{ field: 'endAt', code: 'event_in_past' }] : [];
 }

@@ -78,20 +78,20 @@ export function AddressField({
   const { text, pin, lastMatch } = field.state.value;
   const { t } = useTranslation('geocoding');
   const setKeyboardClearance = use(KeyboardClearanceContext);
-  const spareHeight = Math.max(useWindowDimensions().height - RESERVED_HEIGHT, 0);
+  const availableHeight = Math.max(useWindowDimensions().height - RESERVED_HEIGHT, 0);
   const [isSuggesting, setIsSuggesting] = useState(false);
   // The map keeps the previous pin during a search, so that it does not zoom out at each keystroke.
   const [previousPin, setPreviousPin] = useState(pin);
-  // A form copies a match's city into `city`. A match for half-typed text must not steer the next search.
+  // A form copies a match's city into `city`. A match for half-typed text must not bias the next search.
   const preferredCity = lastMatch?.city === city ? lastMatch.preferredCity : city;
 
   const geocoding = useGeocodeResults(text, { city: preferredCity, enabled: isSuggesting || !pin });
   const { results, status } = geocoding;
   const bestMatch = status === 'success' ? results.at(0) : undefined;
   const visiblePin = pin ?? (status === 'loading' ? previousPin : null);
-  const keptPin = pin?.source === 'geocoder' ? null : pin;
+  const manualPin = pin?.source === 'geocoder' ? null : pin;
   // The only result needs no tap once it has set the pin.
-  const isResolved = results.length === 1 && !results[0]?.partial && !keptPin;
+  const isResolved = results.length === 1 && !results[0]?.partial && !manualPin;
 
   function applyMatch(match: GeocodeResult, newText: string): void {
     field.handleChange({
@@ -110,7 +110,7 @@ export function AddressField({
   function changeText(newText: string): void {
     setIsSuggesting(true);
     setPreviousPin(visiblePin);
-    field.handleChange({ text: newText, pin: keptPin, lastMatch });
+    field.handleChange({ text: newText, pin: manualPin, lastMatch });
   }
 
   function selectSuggestion(match: GeocodeResult): void {
@@ -137,7 +137,7 @@ export function AddressField({
           enterKeyHint="done"
           isInvalid={Boolean(getFieldError(field))}
           onChangeText={changeText}
-          onFocus={() => setKeyboardClearance(Math.min(SUGGESTIONS_HEIGHT, spareHeight))}
+          onFocus={() => setKeyboardClearance(Math.min(SUGGESTIONS_HEIGHT, availableHeight))}
           onBlur={() => setKeyboardClearance(0)}
           onEndEditing={() => setIsSuggesting(false)}
           trailing={<StatusIcon pin={pin} isLoading={status === 'loading'} />}

@@ -51,7 +51,7 @@ export function isExactPrecision(precision: GeocodePrecision): boolean {
   return precision === 'address' || precision === 'intersection';
 }
 
-/** Whether `match` sets the pin without a tap. A saved pin gives way only to a door or a corner elsewhere. */
+/** Whether `match` sets the pin without a tap. Only a distant, exact match replaces a `record` pin. */
 export function shouldReplacePin(pin: AddressPin | null, match: GeocodeResult): boolean {
   if (match.partial) return false;
   if (pin?.source !== 'record') return pin === null;

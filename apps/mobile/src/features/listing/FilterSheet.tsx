@@ -22,18 +22,21 @@ function FilterSheet(): ReactNode {
   const language = useLanguage();
   const headerCity = usePreferences((state) => state.city);
   const appliedFilters = useFilterStore((state) => state.filters);
-  const [pending, setPending] = useState<PendingFilters>({ ...appliedFilters, city: headerCity });
+  const [pendingFilters, setPendingFilters] = useState<PendingFilters>({
+    ...appliedFilters,
+    city: headerCity,
+  });
   const [resetCount, setResetCount] = useState(0);
-  const [debounced] = useDebounce(pending, COUNT_DEBOUNCE_MS);
-  const counts = useListingCount(buildApiFilters(debounced, debounced.city));
+  const [debouncedFilters] = useDebounce(pendingFilters, COUNT_DEBOUNCE_MS);
+  const counts = useListingCount(buildApiFilters(debouncedFilters, debouncedFilters.city));
 
   function clearFilters(): void {
-    setPending({ city: headerCity });
+    setPendingFilters({ city: headerCity });
     setResetCount(resetCount + 1);
   }
 
   function applyFilters(): void {
-    const { city, ...filters } = pending;
+    const { city, ...filters } = pendingFilters;
     usePreferences.setState({ city });
     setFilters(filters);
     closeSheet();
@@ -60,8 +63,8 @@ function FilterSheet(): ReactNode {
     >
       <FilterFields
         key={resetCount}
-        filters={pending}
-        onChange={(changes) => setPending((current) => ({ ...current, ...changes }))}
+        filters={pendingFilters}
+        onChange={(changes) => setPendingFilters((current) => ({ ...current, ...changes }))}
       />
     </Sheet>
   );

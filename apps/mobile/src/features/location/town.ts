@@ -8,7 +8,7 @@ interface TownState {
   town?: { name: string; center: Coordinates };
 }
 
-/** The town that stands in for the home city of someone who lives in "Other places". */
+/** The town used as the home city of someone who lives in "Other places". */
 export const useTownStore = create<TownState>()(
   persist((): TownState => ({}), {
     name: 'town',

@@ -75,7 +75,7 @@ function ResultMap({
     meta: { persistence: 'none' },
   });
 
-  function listArea(areaBounds: string): void {
+  function showAreaAsList(areaBounds: string): void {
     props.onSearchArea(areaBounds);
     props.onShowList();
   }
@@ -83,7 +83,7 @@ function ResultMap({
   function openCluster(cluster: MapCluster): void {
     const span = getSpan(parseBounds(cluster.bounds));
     if (span < MIN_CLUSTER_SPAN) {
-      listArea(cluster.bounds);
+      showAreaAsList(cluster.bounds);
     } else {
       mapRef.current?.showBounds(buildBoundsAround(cluster, span * CLUSTER_ZOOM_MARGIN));
     }
@@ -136,7 +136,7 @@ function ResultMap({
           {props.filters}
         </ChipRow>
         {props.banner}
-        <MapStatus query={query} onSearchArea={() => listArea(bounds)} />
+        <MapStatus query={query} onSearchArea={() => showAreaAsList(bounds)} />
       </Column>
       <Column
         marginTop="auto"

@@ -56,7 +56,7 @@ export function PinPicker(props: PinPickerProps): ReactNode {
   const pinSetOnMap = useRef<Coordinates>(null);
   const { lat, lng } = value ?? {};
 
-  // The map follows a pin that was set from outside, and stays still under the user's finger.
+  // The map recenters on `value` unless a tap or a drag on the map set it.
   useEffect(() => {
     if (lat === undefined || lng === undefined) {
       mapRef.current?.showBounds(cityBounds[city]);

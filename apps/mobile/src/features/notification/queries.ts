@@ -5,7 +5,7 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import { refetchLiveQuery, updateLiveQuery } from '@/api/socket/liveQueries';
 
-/** Shows a count from the server on the bell, and brings the inbox in line with it. */
+/** Caches the `unreadCount` from the server and refetches the inbox. */
 export function applyUnreadCount({ unreadCount }: NotificationCount): void {
   updateLiveQuery<NotificationCount>(countNotificationsQueryKey(), () => ({ unreadCount }));
   void refetchLiveQuery(listNotificationsQueryKey());

@@ -60,11 +60,11 @@ export function PhotoField({ maxCount, ...props }: PhotoFieldProps): ReactNode {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const tileSize = useTileSize();
   const ids = field.state.value;
-  const freeCount = maxCount - ids.length;
+  const remainingCount = maxCount - ids.length;
 
   function addPhotos(uris: string[]): void {
     // Some Android pickers ignore the selection limit.
-    const newIds = uris.slice(0, freeCount).map((uri) => startImport(photoFiles, uri));
+    const newIds = uris.slice(0, remainingCount).map((uri) => startImport(photoFiles, uri));
     field.handleChange([...ids, ...newIds]);
   }
 
@@ -87,22 +87,26 @@ export function PhotoField({ maxCount, ...props }: PhotoFieldProps): ReactNode {
   function listMoveActions(id: string, index: number): MenuAction[] {
     const otherIds = ids.filter((other) => other !== id);
     const moves = [
-      { label: t('makeCover'), icon: 'star-outline', target: 0, isOffered: index > 0 },
-      { label: t('moveEarlier'), icon: 'arrow-left', target: index - 1, isOffered: index > 1 },
+      { label: t('makeCover'), icon: 'star-outline', targetIndex: 0, isEnabled: index > 0 },
+      { label: t('moveEarlier'), icon: 'arrow-left', targetIndex: index - 1, isEnabled: index > 1 },
       {
         label: t('moveLater'),
         icon: 'arrow-right',
-        target: index + 1,
-        isOffered: index < otherIds.length,
+        targetIndex: index + 1,
+        isEnabled: index < otherIds.length,
       },
     ] as const;
     return moves
-      .filter(({ isOffered }) => isOffered)
-      .map(({ label, icon, target }) => ({
+      .filter(({ isEnabled }) => isEnabled)
+      .map(({ label, icon, targetIndex }) => ({
         label,
         icon,
         onPress: () =>
-          field.handleChange([...otherIds.slice(0, target), id, ...otherIds.slice(target)]),
+          field.handleChange([
+            ...otherIds.slice(0, targetIndex),
+            id,
+            ...otherIds.slice(targetIndex),
+          ]),
       }));
   }
 
@@ -128,7 +132,7 @@ export function PhotoField({ maxCount, ...props }: PhotoFieldProps): ReactNode {
             />
           </Column>
         ))}
-        {freeCount > 0 && (
+        {remainingCount > 0 && (
           <>
             <SourceTile
               icon="camera-outline"
@@ -138,7 +142,7 @@ export function PhotoField({ maxCount, ...props }: PhotoFieldProps): ReactNode {
             <SourceTile
               icon="image-multiple-outline"
               label={t('gallery')}
-              onPress={() => openGallery(freeCount)}
+              onPress={() => openGallery(remainingCount)}
             />
           </>
         )}

@@ -17,7 +17,7 @@ export function isLocalPhotoId(id: string): boolean {
   return id.startsWith(LOCAL_ID_PREFIX);
 }
 
-function locatePhoto(id: string): LocalPhoto {
+function buildLocalPhoto(id: string): LocalPhoto {
   const userId = getSession()?.user.id;
   if (!userId) {
     throw new Error(`local photo ${id} was used without a session`);
@@ -32,7 +32,7 @@ export function openUploadRecord(id: string): Draft<{ key: string }> {
 
 /** Returns the new photo's ID at once, so that the form includes it while it is being converted. */
 export function startImport(files: PhotoFiles, sourceUri: string): string {
-  const photo = locatePhoto(LOCAL_ID_PREFIX + randomUUID());
+  const photo = buildLocalPhoto(LOCAL_ID_PREFIX + randomUUID());
   const completion = enqueueImport(() => files.importPhoto(photo, sourceUri))
     // A failed import leaves no file, which `findLocalUri` reports.
     .catch(() => undefined)
@@ -44,7 +44,7 @@ export function startImport(files: PhotoFiles, sourceUri: string): string {
 /** Waits for the photo's import. The result is null if that failed or was interrupted. */
 export async function findLocalUri(files: PhotoFiles, id: string): Promise<string | null> {
   await runningImports.get(id);
-  return files.findUri(locatePhoto(id));
+  return files.findUri(buildLocalPhoto(id));
 }
 
 /** Deletes the current account's local photos that none of its drafts lists. */

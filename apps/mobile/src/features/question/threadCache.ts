@@ -21,7 +21,7 @@ export function storeQuestion(question: Question): void {
 }
 
 /**
- * Updates a loaded answer at its index, so that an upvote moves no row under the reader's finger.
+ * Updates a loaded answer at its index, so that an upvote does not reorder the visible rows.
  * Any other answer is appended if it is new or if no further page could hold it.
  */
 export function storeAnswer(answer: Answer, { isNew }: { isNew: boolean }): void {

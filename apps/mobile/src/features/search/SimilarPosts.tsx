@@ -21,7 +21,7 @@ function hasTitleMatch({ post, highlights }: SearchHit): boolean {
 function SimilarPostsCard({ text }: { text: string }): ReactNode {
   const { t } = useTranslation('search');
   const { data } = useSearch({ q: text, type: ['question', 'guide'], limit: HITS_PER_TYPE });
-  // A row shows only the title, so a match elsewhere earns a row only if it is the best one.
+  // A row shows only the title, so a match elsewhere is listed only if it ranks first.
   const hits = data?.items.filter((hit, index) => index === 0 || hasTitleMatch(hit)) ?? [];
   if (hits.length === 0) {
     return null;

@@ -26,8 +26,8 @@ test('consecutive matches form one segment', () => {
 
 test('the segments always join to the original text', () => {
   fc.assert(
-    fc.property(fc.string({ unit: 'binary' }), fc.lorem(), (noise, words) => {
-      const text = `${noise} ${words}${noise}`;
+    fc.property(fc.string({ unit: 'binary' }), fc.lorem(), (arbitraryText, words) => {
+      const text = `${arbitraryText} ${words}${arbitraryText}`;
       const segments = splitHighlights(text, words.split(' '));
       expect(segments.map((segment) => segment.text).join('')).toBe(text);
     }),

@@ -15,7 +15,7 @@ import { i18n } from '@/i18n';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useCurrentUser } from '@/session/store';
 
-import { type ChecklistAnswers, tailoringQuestions } from './rules';
+import { type ChecklistAnswers, personalizationQuestions } from './rules';
 import { updateChecklist, useChecklistStore } from './store';
 
 const ARRIVAL_MONTH_OFFSETS = [-2, -1, 0, 1, 2, 3, 4, 5, 6];
@@ -28,7 +28,7 @@ interface QuestionProps {
 
 /** Choosing the selected option again clears the answer. */
 function Question({ name, hint, options }: QuestionProps): ReactNode {
-  const { t } = useTranslation('guide', { keyPrefix: 'tailoring' });
+  const { t } = useTranslation('guide', { keyPrefix: 'personalization' });
   const answers = useChecklistStore((state) => state.answers);
   const label = t(`questions.${name}`);
   return (
@@ -63,8 +63,8 @@ function Question({ name, hint, options }: QuestionProps): ReactNode {
   );
 }
 
-function TailoringQuestions(): ReactNode {
-  const { t } = useTranslation('guide', { keyPrefix: 'tailoring' });
+function PersonalizationQuestions(): ReactNode {
+  const { t } = useTranslation('guide', { keyPrefix: 'personalization' });
   const language = useLanguage();
   const now = useCurrentMinute();
   const profileArrivalMonth = useCurrentUser()?.arrivalMonth;
@@ -82,7 +82,7 @@ function TailoringQuestions(): ReactNode {
     <>
       <IconLabel icon="lock-outline" label={t('privacy')} />
       {!profileArrivalMonth && <Question name="arrivalMonth" options={monthOptions} />}
-      {tailoringQuestions.map((name) => (
+      {personalizationQuestions.map((name) => (
         <Question
           key={name}
           name={name}
@@ -94,10 +94,10 @@ function TailoringQuestions(): ReactNode {
   );
 }
 
-export function showTailoringSheet(): void {
+export function showPersonalizationSheet(): void {
   showSheet({
-    title: i18n.t('guide:tailoring.title'),
-    content: <TailoringQuestions />,
+    title: i18n.t('guide:personalization.title'),
+    content: <PersonalizationQuestions />,
     footer: <Button label={i18n.t('actions.done')} onPress={closeSheet} />,
   });
 }
