@@ -2,7 +2,6 @@ package classified
 
 import (
 	"context"
-	"fmt"
 
 	"rambla/internal/api"
 	"rambla/internal/apierror"
@@ -12,6 +11,13 @@ import (
 	"rambla/internal/post"
 	"rambla/internal/textsearch"
 )
+
+var listQuery = pagination.TimeQuery[api.Classified]{
+	Table: "classifieds", SelectSQL: selectListItemsSQL, ScanRow: scanClassified,
+	GetKey: func(ad api.Classified) pagination.TimeKey {
+		return pagination.TimeKey{Time: ad.CreatedAt, ID: ad.ID}
+	},
+}
 
 // RequireListed restricts a query on classifieds to the unsold ones.
 func RequireListed(filter *database.Filter) {
@@ -30,25 +36,13 @@ func (h *Handler) ListClassifieds(ctx context.Context, request api.ListClassifie
 		items, nextCursor, err := textsearch.ListPage(ctx, h.Pool, query, filter, params.Cursor, params.Limit, selectListItemsSQL, scanClassified)
 		return api.ListClassifieds200JSONResponse{Items: items, NextCursor: nextCursor}, err
 	}
-	page, err := pagination.Parse[pagination.TimeKey](params.Cursor, params.Limit)
-	if err != nil {
-		return nil, err
-	}
-	pagination.RequireOlder(&filter, "classifieds.created_at, classifieds.id", page.After)
 	var db database.Querier = h.Pool
 	if params.Currency != nil {
 		// A wide price range is best read in date order and a narrow one by price.
 		db = database.CustomPlanQuerier{Pool: h.Pool}
 	}
-	ads, err := database.QueryRows(ctx, db, scanClassified,
-		selectListItemsSQL+filter.BuildWhere()+"ORDER BY classifieds.created_at DESC, classifieds.id DESC"+page.BuildLimit(), filter.Arguments...)
-	if err != nil {
-		return nil, fmt.Errorf("list classifieds: %w", err)
-	}
-	items, nextCursor := pagination.Trim(page, ads, func(ad api.Classified) pagination.TimeKey {
-		return pagination.TimeKey{Time: ad.CreatedAt, ID: ad.ID}
-	})
-	return api.ListClassifieds200JSONResponse{Items: items, NextCursor: nextCursor}, nil
+	items, nextCursor, err := listQuery.ListPage(ctx, db, filter, params.Cursor, params.Limit)
+	return api.ListClassifieds200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 func buildFilter(viewer auth.Viewer, params api.ListClassifiedsParams) (database.Filter, error) {

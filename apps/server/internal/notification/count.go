@@ -29,9 +29,11 @@ func LoadCountMessage(ctx context.Context, db database.Querier, event realtime.E
 }
 
 func countUnread(ctx context.Context, db database.Querier, userID uuid.UUID) (int, error) {
+	filter := buildVisibleFilter(userID)
+	filter.Add("NOT is_read")
+	sql := "SELECT count(*) FROM (SELECT" + inboxTables + filter.BuildWhere() + "LIMIT 100) AS unread"
 	var unreadCount int
-	err := db.QueryRow(ctx, `SELECT count(*) FROM (SELECT `+fromVisibleSQL+` AND NOT is_read LIMIT 100) AS unread`, userID).Scan(&unreadCount)
-	if err != nil {
+	if err := db.QueryRow(ctx, sql, filter.Arguments...).Scan(&unreadCount); err != nil {
 		return 0, fmt.Errorf("count notifications of user %s: %w", userID, err)
 	}
 	return unreadCount, nil

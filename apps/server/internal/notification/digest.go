@@ -43,9 +43,9 @@ func (s *DigestSender) EnqueueDigests(ctx context.Context) error {
 func (s *DigestSender) enqueueDigest(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
 	viewer := auth.Viewer{ID: userID}
 	var unsubscribeToken uuid.UUID
-	// Waiting for the previous mail to leave stops digests from piling up during an SMTP outage.
+	// Skipping a member who has queued mail keeps digests from accumulating during an SMTP outage.
 	err := tx.QueryRow(ctx, `
-		SELECT language, role = 'moderator', unsubscribe_token FROM notification_settings JOIN users ON users.id = user_id
+		SELECT language, role = 'moderator' AND NOT banned, unsubscribe_token FROM notification_settings JOIN users ON users.id = user_id
 		WHERE user_id = $1 AND `+isDigestDueSQL+` AND NOT EXISTS (SELECT FROM mail_queue WHERE user_id = $1)
 		FOR UPDATE OF notification_settings`, userID).Scan(&viewer.Language, &viewer.IsModerator, &unsubscribeToken)
 	if errors.Is(err, pgx.ErrNoRows) {
@@ -54,12 +54,14 @@ func (s *DigestSender) enqueueDigest(ctx context.Context, tx pgx.Tx, userID uuid
 	if err != nil {
 		return err
 	}
+	filter := buildVisibleFilter(userID)
+	filter.Add("NOT is_read AND NOT is_mailed")
 	records, err := database.QueryRows(ctx, tx, pgx.RowToStructByPos[record], `
 		WITH mailed AS (
 			UPDATE notifications SET is_mailed = true
-			WHERE id IN (SELECT notifications.id `+fromVisibleSQL+` AND NOT is_read AND NOT is_mailed)
+			WHERE id IN (SELECT notifications.id`+inboxTables+filter.BuildWhere()+`)
 			RETURNING `+recordColumns+`)
-		SELECT * FROM mailed ORDER BY created_at DESC`, userID)
+		SELECT * FROM mailed ORDER BY created_at DESC`, filter.Arguments...)
 	if err != nil {
 		return err
 	}

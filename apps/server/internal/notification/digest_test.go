@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"path"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -29,11 +28,12 @@ func createSubscribedFixture(t *testing.T) fixture {
 // runDigestJob returns how many notifications have been mailed so far.
 func (f fixture) runDigestJob(t *testing.T) (mailedCount int) {
 	f.WaitForDispatch()
-	sender := notification.DigestSender{Pool: f.Pool, PublicURL: f.URL, Posts: post.Registry{api.PostTypeAnswer: question.AnswerContentType{}}}
+	posts := post.Registry{api.PostTypeQuestion: question.ContentType{}, api.PostTypeAnswer: question.AnswerContentType{}}
+	sender := notification.DigestSender{Pool: f.Pool, PublicURL: f.URL, Posts: posts}
 	require.NoError(t, sender.EnqueueDigests(t.Context()))
-	require.Eventually(t, func() bool {
+	servertest.WaitUntil(t, "the mail queue is empty", func() bool {
 		return f.Pool.QueryRow(t.Context(), `SELECT count(*) FROM notifications WHERE is_mailed HAVING NOT EXISTS (SELECT FROM mail_queue)`).Scan(&mailedCount) == nil
-	}, time.Minute, 20*time.Millisecond)
+	})
 	return mailedCount
 }
 
@@ -61,7 +61,7 @@ func TestDigestBatchesInTheMembersLanguage(t *testing.T) {
 
 func TestReadNotificationIsNotMailed(t *testing.T) {
 	f, _ := createInboxOfTwo(t)
-	f.asker.Put("/me/notifications/read", nil)
+	f.asker.Put("/me/notifications/read", nil).RequireStatus(http.StatusOK)
 	f.Exec(`UPDATE users SET email_confirmed = true`)
 	updateSettings(f.asker, body{"mailEnabled": true})
 	require.Zero(t, f.runDigestJob(t))
@@ -74,6 +74,17 @@ func TestSecondDigestWaitsAnHour(t *testing.T) {
 	require.Equal(t, 1, f.runDigestJob(t))
 	f.Exec(`UPDATE notification_settings SET last_mailed_at = last_mailed_at - interval '1 hour'`)
 	require.Equal(t, 2, f.runDigestJob(t))
+}
+
+func TestDigestOfABannedModeratorOmitsAHiddenTitle(t *testing.T) {
+	f := createFixture(t)
+	f.addReports("question", f.questionID, 5)
+	f.Exec(`UPDATE users SET email_confirmed = true, banned = true WHERE id = $1`, f.moderator.UserID)
+	updateSettings(f.moderator, body{"mailEnabled": true})
+
+	f.runDigestJob(t)
+
+	require.NotContains(t, f.Inbox.ReceiveMail(f.moderator.Email).Body, "Cuenta en el BROU")
 }
 
 func TestUnsubscribeTokenTurnsMailOff(t *testing.T) {

@@ -17,15 +17,10 @@ import (
 	"rambla/internal/post"
 )
 
-// fromVisibleSQL selects the notifications that user $1 may see. One about a post that is not public
-// is left out, unless that is its subject: the author's own hidden post, or a moderator's queue.
-const fromVisibleSQL = `
-	FROM notifications LEFT JOIN posts ON posts.id = post_id
-	WHERE user_id = $1 AND (kind = 'queue_item_added' OR (
-		(posts.is_public OR kind = 'post_hidden')
-		AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id IN (actor_id, posts.author_id))))`
-
-const recordColumns = "notifications.id, kind, post_id, is_read, notifications.created_at"
+const (
+	recordColumns = "notifications.id, kind, post_id, is_read, notifications.created_at"
+	inboxTables   = " FROM notifications LEFT JOIN posts ON posts.id = post_id"
+)
 
 // Handler implements the operations tagged notification.
 type Handler struct {
@@ -41,26 +36,31 @@ type record struct {
 	CreatedAt time.Time
 }
 
+var inboxQuery = pagination.TimeQuery[record]{
+	Table: "notifications", SelectSQL: "SELECT " + recordColumns + inboxTables, ScanRow: pgx.RowToStructByPos[record],
+	GetKey: func(r record) pagination.TimeKey { return pagination.TimeKey{Time: r.CreatedAt, ID: r.ID} },
+}
+
 // ListNotifications implements GET /me/notifications.
 func (h *Handler) ListNotifications(ctx context.Context, request api.ListNotificationsRequestObject) (api.ListNotificationsResponseObject, error) {
 	viewer := auth.GetViewer(ctx)
-	page, err := pagination.Parse[pagination.TimeKey](request.Params.Cursor, request.Params.Limit)
+	records, nextCursor, err := inboxQuery.ListPage(ctx, h.Pool, buildVisibleFilter(viewer.ID), request.Params.Cursor, request.Params.Limit)
 	if err != nil {
 		return nil, err
 	}
-	sql, arguments := "SELECT "+recordColumns+fromVisibleSQL, []any{viewer.ID}
-	if page.After != nil {
-		sql += " AND (notifications.created_at, notifications.id) < ($2, $3)"
-		arguments = append(arguments, page.After.Time, page.After.ID)
-	}
-	records, err := database.QueryRows(ctx, h.Pool, pgx.RowToStructByPos[record],
-		sql+" ORDER BY notifications.created_at DESC, notifications.id DESC"+page.BuildLimit(), arguments...)
-	if err != nil {
-		return nil, fmt.Errorf("list notifications of user %s: %w", viewer.ID, err)
-	}
-	records, nextCursor := pagination.Trim(page, records, func(r record) pagination.TimeKey { return pagination.TimeKey{Time: r.CreatedAt, ID: r.ID} })
 	items, err := attachSummaries(ctx, h.Pool, h.Posts, viewer, records)
 	return api.ListNotifications200JSONResponse{Items: items, NextCursor: nextCursor}, err
+}
+
+// buildVisibleFilter restricts inboxTables to what userID may see. A notification about a post that is
+// not public is excluded, unless that is its subject: the author's own hidden post, or a moderator's queue.
+func buildVisibleFilter(userID uuid.UUID) database.Filter {
+	var filter database.Filter
+	userPlaceholder := filter.Bind(userID)
+	filter.Add("user_id = " + userPlaceholder)
+	filter.Add(`kind = 'queue_item_added' OR ((posts.is_public OR kind = 'post_hidden')
+		AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ` + userPlaceholder + ` AND blocked_id IN (actor_id, posts.author_id)))`)
+	return filter
 }
 
 // attachSummaries drops a record whose post has become invisible since the record was selected.
