@@ -4,11 +4,8 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"io"
 	"io/fs"
 	"log/slog"
-	"mime/multipart"
-	"net/http"
 	"os"
 
 	"github.com/jackc/pgx/v5"
@@ -20,32 +17,13 @@ import (
 	"rambla/internal/post"
 )
 
-const (
-	maxUploadBytes = 5 << 20
-	// The content of a key never changes. Shared caches are excluded because access can.
-	cacheControl = "private, max-age=31536000, immutable"
-)
-
-var errStorageUnavailable = apierror.New(http.StatusInsufficientStorage, "photo_storage_unavailable", "the server cannot write to its photo directory")
+// The content of a key never changes. Shared caches are excluded because access can.
+const cacheControl = "private, max-age=31536000, immutable"
 
 // Handler implements the photo operations.
 type Handler struct {
 	Store  *Store
 	Logger *slog.Logger
-}
-
-// UploadPhoto implements POST /photos.
-func (h *Handler) UploadPhoto(ctx context.Context, request api.UploadPhotoRequestObject) (api.UploadPhotoResponseObject, error) {
-	part, err := findFilePart(request.Body)
-	if err != nil {
-		return nil, err
-	}
-	key, err := h.Store.saveUpload(ctx, auth.GetViewer(ctx).ID, uploadReader{http.MaxBytesReader(nil, part, maxUploadBytes)})
-	if _, isFileError := errors.AsType[*fs.PathError](err); isFileError {
-		h.Logger.ErrorContext(ctx, "PHOTO_DIRECTORY is not writable", "error", err)
-		return nil, errStorageUnavailable
-	}
-	return api.UploadPhoto201JSONResponse{Key: key}, err
 }
 
 // GetPhoto implements GET /photos/{key}.
@@ -86,37 +64,4 @@ func requireAccess(ctx context.Context, db database.Querier, viewer auth.Viewer,
 		return fmt.Errorf("check access to photo: %w", err)
 	}
 	return nil
-}
-
-func findFilePart(body *multipart.Reader) (*multipart.Part, error) {
-	for {
-		part, err := body.NextPart()
-		if errors.Is(err, io.EOF) {
-			return nil, apierror.NewInvalidField("file", "required", "the multipart body has no part with this name")
-		}
-		if err != nil {
-			return nil, convertReadError(err)
-		}
-		if part.FormName() == "file" {
-			return part, nil
-		}
-	}
-}
-
-// uploadReader reports a failure to read the request as the client's fault, unlike a failure to write it to disk.
-type uploadReader struct{ source io.Reader }
-
-func (r uploadReader) Read(buffer []byte) (int, error) {
-	byteCount, err := r.source.Read(buffer)
-	if err != nil && !errors.Is(err, io.EOF) {
-		err = convertReadError(err)
-	}
-	return byteCount, err
-}
-
-func convertReadError(err error) error {
-	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return apierror.New(http.StatusRequestEntityTooLarge, "photo_too_large", "file exceeds %d bytes", maxUploadBytes)
-	}
-	return apierror.NewUnreadableBody(err)
 }
