@@ -31,16 +31,16 @@ func RunScheduler(ctx context.Context, pool *pgxpool.Pool, logger *slog.Logger, 
 			return fmt.Errorf("schedule job %s at %q: %w", job.Name, job.Schedule, err)
 		}
 		schedules[index] = schedule
-		scheduler.Schedule(schedule, cron.FuncJob(func() { runAndLog(ctx, pool, logger, job, time.Now().Truncate(time.Minute)) }))
+		scheduler.Schedule(schedule, cron.FuncJob(func() {
+			logFailure(ctx, logger, job, RunOnce(ctx, pool, logger, job, time.Now().Truncate(time.Minute)))
+		}))
 	}
 	scheduler.Start()
 	for index, job := range scheduledJobs {
 		missedTime, err := findMissedTime(ctx, pool, job.Name, schedules[index])
-		if err != nil && ctx.Err() == nil {
-			logger.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
-		}
+		logFailure(ctx, logger, job, err)
 		if !missedTime.IsZero() {
-			runAndLog(ctx, pool, logger, job, missedTime)
+			logFailure(ctx, logger, job, RunOnce(ctx, pool, logger, job, missedTime))
 		}
 	}
 	logger.DebugContext(ctx, "scheduler started")
@@ -64,20 +64,16 @@ func findMissedTime(ctx context.Context, pool *pgxpool.Pool, name string, schedu
 	return missedTime, nil
 }
 
-func runAndLog(ctx context.Context, pool *pgxpool.Pool, logger *slog.Logger, job Job, scheduledAt time.Time) {
-	loggedJob := job
-	loggedJob.Run = func(ctx context.Context) error {
-		logger.DebugContext(ctx, "job started", "job", job.Name, "scheduled_at", scheduledAt.UTC())
-		return job.Run(ctx)
-	}
-	if err := RunOnce(ctx, pool, loggedJob, scheduledAt); err != nil && ctx.Err() == nil {
+// logFailure logs err unless it is nil or the scheduler is shutting down.
+func logFailure(ctx context.Context, logger *slog.Logger, job Job, err error) {
+	if err != nil && ctx.Err() == nil {
 		logger.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
 	}
 }
 
 // RunOnce runs job unless another instance has claimed scheduledAt. The claim is a row, because a
 // lock would be released too early to stop an instance whose clock is behind.
-func RunOnce(ctx context.Context, pool *pgxpool.Pool, job Job, scheduledAt time.Time) error {
+func RunOnce(ctx context.Context, pool *pgxpool.Pool, logger *slog.Logger, job Job, scheduledAt time.Time) error {
 	result, err := pool.Exec(ctx, `
 		INSERT INTO job_runs (name, scheduled_at) VALUES ($1, $2)
 		ON CONFLICT (name) DO UPDATE SET scheduled_at = $2 WHERE job_runs.scheduled_at < $2`, job.Name, scheduledAt)
@@ -87,5 +83,6 @@ func RunOnce(ctx context.Context, pool *pgxpool.Pool, job Job, scheduledAt time.
 	if result.RowsAffected() == 0 {
 		return nil
 	}
+	logger.DebugContext(ctx, "job started", "job", job.Name, "scheduled_at", scheduledAt.UTC())
 	return job.Run(ctx)
 }

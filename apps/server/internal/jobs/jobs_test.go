@@ -32,7 +32,7 @@ func TestConcurrentInstancesRunAJobOnce(t *testing.T) {
 	job, runCount := createCountingJob("job")
 	var group errgroup.Group
 	for range 8 {
-		group.Go(func() error { return jobs.RunOnce(t.Context(), pool, job, scheduledAt) })
+		group.Go(func() error { return jobs.RunOnce(t.Context(), pool, slog.Default(), job, scheduledAt) })
 	}
 	require.NoError(t, group.Wait())
 	require.EqualValues(t, 1, runCount.Load())
@@ -42,8 +42,8 @@ func TestJobRunsAgainOnlyAtALaterScheduledTime(t *testing.T) {
 	pool := databasetest.Open(t)
 	for offset, expectedRunCount := range map[time.Duration]int32{-time.Minute: 1, 0: 1, time.Minute: 2} {
 		job, runCount := createCountingJob(offset.String())
-		require.NoError(t, jobs.RunOnce(t.Context(), pool, job, scheduledAt))
-		require.NoError(t, jobs.RunOnce(t.Context(), pool, job, scheduledAt.Add(offset)))
+		require.NoError(t, jobs.RunOnce(t.Context(), pool, slog.Default(), job, scheduledAt))
+		require.NoError(t, jobs.RunOnce(t.Context(), pool, slog.Default(), job, scheduledAt.Add(offset)))
 		require.Equal(t, expectedRunCount, runCount.Load(), offset)
 	}
 }
@@ -51,7 +51,7 @@ func TestJobRunsAgainOnlyAtALaterScheduledTime(t *testing.T) {
 func TestRunOnceReturnsTheJobsError(t *testing.T) {
 	expectedErr := errors.New("expected job failure")
 	job := jobs.Job{Name: "job", Run: func(context.Context) error { return expectedErr }}
-	require.ErrorIs(t, jobs.RunOnce(t.Context(), databasetest.Open(t), job, scheduledAt), expectedErr)
+	require.ErrorIs(t, jobs.RunOnce(t.Context(), databasetest.Open(t), slog.Default(), job, scheduledAt), expectedErr)
 }
 
 func TestSchedulerRefusesAnInvalidSchedule(t *testing.T) {
