@@ -26,13 +26,13 @@ func buildGuide(input api.GuideInput, defaultLanguage api.Language) (api.Guide, 
 
 // applyPatch returns guide with the fields that patch specifies, or a 400.
 func applyPatch(guide api.Guide, patch api.GuidePatch) (api.Guide, error) {
-	guide.Topic = getOrDefault(patch.Topic, guide.Topic)
-	guide.Title = getOrDefault(patch.Title, guide.Title)
-	guide.Summary = getOrDefault(patch.Summary, guide.Summary)
-	guide.Language = getOrDefault(patch.Language, guide.Language)
-	guide.Phase = getOrDefault(patch.Phase, guide.Phase)
-	guide.Audience = getOrDefault(patch.Audience, guide.Audience)
-	guide.RelatedQuestionIds = getOrDefault(patch.RelatedQuestionIds, guide.RelatedQuestionIds)
+	database.MergeValue(&guide.Topic, patch.Topic)
+	database.MergeValue(&guide.Title, patch.Title)
+	database.MergeValue(&guide.Summary, patch.Summary)
+	database.MergeValue(&guide.Language, patch.Language)
+	database.MergeValue(&guide.Phase, patch.Phase)
+	database.MergeValue(&guide.Audience, patch.Audience)
+	database.MergeValue(&guide.RelatedQuestionIds, patch.RelatedQuestionIds)
 	if patch.Status != nil {
 		guide.Status = api.GuideStatus(*patch.Status)
 	}

@@ -14,8 +14,8 @@ import (
 
 const (
 	fillerImportance = 0.25
-	// phraseSlack is the number of other words that may stand between the words of a phrase.
-	phraseSlack = 1
+	// maxPhraseGap is the number of other words that may stand between the words of a phrase.
+	maxPhraseGap = 1
 )
 
 // pattern is an expansion that occurs in the section's documents.
@@ -91,8 +91,7 @@ func loadDocumentCounts(ctx context.Context, db database.Querier, section api.Po
 			terms = append(terms, wordTerms[:]...)
 		}
 	}
-	slices.Sort(terms)
-	rows, _ := db.Query(ctx, `SELECT id, document_count FROM search_terms WHERE id = ANY((SELECT $1::bigint[])::bigint[])`, slices.Compact(terms))
+	rows, _ := db.Query(ctx, `SELECT id, document_count FROM search_terms WHERE id = ANY((SELECT $1::bigint[])::bigint[])`, sortDistinct(terms))
 	documentCounts := map[int64]int{}
 	var term int64
 	var documentCount int
@@ -220,7 +219,7 @@ func (m *matcher) isPatternComplete(target occurrence, found []occurrence) bool 
 	if wordCount == 1 {
 		return true
 	}
-	nearby := selectNearby(found, target.position, wordCount-1+phraseSlack)
+	nearby := selectNearby(found, target.position, wordCount-1+maxPhraseGap)
 	for wordIndex := range wordCount {
 		expected := termReference{target.patternIndex, wordIndex}
 		if !slices.ContainsFunc(nearby, func(other occurrence) bool { return other.termReference == expected }) {

@@ -74,7 +74,7 @@ func (m *matcher) selectRareTerms(candidateLimit int) (terms []int64, isExhausti
 		documentCount += current.documentCount
 		terms = append(terms, current.anchors[0]...)
 	}
-	return sortTerms(terms), isExhaustive
+	return sortDistinct(terms), isExhaustive
 }
 
 // selectRarestWords omits filler words, unless the documents have no other word of the query.
@@ -114,11 +114,11 @@ func buildTermGroups(patterns []pattern) [][]int64 {
 	for _, current := range patterns {
 		first, second = append(first, current.anchors[0]...), append(second, current.anchors[1]...)
 	}
-	return slices.CompactFunc([][]int64{sortTerms(first), sortTerms(second)}, slices.Equal)
+	return slices.CompactFunc([][]int64{sortDistinct(first), sortDistinct(second)}, slices.Equal)
 }
 
-// sortTerms sorts terms in place and removes duplicates.
-func sortTerms(terms []int64) []int64 {
-	slices.Sort(terms)
-	return slices.Compact(terms)
+// sortDistinct sorts values in place and removes duplicates.
+func sortDistinct[T cmp.Ordered](values []T) []T {
+	slices.Sort(values)
+	return slices.Compact(values)
 }

@@ -39,8 +39,7 @@ func listSpellingKeys(word string) []string {
 	if letters := []rune(word); len(letters) >= longWordLength {
 		keys = append(keys, string(letters[:affixKeyLength])+"*", "*"+string(letters[3:]), "*"+string(letters[4:]))
 	}
-	slices.Sort(keys)
-	return slices.Compact(keys)
+	return sortDistinct(keys)
 }
 
 // rateCorrection returns how plausibly typed is a misspelling of word, from 0 (it is not) to 1.

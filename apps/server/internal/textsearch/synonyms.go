@@ -85,8 +85,7 @@ func buildDictionary(groups [][]synonym) *dictionary {
 		}
 	}
 	words := slices.AppendSeq(slices.Collect(maps.Keys(built.englishWords)), maps.Keys(built.spanishWords))
-	slices.Sort(words)
-	built.sortedWords = slices.Compact(words)
+	built.sortedWords = sortDistinct(words)
 	for _, word := range built.sortedWords {
 		for _, key := range listSpellingKeys(word) {
 			built.wordsBySpellingKey[key] = append(built.wordsBySpellingKey[key], word)
@@ -145,6 +144,5 @@ func (d *dictionary) listSimilarWords(word string) []string {
 	for _, key := range listSpellingKeys(word) {
 		words = append(words, d.wordsBySpellingKey[key]...)
 	}
-	slices.Sort(words)
-	return slices.Compact(words)
+	return sortDistinct(words)
 }
