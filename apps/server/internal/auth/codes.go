@@ -90,7 +90,7 @@ func (c *Codes) SendCode(ctx context.Context, purpose CodePurpose, email string)
 	})
 }
 
-// RedeemCode uses up a correct code and returns its account's ID. Otherwise it counts an attempt
+// RedeemCode consumes a correct code and returns its account's ID. Otherwise it counts an attempt
 // and returns ErrInvalidCode. It takes no transaction, since a rollback must not undo the count.
 func (c *Codes) RedeemCode(ctx context.Context, purpose CodePurpose, email, code string) (uuid.UUID, error) {
 	var userID uuid.UUID

@@ -119,7 +119,7 @@ func TestNewCodeReplacesEarlierCode(t *testing.T) {
 	confirmReset(server, memberEmail, earlierCode).RequireFieldError("code", "invalid_code")
 }
 
-func TestRefusedPasswordDoesNotUseUpCode(t *testing.T) {
+func TestRefusedPasswordDoesNotConsumeCode(t *testing.T) {
 	server, _, code := startReset(t)
 	server.Visitor.Post("/auth/password-reset/confirm", servertest.Body{"email": memberEmail, "code": code, "password": strings.Repeat("ñ", 37)}).
 		RequireFieldError("password", "password_too_long")

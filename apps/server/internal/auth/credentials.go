@@ -60,8 +60,8 @@ func (h *Handler) verifyCredentials(ctx context.Context, email, password string)
 	return stored, h.Limiter.RefundRequest(ctx, passwordRateLimit, email)
 }
 
-// lockCredentials fails if the password was replaced while bcrypt verified it, and otherwise keeps
-// it in place until tx ends. Without it, a sign-in could outlive a concurrent reset.
+// lockCredentials fails if the password was replaced while bcrypt verified it, and otherwise locks
+// it until tx ends. Without it, a sign-in could outlive a concurrent reset.
 func lockCredentials(ctx context.Context, tx pgx.Tx, verified credentials) error {
 	result, err := tx.Exec(ctx, `SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR NO KEY UPDATE`,
 		verified.userID, verified.passwordHash)

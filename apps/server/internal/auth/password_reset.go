@@ -18,7 +18,7 @@ func (h *Handler) RequestPasswordReset(ctx context.Context, request api.RequestP
 
 // ConfirmPasswordReset implements POST /auth/password-reset/confirm.
 func (h *Handler) ConfirmPasswordReset(ctx context.Context, request api.ConfirmPasswordResetRequestObject) (api.ConfirmPasswordResetResponseObject, error) {
-	// Hashing comes first, so that a refused password does not use up the code.
+	// Hashing comes first, so that a refused password does not consume the code.
 	passwordHash, err := h.hashPassword("password", request.Body.Password)
 	if err != nil {
 		return nil, err

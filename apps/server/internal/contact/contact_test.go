@@ -79,7 +79,7 @@ func TestPrefixAndSeparatorsDoNotChangeAMobileNumber(t *testing.T) {
 	})
 }
 
-func TestNormalizedPhoneIsUnchangedByAnEdit(t *testing.T) {
+func TestPhoneNormalizationIsIdempotent(t *testing.T) {
 	checkProperty(t, func(number uint32, hasTrunkPrefix bool) bool {
 		text := fmt.Sprint(number % 100_000_000)
 		if hasTrunkPrefix {

@@ -66,7 +66,7 @@ func searchDoors(doors []door, number int32) int {
 func (g *geometry) findDoors(typed typedDoor) []point {
 	var points []point
 	doors := g.doors[searchDoors(g.doors, typed.number):searchDoors(g.doors, typed.number+1)]
-	// A door and its bis are neighbors, so either one stands in when the other is not listed.
+	// A door and its bis are neighbors, so either one is the fallback when the other is not listed.
 	for _, isBis := range []bool{typed.isBis, !typed.isBis} {
 		for _, door := range doors {
 			if _, distance := findNearestPoint(points, door.point); door.isBis == isBis && distance > sameDoorDistance {

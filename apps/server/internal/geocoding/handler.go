@@ -22,7 +22,7 @@ type Handler struct {
 	importID int64
 }
 
-// GeocodeAddress implements api.StrictServerInterface.
+// GeocodeAddress implements GET /geocode.
 func (h *Handler) GeocodeAddress(ctx context.Context, request api.GeocodeAddressRequestObject) (api.GeocodeAddressResponseObject, error) {
 	current, err := h.loadGazetteer(ctx)
 	if err != nil {

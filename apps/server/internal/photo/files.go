@@ -29,7 +29,7 @@ func buildSizePath(photoPath string, width int) string {
 }
 
 // writeFiles fills a temporary directory and renames it, so that all sizes appear at once and complete.
-// The upload waits on disk for its turn to be decoded, and so holds no memory.
+// The upload is buffered on disk until a decode slot is free, and so holds no memory.
 func (s *Store) writeFiles(ctx context.Context, key string, upload io.Reader) error {
 	photoPath := s.buildPhotoPath(key)
 	temporaryPath := photoPath + temporarySuffix

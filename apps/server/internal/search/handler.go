@@ -28,7 +28,7 @@ type sectionResults struct {
 	textsearch.Results
 }
 
-// SearchPosts implements api.StrictServerInterface.
+// SearchPosts implements GET /search.
 func (h *Handler) SearchPosts(ctx context.Context, request api.SearchPostsRequestObject) (api.SearchPostsResponseObject, error) {
 	viewer, selected := auth.GetViewer(ctx), selectSections(request.Params.Type)
 	if request.Params.Cursor != nil && len(selected) != 1 {

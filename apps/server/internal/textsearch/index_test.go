@@ -53,7 +53,7 @@ func TestIndexingDoesNotWaitForAnotherWriterOfTheSameWords(t *testing.T) {
 
 func TestConcurrentVocabularyUpdatesCountEachDocumentOnce(t *testing.T) {
 	f := newFixture(t)
-	f.addCrowd()
+	f.addManyMatches()
 
 	var group errgroup.Group
 	for range 4 {
@@ -63,5 +63,5 @@ func TestConcurrentVocabularyUpdatesCountEachDocumentOnce(t *testing.T) {
 
 	compiled, err := compileMatcher(t.Context(), f.pool, api.PostTypeQuestion, "cedula")
 	require.NoError(t, err)
-	assert.Equal(t, crowdSize, compiled.patterns[0].documentCount)
+	assert.Equal(t, largeMatchCount, compiled.patterns[0].documentCount)
 }

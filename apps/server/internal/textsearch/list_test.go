@@ -12,11 +12,11 @@ import (
 	"rambla/internal/post"
 )
 
-const crowdSize = 2 * minExhaustiveLimit
+const largeMatchCount = 2 * minExhaustiveLimit
 
-// addCrowd adds more questions with "cédula" in the title than a list's first window ranks.
-func (f *fixture) addCrowd() {
-	documents := make([]Document, crowdSize)
+// addManyMatches adds more questions with "cédula" in the title than a list's first window ranks.
+func (f *fixture) addManyMatches() {
+	documents := make([]Document, largeMatchCount)
 	for index := range documents {
 		documents[index].Title = fmt.Sprintf("Trámite de cédula %d", index)
 	}
@@ -25,7 +25,7 @@ func (f *fixture) addCrowd() {
 
 func TestPagesReturnEveryMatchOnce(t *testing.T) {
 	f := newFixture(t)
-	f.addCrowd()
+	f.addManyMatches()
 	query, filter := f.buildQuery("cedula")
 
 	titles, cursor := f.listPage(query, filter, nil, 50)
@@ -35,8 +35,8 @@ func TestPagesReturnEveryMatchOnce(t *testing.T) {
 		titles = append(titles, pageTitles...)
 	}
 
-	assert.Len(t, titles, crowdSize)
-	assert.Len(t, slices.Compact(slices.Sorted(slices.Values(titles))), crowdSize)
+	assert.Len(t, titles, largeMatchCount)
+	assert.Len(t, slices.Compact(slices.Sorted(slices.Values(titles))), largeMatchCount)
 }
 
 func TestNextPageContinuesAfterANewPostShiftsTheScores(t *testing.T) {
@@ -67,9 +67,9 @@ func TestNextPageContinuesAfterTheCursorPostIsDeleted(t *testing.T) {
 
 func TestFilterAppliesBeforeTheCandidateLimit(t *testing.T) {
 	f := newFixture(t)
-	f.addCrowd()
+	f.addManyMatches()
 	f.addQuestion("Rivera", "¿Dónde saco la cédula?")
-	f.addCrowd()
+	f.addManyMatches()
 	query, filter := f.buildQuery("cedula")
 	filter.Add("samples.title = " + filter.Bind("Rivera"))
 
@@ -80,7 +80,7 @@ func TestFilterAppliesBeforeTheCandidateLimit(t *testing.T) {
 
 func TestNewestPostIsRankedAmongManyMatches(t *testing.T) {
 	f := newFixture(t)
-	f.addCrowd()
+	f.addManyMatches()
 	f.addQuestion("Cédula", "")
 
 	assert.Equal(t, "Cédula", f.searchTitles("cedula")[0])
@@ -88,7 +88,7 @@ func TestNewestPostIsRankedAmongManyMatches(t *testing.T) {
 
 func TestRareWordFindsItsPostAmongManyMatchesOfACommonWord(t *testing.T) {
 	f := newFixture(t)
-	f.addCrowd()
+	f.addManyMatches()
 	f.addQuestion("Oficina de Tacuarembó", "")
 
 	assert.Equal(t, "Oficina de Tacuarembó", f.searchTitles("cedula tacuarembo")[0])
@@ -108,7 +108,7 @@ func TestSelectListMayUseAnArgumentThatNoConditionUses(t *testing.T) {
 
 func TestRequireMatchSelectsEveryMatch(t *testing.T) {
 	f := newFixture(t)
-	f.addCrowd()
+	f.addManyMatches()
 	f.addQuestion("Heladera", "")
 	query, filter := f.buildQuery("cedula")
 
@@ -116,5 +116,5 @@ func TestRequireMatchSelectsEveryMatch(t *testing.T) {
 
 	var matchCount int
 	require.NoError(t, f.pool.QueryRow(t.Context(), "SELECT count(*) FROM posts"+filter.BuildWhere(), filter.Arguments...).Scan(&matchCount))
-	assert.Equal(t, crowdSize, matchCount)
+	assert.Equal(t, largeMatchCount, matchCount)
 }

@@ -15,8 +15,8 @@ const (
 	maxSpecificCompletionCount = 6
 	minSpecificPrefixLength    = 4
 	specificCompletionWeight   = 0.9
-	// vagueCompletionWeight applies to other prefixes, and to a prefix that is itself a word.
-	vagueCompletionWeight = 0.5
+	// ambiguousCompletionWeight applies to other prefixes, and to a prefix that is itself a word.
+	ambiguousCompletionWeight = 0.5
 	// Readings below minTranslatedWeight are not expanded to their synonyms.
 	minTranslatedWeight = 0.6
 	// A word in at most maxTypoUseCount posts may be a typo of a word that is typoFrequencyRatio times as common.
@@ -81,7 +81,7 @@ func (w *queryWord) addCompletions(found []vocabularyWord) {
 		if isSpecific(len(found)) {
 			w.addReading(reading{stems: dictionary.stemQueryWord(completion.Word), weight: specificCompletionWeight})
 		} else {
-			w.addReading(reading{stems: stemWord(completion.Word, true), weight: vagueCompletionWeight})
+			w.addReading(reading{stems: stemWord(completion.Word, true), weight: ambiguousCompletionWeight})
 		}
 	}
 	if completions := dictionary.listCompletions(w.text); isSpecific(len(completions)) {
@@ -102,7 +102,7 @@ func (w *queryWord) addCorrections(found []vocabularyWord) {
 	}
 	maxWeight := 1.0
 	if hasCompletions := len(w.readings) > 1; hasCompletions || ownUseCount > 0 {
-		maxWeight = vagueCompletionWeight
+		maxWeight = ambiguousCompletionWeight
 	}
 	vocabularyRating := w.addClosestWords(candidates, 0, maxWeight)
 	if isInflectedEntry := len(getDictionary().listEntries(w.readings[0].stems)) > 0; ownUseCount == 0 && !isInflectedEntry {
