@@ -1,8 +1,9 @@
 package account_test
 
 import (
-	"net/http"
 	"testing"
+
+	"github.com/google/uuid"
 
 	"rambla/internal/database/databasetest"
 	"rambla/internal/servertest"
@@ -73,7 +74,7 @@ func createGuide(client *servertest.Client) string {
 }
 
 func applyAction(moderator *servertest.Client, action, targetID string) {
-	moderator.Post("/moderation/actions", servertest.Body{"action": action, "targetId": targetID, "reason": "other"}).RequireStatus(http.StatusOK)
+	moderator.Moderate(action, uuid.MustParse(targetID))
 }
 
 func (f fixture) createActiveProvider(client *servertest.Client) string {

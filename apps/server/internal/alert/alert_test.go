@@ -23,7 +23,7 @@ func listAlerts(member *servertest.Client) []api.Alert {
 	return servertest.Decode[api.AlertPage](member.Get("/me/alerts"), http.StatusOK).Items
 }
 
-// startWithAlert returns a member who is looking for USD 500 to 1,000, and a landlord.
+// startWithAlert returns a member with an alert for USD 500 to 1,000 in Pocitos, and a member to post listings.
 func startWithAlert(t *testing.T) (subscriber, owner *servertest.Client) {
 	server := servertest.Start(t)
 	subscriber = server.CreateMember("Ana")
@@ -32,12 +32,9 @@ func startWithAlert(t *testing.T) (subscriber, owner *servertest.Client) {
 }
 
 func createListing(owner *servertest.Client, currency, status string) (path string) {
-	response := owner.Post("/listings", body{
-		"dealType": "rent", "kind": "apartment", "price": 1000, "currency": currency, "status": status,
-		"city": "montevideo", "neighborhood": "Pocitos", "address": "Av. Brasil 2800", "lat": -34.91, "lng": -56.152,
-		"photoKeys": []string{owner.UploadPhoto()}, "contactPhone": "099 123 456",
-	})
-	return "/listings/" + servertest.Decode[api.Listing](response, http.StatusCreated).ID.String()
+	input := servertest.BuildListingBody(owner.UploadPhoto())
+	input["price"], input["currency"], input["neighborhood"], input["status"] = 1000, currency, "Pocitos", status
+	return "/listings/" + owner.CreateRecord("/listings", input).String()
 }
 
 func TestMatchingListingNotifies(t *testing.T) {
@@ -56,16 +53,16 @@ func TestDraftNotifiesOnlyWhenPublished(t *testing.T) {
 	subscriber, owner := startWithAlert(t)
 	path := createListing(owner, "USD", "draft")
 	require.Empty(t, subscriber.ListNotifications())
-	owner.Patch(path, body{"status": "active"})
+	owner.Patch(path, body{"status": "active"}).RequireStatus(http.StatusOK)
 	require.Len(t, subscriber.ListNotifications(), 1)
 }
 
 func TestRelistingDoesNotNotifyAgain(t *testing.T) {
 	subscriber, owner := startWithAlert(t)
 	path := createListing(owner, "USD", "active")
-	subscriber.Put("/me/notifications/"+subscriber.ListNotifications()[0].ID.String()+"/read", nil)
-	owner.Patch(path, body{"status": "rented_sold"})
-	owner.Patch(path, body{"status": "active"})
+	subscriber.Put("/me/notifications/"+subscriber.ListNotifications()[0].ID.String()+"/read", nil).RequireStatus(http.StatusOK)
+	owner.Patch(path, body{"status": "rented_sold"}).RequireStatus(http.StatusOK)
+	owner.Patch(path, body{"status": "active"}).RequireStatus(http.StatusOK)
 	require.True(t, subscriber.ListNotifications()[0].IsRead)
 }
 
@@ -78,14 +75,14 @@ func TestTwoMatchingAlertsNotifyOnce(t *testing.T) {
 
 func TestRemovedAlertDoesNotNotify(t *testing.T) {
 	subscriber, owner := startWithAlert(t)
-	subscriber.Delete("/me/alerts/" + listAlerts(subscriber)[0].ID.String())
+	subscriber.Delete("/me/alerts/" + listAlerts(subscriber)[0].ID.String()).RequireStatus(http.StatusNoContent)
 	createListing(owner, "USD", "active")
 	require.Empty(t, subscriber.ListNotifications())
 }
 
 func TestAnotherMemberCannotRemoveAnAlert(t *testing.T) {
 	subscriber, owner := startWithAlert(t)
-	owner.Delete("/me/alerts/" + listAlerts(subscriber)[0].ID.String())
+	owner.Delete("/me/alerts/" + listAlerts(subscriber)[0].ID.String()).RequireStatus(http.StatusNoContent)
 	require.Len(t, listAlerts(subscriber), 1)
 }
 

@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -53,18 +52,11 @@ func TestSignInRefusalDoesNotRevealWhetherAccountExists(t *testing.T) {
 func TestSignInFailsIfPasswordIsReplacedDuringVerification(t *testing.T) {
 	server := servertest.Start(t)
 	createAccount(server, memberEmail)
-	reset, err := server.Pool.Begin(t.Context())
-	require.NoError(t, err)
-	defer func() { _ = reset.Rollback(t.Context()) }()
-	_, err = reset.Exec(t.Context(), `UPDATE users SET password_hash = NULL`)
-	require.NoError(t, err)
+	reset := servertest.BeginTransaction(t, server.Pool, `UPDATE users SET password_hash = NULL`)
 
 	responses := make(chan *servertest.Response, 1)
 	go func() { responses <- signIn(server, memberEmail, oldPassword) }()
-	require.Eventually(t, func() bool {
-		waiting, err := server.Pool.Exec(t.Context(), `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`)
-		return err == nil && waiting.RowsAffected() > 0
-	}, 10*time.Second, 10*time.Millisecond)
+	servertest.WaitUntil(t, "the sign-in waits for the lock", func() bool { return servertest.CountLockWaiters(t, server.Pool) > 0 })
 	require.NoError(t, reset.Commit(t.Context()))
 
 	(<-responses).RequireProblem(http.StatusUnauthorized, "invalid_credentials")

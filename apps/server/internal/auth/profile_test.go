@@ -17,7 +17,7 @@ func updateProfile(client *servertest.Client, patch servertest.Body) api.User {
 
 func TestPostingRequiresProfileSetup(t *testing.T) {
 	member := createAccount(servertest.Start(t), memberEmail)
-	question := servertest.Body{"title": "Which bank is quickest?", "topic": "banks", "city": "montevideo"}
+	question := servertest.BuildQuestionBody()
 	member.Post("/questions", question).RequireProblem(http.StatusForbidden, "profile_incomplete")
 	require.True(t, updateProfile(member, servertest.Body{"displayName": "Ana"}).IsProfileComplete)
 	member.Post("/questions", question).RequireStatus(http.StatusCreated)
@@ -38,9 +38,13 @@ func TestProfileEditClearsNullFields(t *testing.T) {
 	require.True(t, user.ArrivalMonth.IsNull())
 }
 
-func TestProfilePhoneIsNormalizedOrRefused(t *testing.T) {
+func TestProfilePhoneIsNormalized(t *testing.T) {
 	member := servertest.Start(t).CreateMember("Ana")
 	require.Equal(t, "+59899123456", updateProfile(member, servertest.Body{"phone": "099 123 456"}).Phone.MustGet())
+}
+
+func TestInvalidProfilePhoneIsRefused(t *testing.T) {
+	member := servertest.Start(t).CreateMember("Ana")
 	member.Patch("/me", servertest.Body{"phone": "ask me"}).RequireFieldError("phone", "invalid_phone")
 }
 
@@ -49,6 +53,12 @@ func TestBannedMemberCannotChangeTheNameOnTheirPosts(t *testing.T) {
 	member := server.CreateMember("Rocco")
 	server.Exec(`UPDATE users SET banned = true`)
 	member.Patch("/me", servertest.Body{"displayName": "Cheap visas here"}).RequireProblem(http.StatusForbidden, "banned")
+}
+
+func TestBannedMemberCanSaveAProfileWithTheSameName(t *testing.T) {
+	server := servertest.Start(t)
+	member := server.CreateMember("Rocco")
+	server.Exec(`UPDATE users SET banned = true`)
 	member.Patch("/me", servertest.Body{"displayName": "Rocco", "language": "en"}).RequireStatus(http.StatusOK)
 }
 

@@ -18,14 +18,23 @@ func patchAd(client *servertest.Client, ad api.Classified, patch body) api.Class
 	return servertest.Decode[api.Classified](client.Patch(buildPath(ad), patch), http.StatusOK)
 }
 
-func TestVisitorReadsAnAdWithItsNormalizedPhone(t *testing.T) {
+func TestVisitorReadsAnAd(t *testing.T) {
 	server := servertest.Start(t)
-	created := server.CreateMember("Ana").CreateClassified(body{"contactPhone": "099 123 456"})
+	created := server.CreateMember("Ana").CreateClassified(nil)
 
-	ad := servertest.Decode[api.Classified](server.Visitor.Get(buildPath(created)), http.StatusOK)
+	require.Equal(t, created, servertest.Decode[api.Classified](server.Visitor.Get(buildPath(created)), http.StatusOK))
+}
 
-	require.Equal(t, created, ad)
+func TestContactPhoneIsNormalized(t *testing.T) {
+	ad := servertest.Start(t).CreateMember("Ana").CreateClassified(body{"contactPhone": "099 123 456"})
+
 	require.Equal(t, "+59899123456", *ad.ContactPhone)
+}
+
+func TestPriceKeepsItsCents(t *testing.T) {
+	ad := servertest.Start(t).CreateMember("Ana").CreateClassified(body{"price": 1200.5})
+
+	require.Equal(t, 1200.5, ad.Price.MustGet())
 }
 
 func TestFreeAdHasANullPrice(t *testing.T) {
@@ -37,7 +46,7 @@ func TestFreeAdHasANullPrice(t *testing.T) {
 func TestInvalidFieldIsNamed(t *testing.T) {
 	member := servertest.Start(t).CreateMember("Ana")
 
-	for _, example := range []struct {
+	for _, testCase := range []struct {
 		field        string
 		value        any
 		expectedCode string
@@ -49,8 +58,8 @@ func TestInvalidFieldIsNamed(t *testing.T) {
 		{"contactEmail", "ana", "invalid"},
 		{"photoKeys", []string{"1", "2", "3", "4", "5", "6", "7", "8", "9"}, "too_many"},
 	} {
-		response := member.Post("/classifieds", servertest.BuildClassifiedBody(body{example.field: example.value}))
-		response.RequireFieldError(example.field, example.expectedCode)
+		response := member.Post("/classifieds", servertest.BuildClassifiedBody(body{testCase.field: testCase.value}))
+		response.RequireFieldError(testCase.field, testCase.expectedCode)
 	}
 }
 
@@ -78,7 +87,6 @@ func TestEditKeepsTheFieldsThatItOmits(t *testing.T) {
 	edited := patchAd(member, expected, body{"title": "Green sofa"})
 
 	require.Equal(t, expected, edited)
-	require.Equal(t, 1200.5, edited.Price.MustGet())
 }
 
 func TestEditReordersPhotos(t *testing.T) {
@@ -99,16 +107,12 @@ func TestOnlyAContentChangeCountsAsAnEdit(t *testing.T) {
 	server := servertest.Start(t)
 	member := server.CreateMember("Ana")
 	ad := member.CreateClassified(nil)
-	isEdited := func() (result bool) {
-		require.NoError(t, server.Pool.QueryRow(t.Context(), `SELECT edited_at IS NOT NULL FROM posts WHERE id = $1`, ad.ID).Scan(&result))
-		return result
-	}
 
 	patchAd(member, ad, body{"status": "sold", "title": ad.Title, "photoKeys": []string{}})
-	require.False(t, isEdited())
+	require.False(t, server.IsPostEdited(ad.ID))
 
 	patchAd(member, ad, body{"price": 9000})
-	require.True(t, isEdited())
+	require.True(t, server.IsPostEdited(ad.ID))
 }
 
 func TestOnlyTheOwnerEditsOrDeletes(t *testing.T) {

@@ -51,7 +51,7 @@ func listGuides(client *servertest.Client, query string) []api.Guide {
 	return servertest.Decode[api.GuidePage](client.Get("/guides?"+query), http.StatusOK).Items
 }
 
-func askQuestion(member *servertest.Client, title string) uuid.UUID {
+func createQuestion(member *servertest.Client, title string) uuid.UUID {
 	input := servertest.Body{"title": title, "topic": "cedula", "city": "montevideo"}
-	return servertest.Decode[api.Question](member.Post("/questions", input), http.StatusCreated).ID
+	return member.CreateRecord("/questions", input)
 }

@@ -131,10 +131,10 @@ func TestInvalidGuideIsRefused(t *testing.T) {
 func TestHiddenQuestionDoesNotLeakThroughAGuide(t *testing.T) {
 	f := createFixture(t)
 	asker := f.CreateMember("Ana")
-	hiddenID, visibleID := askQuestion(asker, "Cuenta en el BROU"), askQuestion(asker, "How long did it take?")
+	hiddenID, visibleID := createQuestion(asker, "Cuenta en el BROU"), createQuestion(asker, "How long did it take?")
 	guide := f.createGuide(servertest.Body{"relatedQuestionIds": []uuid.UUID{hiddenID, visibleID}})
 
-	f.moderator.Post("/moderation/actions", servertest.Body{"action": "hide", "targetId": hiddenID, "reason": "spam"})
+	f.moderator.Moderate("hide", hiddenID)
 
 	for _, path := range []string{"/guides", buildPath(guide)} {
 		body := string(f.Visitor.Get(path).Body)
@@ -147,7 +147,7 @@ func TestHiddenQuestionDoesNotLeakThroughAGuide(t *testing.T) {
 func TestDeletedQuestionDoesNotBlockAnEdit(t *testing.T) {
 	f := createFixture(t)
 	asker := f.CreateMember("Ana")
-	questionID := askQuestion(asker, "How long did it take?")
+	questionID := createQuestion(asker, "How long did it take?")
 	guide := f.createGuide(servertest.Body{"relatedQuestionIds": []uuid.UUID{questionID}})
 	asker.Delete("/questions/" + questionID.String()).RequireStatus(http.StatusNoContent)
 

@@ -25,20 +25,16 @@ var (
 	puntaDelEste = location{api.CityPuntaDelEste, -34.96, -54.94}
 )
 
-func createPost(client *servertest.Client, path string, input servertest.Body) uuid.UUID {
-	return servertest.Decode[struct{ ID uuid.UUID }](client.Post(path, input), http.StatusCreated).ID
-}
-
 func createEvent(client *servertest.Client, text string, venue location, daysAhead int) uuid.UUID {
 	startAt := time.Now().AddDate(0, 0, daysAhead)
-	return createPost(client, "/events", servertest.Body{
+	return client.CreateRecord("/events", servertest.Body{
 		"title": text, "venue": text, "startAt": startAt, "endAt": startAt.Add(time.Hour),
 		"city": venue.city, "lat": venue.lat, "lng": venue.lng,
 	})
 }
 
 func createQuestion(client *servertest.Client, title string, city api.City) uuid.UUID {
-	return createPost(client, "/questions", servertest.Body{"title": title, "topic": "banks", "city": city})
+	return client.CreateRecord("/questions", servertest.Body{"title": title, "topic": "banks", "city": city})
 }
 
 func getHome(client *servertest.Client, query string) api.Home {
@@ -49,7 +45,7 @@ func TestHomeHasFiveLatestNewsItemsAndThreeEventsAndQuestions(t *testing.T) {
 	server := servertest.Start(t)
 	moderator := server.CreateModerator("Martín")
 	for number := 1; number <= 6; number++ {
-		createPost(moderator, "/news", servertest.Body{"headline": fmt.Sprint("Headline ", number), "body": "Text"})
+		moderator.CreateRecord("/news", servertest.Body{"headline": fmt.Sprint("Headline ", number), "body": "Text"})
 		createEvent(moderator, fmt.Sprint("Event ", number), montevideo, number)
 		createQuestion(moderator, fmt.Sprint("Question ", number), api.CityMontevideo)
 	}
@@ -65,7 +61,7 @@ func TestHomeOmitsOtherCities(t *testing.T) {
 	moderator := server.CreateModerator("Martín")
 	emptyHome := getHome(server.Visitor, "city=montevideo")
 
-	createPost(moderator, "/news", servertest.Body{"headline": "Coast", "body": "Text", "city": api.CityPuntaDelEste})
+	moderator.CreateRecord("/news", servertest.Body{"headline": "Coast", "body": "Text", "city": api.CityPuntaDelEste})
 	createEvent(moderator, "Surf lesson", puntaDelEste, 1)
 	createQuestion(moderator, "Is it quiet in winter?", api.CityPuntaDelEste)
 
@@ -78,11 +74,11 @@ func TestHomeOmitsHiddenPosts(t *testing.T) {
 	emptyHome := getHome(server.Visitor, "")
 
 	for _, id := range []uuid.UUID{
-		createPost(moderator, "/news", servertest.Body{"headline": "Headline", "body": "Text"}),
+		moderator.CreateRecord("/news", servertest.Body{"headline": "Headline", "body": "Text"}),
 		createEvent(moderator, "Picnic", montevideo, 1),
 		createQuestion(moderator, "Which bank is quickest?", api.CityMontevideo),
 	} {
-		moderator.Post("/moderation/actions", servertest.Body{"action": "hide", "targetId": id, "reason": "spam"})
+		moderator.Moderate("hide", id)
 	}
 
 	require.Equal(t, emptyHome, getHome(server.Visitor, ""))
@@ -92,7 +88,7 @@ func TestHomeOmitsAnsweredQuestions(t *testing.T) {
 	server := servertest.Start(t)
 	asker := server.CreateMember("Ana")
 	path := "/questions/" + createQuestion(asker, "Which bank is quickest?", api.CityMontevideo).String()
-	answerID := createPost(server.CreateMember("Lucía"), path+"/answers", servertest.Body{"body": "Ask at BROU."})
+	answerID := server.CreateMember("Lucía").CreateRecord(path+"/answers", servertest.Body{"body": "Ask at BROU."})
 
 	asker.Put(path+"/accepted-answer", servertest.Body{"answerId": answerID})
 
@@ -123,8 +119,8 @@ func TestEventsAreNearThePositionOrElseInTheCity(t *testing.T) {
 func TestHeadlineIsInTheReadersLanguageIfAvailable(t *testing.T) {
 	server := servertest.Start(t)
 	moderator := server.CreateModerator("Martín").WithHeader("Accept-Language", "es")
-	createPost(moderator, "/news", servertest.Body{"headline": "Sube el boleto", "body": "Texto"})
-	createPost(moderator, "/news", servertest.Body{
+	moderator.CreateRecord("/news", servertest.Body{"headline": "Sube el boleto", "body": "Texto"})
+	moderator.CreateRecord("/news", servertest.Body{
 		"headline": "Abren las playas", "body": "Texto", "translation": servertest.Body{"headline": "Beaches open", "body": "Text"},
 	})
 
@@ -147,8 +143,8 @@ func TestHomeIsAtMost8KBWithTheLongestIncompressibleTexts(t *testing.T) {
 	}
 	for range 6 {
 		moderator := server.CreateModerator(generateText(40))
-		createPost(moderator, "/news", servertest.Body{"headline": generateText(150), "body": generateText(6000), "imageKey": moderator.UploadPhoto()})
-		createPost(moderator, "/questions", servertest.Body{"title": generateText(150), "body": generateText(3000), "topic": "banks", "city": "montevideo"})
+		moderator.CreateRecord("/news", servertest.Body{"headline": generateText(150), "body": generateText(6000), "imageKey": moderator.UploadPhoto()})
+		moderator.CreateRecord("/questions", servertest.Body{"title": generateText(150), "body": generateText(3000), "topic": "banks", "city": "montevideo"})
 		eventPath := "/events/" + createEvent(moderator, generateText(120), montevideo, 1).String()
 		moderator.Patch(eventPath, servertest.Body{"venue": generateText(120), "description": generateText(3000)}).RequireStatus(http.StatusOK)
 	}

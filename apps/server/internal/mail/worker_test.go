@@ -54,13 +54,13 @@ func TestMailRequestedDuringOutageArrivesAfterRestart(t *testing.T) {
 	mailServer.stop()
 
 	server.Visitor.Post("/auth/password-reset", servertest.Body{"email": member.Email}).RequireStatus(http.StatusNoContent)
-	require.Eventually(t, func() bool {
+	servertest.WaitUntil(t, "the first attempt has failed", func() bool {
 		failed, err := server.Pool.Exec(t.Context(), `SELECT FROM mail_queue WHERE attempt_count > 0 AND next_attempt_at < now() + interval '1 minute'`)
 		return err == nil && failed.RowsAffected() == 1
-	}, time.Minute, 10*time.Millisecond)
+	})
 	mailServer.listen(t, mailServer.address)
 
-	require.Eventually(t, func() bool { return len(mailServer.received) > 0 }, time.Minute, 10*time.Millisecond)
+	servertest.WaitUntil(t, "the retry arrives", func() bool { return len(mailServer.received) > 0 })
 	require.Equal(t, member.Email, (<-mailServer.received).recipient)
 }
 

@@ -5,10 +5,8 @@ import (
 	"sync"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
-	"rambla/internal/api"
 	"rambla/internal/servertest"
 )
 
@@ -21,9 +19,9 @@ func TestOwnerSeesTheModeratorsReason(t *testing.T) {
 func TestHiddenQuestionIsNotFoundBySearch(t *testing.T) {
 	f := createFixture(t)
 	questionID := f.createQuestion(f.owner)
-	require.Len(t, listIDs(f.Visitor, "/questions?q=BROU"), 1)
+	require.Len(t, f.Visitor.ListIDs("/questions?q=BROU"), 1)
 	f.applyAction("hide", questionID)
-	require.Empty(t, listIDs(f.Visitor, "/questions?q=BROU"))
+	require.Empty(t, f.Visitor.ListIDs("/questions?q=BROU"))
 }
 
 func TestRestoredAdIsStillSold(t *testing.T) {
@@ -60,7 +58,7 @@ func TestDismissAfterAnotherModeratorsHideChangesNothing(t *testing.T) {
 func TestDismissClearsTheReportsOfADeletedPost(t *testing.T) {
 	f := createFixture(t)
 	f.addReports("classified", f.adID, 1)
-	f.owner.Delete(f.adPath)
+	f.owner.Delete(f.adPath).RequireStatus(http.StatusNoContent)
 	f.applyAction("dismiss", f.adID)
 	require.Empty(t, f.listItems("/moderation/queue"))
 }
@@ -82,35 +80,4 @@ func TestLogNamesTheModeratorAndTheMember(t *testing.T) {
 	entry := f.listLog()[0]
 	require.Equal(t, []string{"hide", "Martín", "Rocco"},
 		[]string{string(entry.Action), entry.Moderator.MustGet().DisplayName, entry.Member.MustGet().DisplayName})
-}
-
-func TestApprovalTakesAProviderOutOfTheQueue(t *testing.T) {
-	f := createFixture(t)
-	providerID := f.createProvider()
-	require.Len(t, f.listItems("/moderation/queue?kind=pending"), 1)
-	f.applyAction("approve", providerID)
-	require.Empty(t, f.listItems("/moderation/queue?kind=pending"))
-}
-
-func TestQueuePagesAutoHiddenThenOldestThenPending(t *testing.T) {
-	f := createFixture(t)
-	providerID, newerAdID, autoHiddenAdID := f.createProvider(), f.createAd(), f.createAd()
-	f.addReports("classified", f.adID, 1)
-	f.addReports("classified", newerAdID, 2)
-	f.addReports("classified", autoHiddenAdID, 5)
-
-	var ids []uuid.UUID
-	for cursor := ""; len(ids) == 0 || cursor != ""; {
-		page := servertest.Decode[api.ModerationItemPage](f.moderator.Get("/moderation/queue?limit=1&cursor="+cursor), http.StatusOK)
-		ids = append(ids, page.Items[0].ID)
-		cursor, _ = page.NextCursor.Get()
-	}
-	require.Equal(t, []uuid.UUID{autoHiddenAdID, f.adID, newerAdID, providerID}, ids)
-}
-
-func TestHiddenListHasTheHiddenPosts(t *testing.T) {
-	f := createFixture(t)
-	f.createAd()
-	f.applyAction("hide", f.adID)
-	require.Equal(t, []uuid.UUID{f.adID}, listIDs(f.moderator, "/moderation/hidden"))
 }

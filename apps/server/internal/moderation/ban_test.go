@@ -14,7 +14,7 @@ func TestTokenFromBeforeTheBanCannotWrite(t *testing.T) {
 	f := createFixture(t)
 	other := f.CreateMember("Ana")
 	questionID := f.createQuestion(other)
-	answerID := createPost(other, "/questions/"+questionID.String()+"/answers", servertest.Body{"body": "Con la cédula."})
+	answerID := other.CreateRecord("/questions/"+questionID.String()+"/answers", servertest.Body{"body": "Con la cédula."})
 	f.applyAction("ban", f.owner.UserID)
 	for _, response := range []*servertest.Response{
 		f.owner.Patch(f.adPath, servertest.Body{"title": "Another sofa"}),
@@ -50,13 +50,13 @@ func TestBanCanHideAllOfTheMembersPosts(t *testing.T) {
 	f := createFixture(t)
 	questionID := f.createQuestion(f.owner)
 	f.moderator.Post("/moderation/actions", servertest.Body{"action": "ban", "targetId": f.owner.UserID, "hidePosts": true})
-	require.ElementsMatch(t, []uuid.UUID{f.adID, questionID}, listIDs(f.moderator, "/moderation/hidden"))
+	require.ElementsMatch(t, []uuid.UUID{f.adID, questionID}, f.moderator.ListIDs("/moderation/hidden"))
 }
 
 func TestBannedListHasTheBannedMembers(t *testing.T) {
 	f := createFixture(t)
 	f.applyAction("ban", f.owner.UserID)
-	require.Equal(t, []uuid.UUID{f.owner.UserID}, listIDs(f.moderator, "/moderation/banned"))
+	require.Equal(t, []uuid.UUID{f.owner.UserID}, f.moderator.ListIDs("/moderation/banned"))
 }
 
 func TestModeratorCannotBeBanned(t *testing.T) {

@@ -18,30 +18,30 @@ func (f fixture) createBlocker() *servertest.Client {
 
 func TestBlockRemovesPostsForTheBlockerOnly(t *testing.T) {
 	f := createFixture(t)
-	require.Empty(t, listIDs(f.createBlocker(), "/classifieds"))
-	require.Len(t, listIDs(f.Visitor, "/classifieds"), 1)
+	require.Empty(t, f.createBlocker().ListIDs("/classifieds"))
+	require.Len(t, f.Visitor.ListIDs("/classifieds"), 1)
 }
 
 func TestBlockRemovesAnswers(t *testing.T) {
 	f := createFixture(t)
 	blocker := f.createBlocker()
 	answersPath := "/questions/" + f.createQuestion(blocker).String() + "/answers"
-	createPost(f.owner, answersPath, servertest.Body{"body": "Buy my sofa."})
-	require.Empty(t, listIDs(blocker, answersPath))
+	f.owner.CreateRecord(answersPath, servertest.Body{"body": "Buy my sofa."})
+	require.Empty(t, blocker.ListIDs(answersPath))
 }
 
 func TestUnblockShowsPostsAgain(t *testing.T) {
 	f := createFixture(t)
 	blocker := f.createBlocker()
 	blocker.Delete("/me/blocks/" + f.owner.UserID.String())
-	require.Len(t, listIDs(blocker, "/classifieds"), 1)
+	require.Len(t, blocker.ListIDs("/classifieds"), 1)
 }
 
 func TestRepeatedBlockIsListedOnce(t *testing.T) {
 	f := createFixture(t)
 	blocker := f.createBlocker()
 	blocker.Put("/me/blocks/"+f.owner.UserID.String(), nil).RequireStatus(http.StatusNoContent)
-	require.Equal(t, []uuid.UUID{f.owner.UserID}, listIDs(blocker, "/me/blocks"))
+	require.Equal(t, []uuid.UUID{f.owner.UserID}, blocker.ListIDs("/me/blocks"))
 }
 
 func TestBlockingAnUnknownMemberIsNotFound(t *testing.T) {

@@ -29,25 +29,16 @@ func createFixture(t *testing.T) fixture {
 	return f
 }
 
-func createPost(client *servertest.Client, path string, body servertest.Body) uuid.UUID {
-	return servertest.Decode[struct{ ID uuid.UUID }](client.Post(path, body), http.StatusCreated).ID
-}
-
 func (f fixture) createAd() uuid.UUID {
-	return createPost(f.owner, "/classifieds", servertest.Body{
-		"title": "Three-seat sofa", "category": "furniture", "price": 100, "currency": "USD",
-		"condition": "used", "city": "montevideo", "contactPhone": "099123456",
-	})
+	return f.owner.CreateClassified(nil).ID
 }
 
 func (f fixture) createQuestion(asker *servertest.Client) uuid.UUID {
-	return createPost(asker, "/questions", servertest.Body{"title": "Cuenta en el BROU", "topic": "banks", "city": "montevideo"})
+	return asker.CreateRecord("/questions", servertest.Body{"title": "Cuenta en el BROU", "topic": "banks", "city": "montevideo"})
 }
 
 func (f fixture) createProvider() uuid.UUID {
-	return createPost(f.owner, "/providers", servertest.Body{
-		"name": "Estudio Ceibo", "category": "lawyer", "city": "montevideo", "address": "Sarandí 500", "lat": -34.9, "lng": -56.2,
-	})
+	return f.owner.CreateRecord("/providers", servertest.BuildProviderBody())
 }
 
 func sendReport(reporter *servertest.Client, targetType string, targetID uuid.UUID) *servertest.Response {
@@ -85,12 +76,4 @@ type postState struct {
 
 func getState(client *servertest.Client, path string) postState {
 	return servertest.Decode[postState](client.Get(path), http.StatusOK)
-}
-
-func listIDs(client *servertest.Client, path string) []uuid.UUID {
-	var ids []uuid.UUID
-	for _, item := range servertest.Decode[struct{ Items []struct{ ID uuid.UUID } }](client.Get(path), http.StatusOK).Items {
-		ids = append(ids, item.ID)
-	}
-	return ids
 }

@@ -20,7 +20,7 @@ func TestFifthReportHidesThePostFromOthers(t *testing.T) {
 	f := createFixture(t)
 	f.addReports("classified", f.adID, 5)
 	f.Visitor.Get(f.adPath).RequireStatus(http.StatusNotFound)
-	require.Empty(t, listIDs(f.Visitor, "/classifieds"))
+	require.Empty(t, f.Visitor.ListIDs("/classifieds"))
 }
 
 func TestOwnerSeesAutoHiddenPostWithTheReason(t *testing.T) {
@@ -87,16 +87,21 @@ func TestReportWithTheWrongTargetTypeIsNotFound(t *testing.T) {
 	sendReport(f.CreateMember("Reporter"), "question", f.adID).RequireStatus(http.StatusNotFound)
 }
 
-func TestReportsOnAMemberAreQueuedAndHideNothing(t *testing.T) {
+func TestReportsOnAMemberAreQueued(t *testing.T) {
 	f := createFixture(t)
 	f.addReports("user", f.owner.UserID, 5)
 	require.Len(t, f.listItems("/moderation/queue")[0].Reports, 5)
+}
+
+func TestReportsOnAMemberHideNothing(t *testing.T) {
+	f := createFixture(t)
+	f.addReports("user", f.owner.UserID, 5)
 	f.Visitor.Get(f.adPath).RequireStatus(http.StatusOK)
 }
 
 func TestReportsOnNewsHideNothing(t *testing.T) {
 	f := createFixture(t)
-	newsID := createPost(f.moderator, "/news", servertest.Body{"headline": "New bus routes", "body": "They start on Monday."})
+	newsID := f.moderator.CreateRecord("/news", servertest.Body{"headline": "New bus routes", "body": "They start on Monday."})
 	f.addReports("news", newsID, 5)
 	f.Visitor.Get("/news/" + newsID.String()).RequireStatus(http.StatusOK)
 }

@@ -112,7 +112,7 @@ func TestHiddenItemIsInvisibleToVisitors(t *testing.T) {
 	moderator := server.CreateModerator("Martín")
 	item, path := publishItem(moderator, bilingualInput)
 
-	moderator.Post("/moderation/actions", servertest.Body{"action": "hide", "targetId": item.ID, "reason": "wrong_info"})
+	moderator.Moderate("hide", item.ID)
 
 	server.Visitor.Get(path).RequireStatus(http.StatusNotFound)
 	require.Empty(t, listHeadlines(server.Visitor, ""))

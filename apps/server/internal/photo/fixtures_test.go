@@ -6,10 +6,8 @@ import (
 	"image"
 	"image/draw"
 	"image/jpeg"
-	"io/fs"
 	"math/rand/v2"
 	"net/http"
-	"path/filepath"
 	"slices"
 	"testing"
 
@@ -61,8 +59,8 @@ func insertEXIF(t *testing.T, file []byte, orientation uint32) []byte {
 	return slices.Concat(file[:2], binary.BigEndian.AppendUint16([]byte{0xff, 0xe1}, uint16(len(payload)+2)), payload, file[2:])
 }
 
-// claimDimensions changes the dimensions in a JPEG's frame header and leaves its data as it is.
-func claimDimensions(file []byte, width, height uint16) []byte {
+// setHeaderDimensions changes the dimensions in a JPEG's frame header and leaves its data as it is.
+func setHeaderDimensions(file []byte, width, height uint16) []byte {
 	frameHeader := file[bytes.Index(file, []byte{0xff, 0xc0}):]
 	binary.BigEndian.PutUint16(frameHeader[5:], height)
 	binary.BigEndian.PutUint16(frameHeader[7:], width)
@@ -90,15 +88,4 @@ func downloadImage(t *testing.T, client *servertest.Client, path string) image.I
 func isWhite(source image.Image, x, y int) bool {
 	red, _, _, _ := source.At(x, y).RGBA()
 	return red > 0xf000
-}
-
-func listStoredFiles(t *testing.T, server *servertest.Server) []string {
-	var paths []string
-	require.NoError(t, filepath.WalkDir(server.Options.Config.PhotoDirectory, func(path string, entry fs.DirEntry, err error) error {
-		if err == nil && !entry.IsDir() {
-			paths = append(paths, path)
-		}
-		return err
-	}))
-	return paths
 }

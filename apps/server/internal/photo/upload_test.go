@@ -60,7 +60,7 @@ func TestNoStoredFileKeepsGPSTags(t *testing.T) {
 
 	uploadFile(server.CreateMember("Ana"), insertEXIF(t, buildJPEG(t, 80, 40), 1))
 
-	paths := listStoredFiles(t, server)
+	paths := server.ListPhotoFiles()
 	require.Len(t, paths, 3)
 	for _, path := range paths {
 		content, err := os.ReadFile(path)
@@ -92,7 +92,7 @@ func TestBadFileIsRefusedWithItsCauseAndLeavesNothing(t *testing.T) {
 	var animation bytes.Buffer
 	require.NoError(t, gif.Encode(&animation, image.NewGray(image.Rect(0, 0, 4, 4)), nil))
 
-	for _, example := range []struct {
+	for _, testCase := range []struct {
 		content        []byte
 		expectedStatus int
 		expectedCode   string
@@ -102,14 +102,14 @@ func TestBadFileIsRefusedWithItsCauseAndLeavesNothing(t *testing.T) {
 		{animation.Bytes(), http.StatusBadRequest, "photo_unsupported"},
 		{noise[:20], http.StatusBadRequest, "photo_corrupt"},
 		{noise[:len(noise)/2], http.StatusBadRequest, "photo_corrupt"},
-		{claimDimensions(buildJPEG(t, 8, 8), 30_000, 30_000), http.StatusBadRequest, "photo_too_many_pixels"},
+		{setHeaderDimensions(buildJPEG(t, 8, 8), 30_000, 30_000), http.StatusBadRequest, "photo_too_many_pixels"},
 		{buildJPEG(t, 20_001, 1), http.StatusBadRequest, "photo_too_many_pixels"},
 		{repeatScan(buildJPEG(t, 8, 8), 251), http.StatusBadRequest, "photo_corrupt"},
 		{make([]byte, 5<<20+1), http.StatusRequestEntityTooLarge, "photo_too_large"},
 	} {
-		member.UploadFile(example.content).RequireProblem(example.expectedStatus, example.expectedCode)
+		member.UploadFile(testCase.content).RequireProblem(testCase.expectedStatus, testCase.expectedCode)
 	}
-	require.Empty(t, listStoredFiles(t, server))
+	require.Empty(t, server.ListPhotoFiles())
 }
 
 func TestFileOfExactly5MBIsAccepted(t *testing.T) {

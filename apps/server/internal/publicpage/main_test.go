@@ -113,9 +113,8 @@ func (f fixture) createPost(sectionPath string, overrides body) createdPost {
 	}
 	input := f.buildInput(sectionPath)
 	maps.Copy(input, overrides)
-	created := servertest.Decode[createdPost](author.Post(sectionPath, input), http.StatusCreated)
-	created.path = sectionPath + "/" + created.ID.String()
-	return created
+	id := author.CreateRecord(sectionPath, input)
+	return createdPost{ID: id, path: sectionPath + "/" + id.String()}
 }
 
 func (f fixture) publishPost(sectionPath string, overrides body) createdPost {
@@ -128,5 +127,5 @@ func (f fixture) publishPost(sectionPath string, overrides body) createdPost {
 }
 
 func createAnswer(author *servertest.Client, question createdPost, text string) uuid.UUID {
-	return servertest.Decode[createdPost](author.Post(question.path+"/answers", body{"body": text}), http.StatusCreated).ID
+	return author.CreateRecord(question.path+"/answers", body{"body": text})
 }

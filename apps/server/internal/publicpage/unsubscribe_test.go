@@ -35,7 +35,7 @@ func TestUnsubscribeButtonTurnsMailOff(t *testing.T) {
 	require.False(t, f.isMailEnabled())
 }
 
-func TestOneClickRequestTurnsMailOffAndCanBeRepeated(t *testing.T) {
+func TestOneClickUnsubscribeIsIdempotent(t *testing.T) {
 	f := createFixture(t)
 	path := f.subscribeMember()
 	for range 2 {

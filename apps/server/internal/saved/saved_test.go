@@ -15,14 +15,6 @@ func loadPage(client *servertest.Client, path string) api.PostSummaryPage {
 	return servertest.Decode[api.PostSummaryPage](client.Get(path), http.StatusOK)
 }
 
-func listIDs(client *servertest.Client, path string) []uuid.UUID {
-	var ids []uuid.UUID
-	for _, item := range loadPage(client, path).Items {
-		ids = append(ids, item.ID)
-	}
-	return ids
-}
-
 func listSavedIDs(client *servertest.Client) []uuid.UUID {
 	return servertest.Decode[api.SavedIds](client.Get("/me/saved/ids"), http.StatusOK).Ids
 }
@@ -34,8 +26,7 @@ func savePosts(client *servertest.Client, ids ...uuid.UUID) {
 }
 
 func createQuestion(client *servertest.Client) uuid.UUID {
-	body := servertest.Body{"title": "Cuenta en el BROU sin cédula", "body": "¿Se puede?", "topic": "banks", "city": "montevideo"}
-	return servertest.Decode[api.Question](client.Post("/questions", body), http.StatusCreated).ID
+	return client.CreateRecord("/questions", servertest.BuildQuestionBody())
 }
 
 func TestSavingTwiceKeepsOneEntry(t *testing.T) {
@@ -67,17 +58,24 @@ func TestSavedPostsArePagedByTimeOfSaving(t *testing.T) {
 
 	cursor := loadPage(member, "/me/saved?limit=2").NextCursor.MustGet()
 
-	require.Equal(t, []uuid.UUID{first, third}, listIDs(member, "/me/saved?limit=2"))
-	require.Equal(t, []uuid.UUID{second}, listIDs(member, "/me/saved?limit=2&cursor="+cursor))
+	require.Equal(t, []uuid.UUID{first, third}, member.ListIDs("/me/saved?limit=2"))
+	require.Equal(t, []uuid.UUID{second}, member.ListIDs("/me/saved?limit=2&cursor="+cursor))
 }
 
-func TestTypeFiltersBothLists(t *testing.T) {
+func TestTypeFiltersSavedPosts(t *testing.T) {
 	member := servertest.Start(t).CreateMember("Ana")
 	questionID, adID := createQuestion(member), member.CreateClassified(nil).ID
 	savePosts(member, questionID, adID)
 
-	require.Equal(t, []uuid.UUID{adID}, listIDs(member, "/me/saved?type=classified"))
-	require.Equal(t, []uuid.UUID{questionID}, listIDs(member, "/me/posts?type=question"))
+	require.Equal(t, []uuid.UUID{adID}, member.ListIDs("/me/saved?type=classified"))
+}
+
+func TestTypeFiltersMyPosts(t *testing.T) {
+	member := servertest.Start(t).CreateMember("Ana")
+	questionID := createQuestion(member)
+	member.CreateClassified(nil)
+
+	require.Equal(t, []uuid.UUID{questionID}, member.ListIDs("/me/posts?type=question"))
 }
 
 func TestHiddenQuestionLeavesTheSavedList(t *testing.T) {
@@ -88,7 +86,7 @@ func TestHiddenQuestionLeavesTheSavedList(t *testing.T) {
 
 	server.CreateModerator("Martín").Moderate("hide", id)
 
-	require.Empty(t, listIDs(member, "/me/saved"))
+	require.Empty(t, member.ListIDs("/me/saved"))
 	require.Empty(t, listSavedIDs(member))
 }
 
@@ -140,7 +138,7 @@ func TestMyPostsHasOnlyTheCallersPostsNewestFirst(t *testing.T) {
 	questionID, adID := createQuestion(member), member.CreateClassified(nil).ID
 	createQuestion(server.CreateMember("Tom"))
 
-	require.Equal(t, []uuid.UUID{adID, questionID}, listIDs(member, "/me/posts"))
+	require.Equal(t, []uuid.UUID{adID, questionID}, member.ListIDs("/me/posts"))
 }
 
 func TestMyPostsLabelsAHiddenPost(t *testing.T) {
@@ -158,6 +156,6 @@ func TestMyPostsListsAnswersOnlyOnRequest(t *testing.T) {
 	questionID := createQuestion(server.CreateMember("Tom"))
 	member.Post("/questions/"+questionID.String()+"/answers", servertest.Body{"body": "Sí, con el pasaporte."}).RequireStatus(http.StatusCreated)
 
-	require.Empty(t, listIDs(member, "/me/posts"))
-	require.Len(t, listIDs(member, "/me/posts?type=answer"), 1)
+	require.Empty(t, member.ListIDs("/me/posts"))
+	require.Len(t, member.ListIDs("/me/posts?type=answer"), 1)
 }

@@ -21,8 +21,6 @@ var pathsByType = map[api.SearchType]string{
 	api.SearchTypeNews: "/news",
 }
 
-type record struct{ ID uuid.UUID }
-
 // fixture is a server whose moderator writes every post.
 type fixture struct {
 	*servertest.Server
@@ -62,13 +60,13 @@ func (f fixture) buildInput(searchType api.SearchType, text string) servertest.B
 
 // submitPost leaves a provider pending.
 func (f fixture) submitPost(searchType api.SearchType, text string) uuid.UUID {
-	return servertest.Decode[record](f.moderator.Post(pathsByType[searchType], f.buildInput(searchType, text)), http.StatusCreated).ID
+	return f.moderator.CreateRecord(pathsByType[searchType], f.buildInput(searchType, text))
 }
 
 func (f fixture) publishPost(searchType api.SearchType, text string) uuid.UUID {
 	id := f.submitPost(searchType, text)
 	if searchType == api.SearchTypeProvider {
-		f.moderatePost("approve", id)
+		f.moderator.Moderate("approve", id)
 	}
 	return id
 }
@@ -79,12 +77,8 @@ func (f fixture) publishInEverySection(text string) {
 	}
 }
 
-func (f fixture) moderatePost(action string, id uuid.UUID) {
-	f.moderator.Post("/moderation/actions", servertest.Body{"action": action, "targetId": id, "reason": "spam"}).RequireStatus(http.StatusOK)
-}
-
 func postAnswer(author *servertest.Client, questionID uuid.UUID, body string) uuid.UUID {
-	return servertest.Decode[record](author.Post("/questions/"+questionID.String()+"/answers", servertest.Body{"body": body}), http.StatusCreated).ID
+	return author.CreateRecord("/questions/"+questionID.String()+"/answers", servertest.Body{"body": body})
 }
 
 func searchPage(client *servertest.Client, text, parameters string) api.SearchPage {
@@ -93,11 +87,7 @@ func searchPage(client *servertest.Client, text, parameters string) api.SearchPa
 
 // searchIDs works on /search and on a list.
 func searchIDs(client *servertest.Client, path, text string) []uuid.UUID {
-	var ids []uuid.UUID
-	for _, item := range servertest.Decode[struct{ Items []record }](client.Get(path+"?q="+url.QueryEscape(text)), http.StatusOK).Items {
-		ids = append(ids, item.ID)
-	}
-	return ids
+	return client.ListIDs(path + "?q=" + url.QueryEscape(text))
 }
 
 func listTypes(page api.SearchPage) []api.SearchType {

@@ -42,10 +42,10 @@ func TestPunctuationNeitherFailsNorMatches(t *testing.T) {
 
 func TestHiddenPostIsNotFoundUntilItIsRestored(t *testing.T) {
 	runForEachType(t, bankTitle, func(f fixture, id uuid.UUID, assertIDs func(string, ...uuid.UUID)) {
-		f.moderatePost("hide", id)
+		f.moderator.Moderate("hide", id)
 		assertIDs("BROU")
 
-		f.moderatePost("restore", id)
+		f.moderator.Moderate("restore", id)
 		assertIDs("BROU", id)
 	})
 }
@@ -91,7 +91,7 @@ func TestHiddenAnswerDoesNotMakeItsQuestionMatch(t *testing.T) {
 	f := newFixture(t)
 	answerID := postAnswer(f.CreateMember("Ana"), f.publishPost(api.SearchTypeQuestion, bankTitle), "Probá con Prex")
 
-	f.moderatePost("hide", answerID)
+	f.moderator.Moderate("hide", answerID)
 
 	assert.Empty(t, searchIDs(f.Visitor, "/search", "prex"))
 }

@@ -6,16 +6,10 @@ import (
 	"slices"
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 
 	"rambla/internal/mail"
-)
-
-const (
-	mailTimeout      = 30 * time.Second
-	mailPollInterval = 10 * time.Millisecond
 )
 
 var codePattern = regexp.MustCompile(`\b\d{8}\b`)
@@ -39,7 +33,7 @@ func (i *Inbox) SendMail(_ context.Context, delivery mail.Delivery) error {
 func (i *Inbox) ReceiveMail(recipient string) mail.Delivery {
 	i.t.Helper()
 	var received mail.Delivery
-	require.Eventually(i.t, func() bool {
+	WaitUntil(i.t, "mail arrives for "+recipient, func() bool {
 		i.mutex.Lock()
 		defer i.mutex.Unlock()
 		index := slices.IndexFunc(i.unread, func(delivery mail.Delivery) bool { return delivery.Recipient == recipient })
@@ -48,7 +42,7 @@ func (i *Inbox) ReceiveMail(recipient string) mail.Delivery {
 			i.unread = slices.Delete(i.unread, index, index+1)
 		}
 		return index >= 0
-	}, mailTimeout, mailPollInterval, "no mail to %s", recipient)
+	})
 	return received
 }
 

@@ -4,8 +4,10 @@ import (
 	"bytes"
 	"image"
 	"image/jpeg"
+	"io/fs"
 	"mime/multipart"
 	"net/http"
+	"path/filepath"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -41,4 +43,16 @@ func EncodeUpload(t testing.TB, content []byte) (contentType string, body []byte
 	require.NoError(t, err)
 	require.NoError(t, writer.Close())
 	return writer.FormDataContentType(), buffer.Bytes()
+}
+
+// ListPhotoFiles returns the path of every file in the photo directory.
+func (s *Server) ListPhotoFiles() (paths []string) {
+	s.t.Helper()
+	require.NoError(s.t, filepath.WalkDir(s.Options.Config.PhotoDirectory, func(path string, entry fs.DirEntry, err error) error {
+		if err == nil && !entry.IsDir() {
+			paths = append(paths, path)
+		}
+		return err
+	}))
+	return paths
 }

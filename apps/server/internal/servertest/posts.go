@@ -14,6 +14,16 @@ func (c *Client) CreateRecord(path string, body Body) uuid.UUID {
 	return Decode[struct{ ID uuid.UUID }](c.Post(path, body), http.StatusCreated).ID
 }
 
+// ListIDs requires a 200 and returns the IDs of the page's items, or nil for an empty page.
+func (c *Client) ListIDs(path string) []uuid.UUID {
+	c.server.t.Helper()
+	var ids []uuid.UUID
+	for _, item := range Decode[struct{ Items []struct{ ID uuid.UUID } }](c.Get(path), http.StatusOK).Items {
+		ids = append(ids, item.ID)
+	}
+	return ids
+}
+
 // IsPostEdited reports whether post.MarkEdited has been called for id.
 func (s *Server) IsPostEdited(id uuid.UUID) (isEdited bool) {
 	s.t.Helper()
