@@ -4,7 +4,6 @@ import type { Tone } from '@/theme/colors';
 
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
-import { Text } from './Text';
 
 export function IconTile({
   icon,

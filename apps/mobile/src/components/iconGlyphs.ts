@@ -139,6 +139,7 @@ export const iconGlyphs = {
   'message-outline': 0xf0365,
   'message-reply-text-outline': 0xf173e,
   'message-text-outline': 0xf036a,
+  minus: 0xf0374,
   'minus-circle-outline': 0xf0377,
   'near-me': 0xf05cd,
   'newspaper-variant-outline': 0xf1004,
