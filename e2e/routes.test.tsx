@@ -9,9 +9,8 @@ import { Column } from '@/components/Stack';
 import { fontAssets } from '@/theme/fonts';
 
 import { loadDemoContent } from '../dev/demo';
-import type { DemoContext } from '../dev/demo/context';
 import { findRoute, routes } from '../dev/screenshots/routes';
-import type { Scenario } from '../dev/screenshots/scenario';
+import { resolveLaunch, type Scenario, type ScenarioContext } from '../dev/screenshots/scenario';
 import { type RunningServer, startScratchServer } from '../dev/server/process';
 import { listControls, listTexts } from './support/accessibility';
 import {
@@ -26,17 +25,16 @@ let server: RunningServer;
 let launchOptionsByRoute: Map<string, LaunchOptions>;
 
 /** Takes each route's path and account from its first screenshot scenario without `interact`. */
-async function resolveLaunchOptions(demo: DemoContext) {
+async function resolveLaunchOptions(demo: ScenarioContext) {
   const loadScenarioFile = getMockContext('./dev/screenshots/scenarios');
   const scenarios: Scenario[] = loadScenarioFile
     .keys()
     .flatMap((fileName) => loadScenarioFile(fileName).scenarios);
   const optionsByRoute = new Map<string, LaunchOptions>();
   for (const scenario of scenarios.filter(({ interact }) => !interact)) {
-    const path = typeof scenario.path === 'string' ? scenario.path : await scenario.path(demo);
-    const account = scenario.account && demo.accounts[scenario.account];
-    if (!optionsByRoute.has(findRoute(path)))
-      optionsByRoute.set(findRoute(path), { path, account });
+    const launch = await resolveLaunch(scenario, demo);
+    const route = findRoute(launch.path);
+    if (!optionsByRoute.has(route)) optionsByRoute.set(route, launch);
   }
   return optionsByRoute;
 }

@@ -1,7 +1,7 @@
 import { findOverflowingTexts } from './overflow';
 import type { Phone } from './phone';
 import { findRoute } from './routes';
-import type { Scenario, ScenarioContext } from './scenario';
+import { resolveLaunch, type Scenario, type ScenarioContext } from './scenario';
 import { contentStates, stateCaptures, type StateName } from './states';
 
 export interface CaptureRun {
@@ -13,7 +13,7 @@ export interface CaptureRun {
 
 export interface CaptureResult {
   filePaths: string[];
-  faults: string[];
+  failures: string[];
 }
 
 /** Writes `pathPrefix.png`, and `pathPrefix.STATE.png` if the scenario is its route's first. */
@@ -24,7 +24,7 @@ export async function captureScenario(
   pathPrefix: string,
 ): Promise<CaptureResult> {
   const filePaths: string[] = [];
-  const faults: string[] = [];
+  const failures: string[] = [];
 
   async function saveScreenshot(filePath: string): Promise<void> {
     await phone.page.screenshot({ path: filePath });
@@ -32,12 +32,14 @@ export async function captureScenario(
     const overflows = (await findOverflowingTexts(phone.page)).map(
       (text) => `horizontal overflow: ${text}`,
     );
-    faults.push(...[...phone.takeErrors(), ...overflows].map((fault) => `${filePath}: ${fault}`));
+    failures.push(
+      ...[...phone.takeErrors(), ...overflows].map((failure) => `${filePath}: ${failure}`),
+    );
   }
 
   try {
-    const path = typeof scenario.path === 'string' ? scenario.path : await scenario.path(demo);
-    const launch = { path, account: scenario.account && demo.accounts[scenario.account] };
+    const launch = await resolveLaunch(scenario, demo);
+    const route = findRoute(launch.path);
     await scenario.prepare?.(phone.page, demo);
     await phone.launchApp(launch);
     if (scenario.interact) {
@@ -45,8 +47,8 @@ export async function captureScenario(
       await phone.waitUntilIdle();
     }
     await saveScreenshot(`${pathPrefix}.png`);
-    if (!scenario.interact && !capturedRoutes.has(findRoute(path))) {
-      capturedRoutes.add(findRoute(path));
+    if (!scenario.interact && !capturedRoutes.has(route)) {
+      capturedRoutes.add(route);
       for (const state of states) {
         const lacksContent =
           states.includes('loading') && !filePaths.includes(`${pathPrefix}.loading.png`);
@@ -59,8 +61,8 @@ export async function captureScenario(
       }
     }
   } catch (error) {
-    faults.push(`${pathPrefix}: ${String(error)}`);
+    failures.push(`${pathPrefix}: ${String(error)}`);
     await saveScreenshot(`${pathPrefix}.failure.png`);
   }
-  return { filePaths, faults };
+  return { filePaths, failures };
 }

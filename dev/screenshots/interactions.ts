@@ -7,6 +7,11 @@ export async function pressButtons(page: Page, ...names: (string | RegExp)[]): P
   }
 }
 
+/** Stores `value` under `key` in `localStorage` before each page load. */
+export function presetStorageItem(page: Page, key: string, value: string): Promise<unknown> {
+  return page.addInitScript((item) => localStorage.setItem(item.key, item.value), { key, value });
+}
+
 export function denyLocation(page: Page): Promise<unknown> {
-  return page.addInitScript("localStorage.setItem('dev/location', 'denied')");
+  return presetStorageItem(page, 'dev/location', 'denied');
 }

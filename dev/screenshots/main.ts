@@ -1,9 +1,5 @@
-// Usage: npm run screenshots -- [--variant STATE]... [PREFIX]...
-// PREFIX selects scenarios by "file/name", such as "question" or "question/thread".
-// STATE is one of `stateNames`, or "light" for the scenarios alone. The default is all of them.
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { parseArgs } from 'node:util';
 
 import type { Browser } from 'playwright-core';
 
@@ -17,22 +13,15 @@ import { buildPreview, launchBrowser, servePreview } from './preview';
 import { capturePublicPage, listPublicPages } from './publicPages';
 import { routes } from './routes';
 import type { Scenario } from './scenario';
-import { stateNames } from './states';
+import { getSelectedStates, isSelected, prefixes } from './selection';
 
 const outputDirectory = path.join(repositoryDirectory, 'screenshots');
+/** The "file/name" of each scenario that has run. */
+const capturedNames: string[] = [];
 
-const { values: flags, positionals: prefixes } = parseArgs({
-  allowPositionals: true,
-  options: { variant: { type: 'string', multiple: true, default: [...stateNames] } },
-});
-
-function reportFault(fault: string): void {
-  console.error(fault.slice(0, 600));
+function reportFailure(failure: string): void {
+  console.error(failure.slice(0, 600));
   process.exitCode = 1;
-}
-
-function isSelected(name: string): boolean {
-  return prefixes.length === 0 || prefixes.some((prefix) => name.startsWith(prefix));
 }
 
 async function saveGroupSheets(groupName: string, capturePaths: string[]): Promise<void> {
@@ -49,18 +38,20 @@ async function captureGroup(
   const capturePaths: string[] = [];
   let phone: Phone | undefined;
   for (const scenario of scenarios) {
-    if (!isSelected(`${groupName}/${scenario.name}`)) continue;
+    const name = `${groupName}/${scenario.name}`;
+    if (!isSelected(name)) continue;
+    capturedNames.push(name);
     phone ??= await createPhone();
-    const { filePaths, faults } = await captureScenario(
+    const { filePaths, failures } = await captureScenario(
       run,
       phone,
       scenario,
-      path.join(outputDirectory, groupName, scenario.name),
+      path.join(outputDirectory, name),
     );
     capturePaths.push(...filePaths);
-    faults.forEach(reportFault);
+    failures.forEach(reportFailure);
     // What a scenario or a failed state has done to the tab must not reach the next scenario.
-    if (scenario.prepare || faults.length > 0) {
+    if (scenario.prepare || failures.length > 0) {
       await phone.page.close();
       phone = undefined;
     } else {
@@ -75,26 +66,42 @@ async function captureGroup(
 async function capturePublicGroup(run: CaptureRun, browser: Browser): Promise<void> {
   const capturePaths: string[] = [];
   for (const publicPage of await listPublicPages(run.demo)) {
-    if (!isSelected(`public/${publicPage.name}`)) continue;
-    const { filePaths, faults } = await capturePublicPage(
+    const name = `public/${publicPage.name}`;
+    if (!isSelected(name)) continue;
+    capturedNames.push(name);
+    const { filePaths, failures } = await capturePublicPage(
       run,
       browser,
       publicPage,
       path.join(outputDirectory, 'public'),
     );
     capturePaths.push(...filePaths);
-    faults.forEach(reportFault);
+    failures.forEach(reportFailure);
   }
   await saveGroupSheets('public', capturePaths);
 }
 
+function reportMissingScenarios({ capturedRoutes }: CaptureRun): void {
+  for (const prefix of prefixes) {
+    if (!capturedNames.some((name) => name.startsWith(prefix))) {
+      reportFailure(`prefix "${prefix}" matches no scenario`);
+    }
+  }
+  if (prefixes.length > 0) return;
+  for (const route of routes) {
+    if (!capturedRoutes.has(route)) {
+      reportFailure(`route ${route} has no scenario without \`interact\``);
+    }
+  }
+}
+
 async function captureScreenshots(): Promise<void> {
+  const states = getSelectedStates();
   buildServer();
   await buildPreview();
   const browser = await launchBrowser();
   const [server, preview] = await Promise.all([startScratchServer(), servePreview()]);
   try {
-    const states = stateNames.filter((state) => flags.variant.includes(state));
     const run = { demo: await loadDemoContent(server), states, capturedRoutes: new Set<string>() };
     for (const fileName of await readdir(path.join(__dirname, 'scenarios'))) {
       await captureGroup(
@@ -104,10 +111,7 @@ async function captureScreenshots(): Promise<void> {
       );
     }
     await capturePublicGroup(run, browser);
-    for (const route of prefixes.length === 0 ? routes : []) {
-      if (!run.capturedRoutes.has(route))
-        reportFault(`route ${route} has no scenario without \`interact\``);
-    }
+    reportMissingScenarios(run);
   } finally {
     await browser.close();
     preview.stop();

@@ -13,7 +13,7 @@ export interface Launch {
   language?: 'es';
 }
 
-/** One browser tab that stands for a phone. Reusing it spares compiling the bundle again. */
+/** A browser tab that emulates a phone. Reusing it avoids compiling the bundle again. */
 export interface Phone {
   page: Page;
   /** Starts the app with empty storage. */
@@ -40,7 +40,7 @@ function trackRequests(page: Page): () => Promise<void> {
   page.on('requestfailed', removeRequest);
   return async () => {
     lastActivityTime = Date.now();
-    // A loading state holds its request open, so a pending request delays the capture only so long.
+    // A loading state holds its request open, so the wait for a pending request has a timeout.
     while (
       Date.now() - lastActivityTime <
       (pendingRequests.size > 0 ? PENDING_REQUEST_TIMEOUT_MS : IDLE_TIME_MS)

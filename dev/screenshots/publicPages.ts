@@ -66,7 +66,7 @@ export async function capturePublicPage(
   publicPage: PublicPage,
   outputDirectory: string,
 ): Promise<CaptureResult> {
-  const result: CaptureResult = { filePaths: [], faults: [] };
+  const result: CaptureResult = { filePaths: [], failures: [] };
   for (const state of [undefined, ...states.filter((name) => name in optionsByState)]) {
     const filePath = path.join(
       outputDirectory,
@@ -87,7 +87,7 @@ export async function capturePublicPage(
     }
     await page.close();
     result.filePaths.push(filePath);
-    result.faults.push(...errors.map((error) => `${filePath}: ${error}`));
+    result.failures.push(...errors.map((error) => `${filePath}: ${error}`));
   }
   return result;
 }

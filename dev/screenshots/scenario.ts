@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 import type { DemoAccountName } from '../demo/accounts';
 import type { DemoContext } from '../demo/context';
 import type { RunningServer } from '../server/process';
+import type { Launch } from './phone';
 
 export type ScenarioContext = DemoContext<RunningServer>;
 
@@ -21,4 +22,14 @@ export interface Scenario {
   prepare?(page: Page, context: ScenarioContext): Promise<unknown>;
   /** Runs after the page has loaded. It finds controls by their English labels. */
   interact?(page: Page, context: ScenarioContext): Promise<unknown>;
+}
+
+export async function resolveLaunch(
+  { path, account }: Scenario,
+  context: ScenarioContext,
+): Promise<Launch> {
+  return {
+    path: typeof path === 'string' ? path : await path(context),
+    account: account && context.accounts[account],
+  };
 }

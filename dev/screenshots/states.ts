@@ -37,7 +37,7 @@ interface RouteCapture {
   saveScreenshot(): Promise<void>;
 }
 
-/** Doubles the font size and line height tokens, as the phone's largest text setting does. */
+/** Multiplies the font size and line height tokens by `factor`, as the phone's text size setting does. */
 function scaleTypeTokens(page: Page, factor: number): Promise<void> {
   return page.evaluate((scale) => {
     for (const rule of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
@@ -57,13 +57,13 @@ function scaleTypeTokens(page: Page, factor: number): Promise<void> {
   }, factor);
 }
 
-/** Relaunches, and saves the screen if it shows `evidence`; a screen without it lacks that state. */
+/** Relaunches, and saves the screen if `selector` is visible; otherwise the route lacks that state. */
 async function captureIfShown(
   { phone, launch, saveScreenshot }: RouteCapture,
-  evidence: string,
+  selector: string,
 ): Promise<void> {
   await phone.launchApp(launch);
-  if (await phone.page.locator(evidence).filter({ visible: true }).count()) await saveScreenshot();
+  if (await phone.page.locator(selector).filter({ visible: true }).count()) await saveScreenshot();
   await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
 }
 

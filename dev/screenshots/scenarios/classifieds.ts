@@ -1,17 +1,6 @@
-import { runSql } from '../../server/database';
-import { pressButtons } from '../interactions';
+import { buildPathFinder } from '../demoPosts';
+import { presetStorageItem, pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
-
-function findAdPath(title: string, suffix = ''): Scenario['path'] {
-  return async ({ server }) => {
-    const [ad] = await runSql<{ id: string }>(
-      server.databaseUrl,
-      'SELECT id FROM classifieds WHERE title = $1',
-      [title],
-    );
-    return `/classifieds/${ad?.id}${suffix}`;
-  };
-}
 
 const newAd = { path: '/classifieds/new', account: 'member' } as const;
 
@@ -30,18 +19,22 @@ export const scenarios: Scenario[] = [
     path: '/classifieds',
     interact: (page) => page.getByLabel('Search ads').fill('xylophone'),
   },
-  { name: 'detail', path: findAdPath('Three-seat sofa'), account: 'member' },
-  { name: 'three-contacts', path: findAdPath('City bike with lock') },
-  { name: 'no-photo', path: findAdPath('Transformer, 220 V to 110 V') },
+  { name: 'detail', path: buildPathFinder('classifieds', 'Three-seat sofa'), account: 'member' },
+  { name: 'three-contacts', path: buildPathFinder('classifieds', 'City bike with lock') },
+  { name: 'no-photo', path: buildPathFinder('classifieds', 'Transformer, 220 V to 110 V') },
   {
     name: 'viewer',
-    path: findAdPath('Three-seat sofa'),
+    path: buildPathFinder('classifieds', 'Three-seat sofa'),
     interact: (page) => pressButtons(page, 'Enlarge photo 1 of 2', 'Next photo'),
   },
-  { name: 'own', path: findAdPath('Oil heater, 1500 W'), account: 'member' },
-  { name: 'sold', path: findAdPath('Pine bookcase, three shelves') },
+  { name: 'own', path: buildPathFinder('classifieds', 'Oil heater, 1500 W'), account: 'member' },
+  { name: 'sold', path: buildPathFinder('classifieds', 'Pine bookcase, three shelves') },
   { name: 'new', ...newAd },
-  { name: 'edit', path: findAdPath('Oil heater, 1500 W', '/edit'), account: 'member' },
+  {
+    name: 'edit',
+    path: buildPathFinder('classifieds', 'Oil heater, 1500 W', '/edit'),
+    account: 'member',
+  },
   {
     name: 'form-errors',
     ...newAd,
@@ -73,7 +66,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'camera-denied',
     ...newAd,
-    prepare: (page) => page.addInitScript("localStorage.setItem('dev/cameraPermission', 'denied')"),
+    prepare: (page) => presetStorageItem(page, 'dev/cameraPermission', 'denied'),
     interact: (page) => pressButtons(page, 'Camera'),
   },
 ];

@@ -1,14 +1,6 @@
-import { listEvents } from '@/api/generated';
-
+import { buildPathFinder } from '../demoPosts';
 import { denyLocation, pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
-
-function findEventPath(title: string, suffix = ''): Scenario['path'] {
-  return async ({ accounts }) => {
-    const { data } = await listEvents({ client: accounts.member.client });
-    return `/events/${data.items.find((event) => event.title.startsWith(title))?.id}${suffix}`;
-  };
-}
 
 export const scenarios: Scenario[] = [
   { name: 'list', path: '/events', account: 'member' },
@@ -36,12 +28,12 @@ export const scenarios: Scenario[] = [
     path: '/events',
     interact: (page) => pressButtons(page, 'Map', 'Residency paperwork evening'),
   },
-  { name: 'detail', path: findEventPath('Mate'), account: 'member' },
-  { name: 'detail-no-photo', path: findEventPath('Fútbol') },
-  { name: 'cancelled', path: findEventPath('Sailing'), account: 'member' },
+  { name: 'detail', path: buildPathFinder('events', 'Mate'), account: 'member' },
+  { name: 'detail-no-photo', path: buildPathFinder('events', 'Fútbol') },
+  { name: 'cancelled', path: buildPathFinder('events', 'Sailing'), account: 'member' },
   {
     name: 'cancel-confirmation',
-    path: findEventPath('Newcomer'),
+    path: buildPathFinder('events', 'Newcomer'),
     account: 'member',
     interact: (page) => pressButtons(page, 'More options', 'Cancel event'),
   },
@@ -52,5 +44,5 @@ export const scenarios: Scenario[] = [
     account: 'member',
     interact: (page) => pressButtons(page, 'Publish event'),
   },
-  { name: 'edit', path: findEventPath('Newcomer', '/edit'), account: 'member' },
+  { name: 'edit', path: buildPathFinder('events', 'Newcomer', '/edit'), account: 'member' },
 ];

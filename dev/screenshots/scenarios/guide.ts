@@ -1,12 +1,11 @@
-import { createGuide, listGuides } from '@/api/generated';
+import { createGuide } from '@/api/generated';
 
 import type { DemoContext } from '../../demo/context';
+import { buildPathFinder } from '../demoPosts';
+import { pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
 
-async function findGuidePath({ accounts }: DemoContext): Promise<string> {
-  const { data } = await listGuides({ client: accounts.member.client });
-  return `/guides/${data.items.find(({ title }) => title === 'Get your cédula')?.id}`;
-}
+const GUIDE_TITLE = 'Get your cédula';
 
 async function createDraftPath({ accounts }: DemoContext): Promise<string> {
   const { data } = await createGuide({
@@ -32,7 +31,7 @@ async function createDraftPath({ accounts }: DemoContext): Promise<string> {
 
 const editScenario: Scenario = {
   name: 'edit',
-  path: async (context) => `${await findGuidePath(context)}/edit`,
+  path: buildPathFinder('guides', GUIDE_TITLE, '/edit'),
   account: 'moderator',
 };
 
@@ -43,10 +42,10 @@ export const scenarios: Scenario[] = [
     path: '/guides',
     interact: (page) => page.getByRole('searchbox').fill('sailing'),
   },
-  { name: 'detail', path: findGuidePath, account: 'member' },
+  { name: 'detail', path: buildPathFinder('guides', GUIDE_TITLE), account: 'member' },
   {
     name: 'definition',
-    path: findGuidePath,
+    path: buildPathFinder('guides', GUIDE_TITLE),
     interact: (page) => page.getByRole('link', { name: 'DNM', exact: true }).click(),
   },
   { name: 'checklist', path: '/checklist', account: 'member' },
@@ -54,7 +53,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'tailoring',
     path: '/checklist',
-    interact: (page) => page.getByRole('button', { name: 'Make it yours' }).click(),
+    interact: (page) => pressButtons(page, /^Make it yours/),
   },
   { name: 'draft', path: createDraftPath, account: 'moderator' },
   {
@@ -67,7 +66,7 @@ export const scenarios: Scenario[] = [
     name: 'form-errors',
     path: '/guides/new',
     account: 'moderator',
-    interact: (page) => page.getByRole('button', { name: 'Publish' }).click(),
+    interact: (page) => pressButtons(page, 'Publish'),
   },
   editScenario,
   {
@@ -75,14 +74,14 @@ export const scenarios: Scenario[] = [
     name: 'edit-steps',
     interact: async (page) => {
       await page.getByRole('button', { name: 'Link a question' }).scrollIntoViewIfNeeded();
-      await page.getByRole('button', { name: /^Step 4:/ }).click();
+      await pressButtons(page, /^Step 4:/);
     },
   },
   {
     ...editScenario,
     name: 'link-question',
     interact: async (page) => {
-      await page.getByRole('button', { name: 'Link a question' }).click();
+      await pressButtons(page, 'Link a question');
       await page.getByRole('searchbox').fill('bank');
     },
   },

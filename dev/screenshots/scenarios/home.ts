@@ -1,3 +1,4 @@
+import { presetStorageItem } from '../interactions';
 import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
@@ -6,7 +7,7 @@ export const scenarios: Scenario[] = [
     name: 'nearby',
     path: '/',
     account: 'tom',
-    prepare: (page) => page.addInitScript("localStorage.setItem('dev/location', 'granted')"),
+    prepare: (page) => presetStorageItem(page, 'dev/location', 'granted'),
   },
   { name: 'visitor', path: '/' },
   {

@@ -1,17 +1,8 @@
 import type { Page } from 'playwright-core';
 
-import { runSql } from '../../server/database';
+import { buildPathFinder } from '../demoPosts';
 import { denyLocation, pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
-
-/** Each demo listing has a different price. */
-function buildPathFinder(price: number, suffix = ''): Scenario['path'] {
-  return async ({ server }) => {
-    const sql = 'SELECT id FROM listings WHERE price = $1 ORDER BY created_at';
-    const [row] = await runSql<{ id: string }>(server.databaseUrl, sql, [price]);
-    return `/listings/${row?.id}${suffix}`;
-  };
-}
 
 async function scrollToText(page: Page, text: string): Promise<void> {
   await page
@@ -36,7 +27,7 @@ async function fillForm(page: Page): Promise<void> {
 }
 
 const list = { path: '/listings' };
-const rental = { path: buildPathFinder(900) };
+const rental = { path: buildPathFinder('listings', 'Bright seventh floor') };
 const form = { path: '/listings/new', account: 'member' } as const;
 
 export const scenarios: Scenario[] = [
@@ -65,11 +56,11 @@ export const scenarios: Scenario[] = [
   { name: 'detail', ...rental },
   { name: 'detail-end', ...rental, interact: (page) => scrollToText(page, 'Listed by') },
   { name: 'guarantees', ...rental, interact: (page) => pressButtons(page, /^Guarantees/) },
-  { name: 'detail-pesos', path: buildPathFinder(30_000) },
-  { name: 'detail-land', path: buildPathFinder(120_000) },
-  { name: 'owner', path: buildPathFinder(14_500), account: 'member' },
-  { name: 'rented', path: buildPathFinder(13_000) },
-  { name: 'draft', path: buildPathFinder(15_500), account: 'member' },
+  { name: 'detail-pesos', path: buildPathFinder('listings', 'A estrenar') },
+  { name: 'detail-land', path: buildPathFinder('listings', 'Terreno alto') },
+  { name: 'owner', path: buildPathFinder('listings', 'A quiet room'), account: 'member' },
+  { name: 'rented', path: buildPathFinder('listings', 'The smaller room') },
+  { name: 'draft', path: buildPathFinder('listings', 'The front room'), account: 'member' },
   { name: 'new', ...form },
   { name: 'new-errors', ...form, interact: (page) => pressButtons(page, 'Publish') },
   {
@@ -82,5 +73,5 @@ export const scenarios: Scenario[] = [
   },
   { name: 'new-facts', ...form, interact: (page) => scrollToText(page, 'The property') },
   { name: 'new-conditions', ...form, interact: (page) => scrollToText(page, 'Conditions') },
-  { name: 'edit', path: buildPathFinder(14_500, '/edit'), account: 'member' },
+  { name: 'edit', path: buildPathFinder('listings', 'A quiet room', '/edit'), account: 'member' },
 ];

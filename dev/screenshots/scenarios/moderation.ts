@@ -1,17 +1,8 @@
-import { listQuestions } from '@/api/generated';
-
-import type { DemoContext } from '../../demo/context';
+import { buildPathFinder } from '../demoPosts';
 import { pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
 
-async function findReportedQuestionPath({ accounts }: DemoContext): Promise<string> {
-  const { data } = await listQuestions({
-    client: accounts.member.client,
-    query: { q: 'residencia sin esperar', city: 'other' },
-  });
-  return `/questions/${data.items[0]?.id}`;
-}
-
+const findReportedQuestionPath = buildPathFinder('questions', 'residencia sin esperar');
 const queue = { path: '/moderation', account: 'moderator' } as const;
 
 export const scenarios: Scenario[] = [

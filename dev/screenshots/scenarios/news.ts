@@ -1,23 +1,18 @@
-import { listNews } from '@/api/generated';
-
-import type { DemoContext } from '../../demo/context';
+import { buildPathFinder } from '../demoPosts';
 import { pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
 
-async function findNewsPath({ accounts }: DemoContext): Promise<string> {
-  const { data } = await listNews({ client: accounts.member.client });
-  return `/news/${data.items[0]?.id}`;
-}
+const HEADLINE = 'Tu primer verano';
 
 const editScenario: Scenario = {
   name: 'edit',
-  path: async (context) => `${await findNewsPath(context)}/edit`,
+  path: buildPathFinder('news', HEADLINE, '/edit'),
   account: 'moderator',
 };
 
 export const scenarios: Scenario[] = [
   { name: 'list', path: '/news' },
-  { name: 'detail', path: findNewsPath },
+  { name: 'detail', path: buildPathFinder('news', HEADLINE) },
   { name: 'new', path: '/news/new', account: 'moderator' },
   {
     name: 'form-errors',
@@ -29,6 +24,6 @@ export const scenarios: Scenario[] = [
   {
     ...editScenario,
     name: 'preview',
-    interact: (page) => page.getByRole('button', { name: 'Preview' }).click(),
+    interact: (page) => pressButtons(page, 'Preview'),
   },
 ];

@@ -1,23 +1,8 @@
-import { listMyPosts, listProviders } from '@/api/generated';
-
-import type { DemoContext } from '../../demo/context';
+import { buildPathFinder } from '../demoPosts';
 import { denyLocation, pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
 
-function findProviderPath(name: string, suffix = ''): Scenario['path'] {
-  return async ({ accounts }) => {
-    const { data } = await listProviders({ client: accounts.member.client });
-    return `/providers/${data.items.find((provider) => provider.name.includes(name))?.id}${suffix}`;
-  };
-}
-
-async function findPendingPath({ accounts }: DemoContext): Promise<string> {
-  const { data } = await listMyPosts({
-    client: accounts.member.client,
-    query: { type: 'provider' },
-  });
-  return `/providers/${data.items.find((post) => post.status === 'pending')?.id}`;
-}
+const findPendingPath = buildPathFinder('providers', 'Huella Viajera');
 
 export const scenarios: Scenario[] = [
   { name: 'list', path: '/providers' },
@@ -47,25 +32,29 @@ export const scenarios: Scenario[] = [
     path: '/providers',
     interact: (page) => pressButtons(page, 'Trusted only', 'Map', 'Ombú Contadores'),
   },
-  { name: 'detail', path: findProviderPath('Ceibo') },
+  { name: 'detail', path: buildPathFinder('providers', 'Ceibo') },
   {
     name: 'trusted-sheet',
-    path: findProviderPath('Ceibo'),
+    path: buildPathFinder('providers', 'Ceibo'),
     interact: (page) => pressButtons(page, /^Trusted/),
   },
   {
     name: 'reviews',
-    path: findProviderPath('del Plata'),
+    path: buildPathFinder('providers', 'del Plata'),
     account: 'member',
     interact: (page) => page.getByText(/German diploma/).scrollIntoViewIfNeeded(),
   },
-  { name: 'no-reviews', path: findProviderPath('Abedul') },
+  { name: 'no-reviews', path: buildPathFinder('providers', 'Abedul') },
   { name: 'pending', path: findPendingPath, account: 'member' },
   { name: 'approval', path: findPendingPath, account: 'moderator' },
-  { name: 'review-form', path: findProviderPath('del Plata', '/review'), account: 'member' },
+  {
+    name: 'review-form',
+    path: buildPathFinder('providers', 'del Plata', '/review'),
+    account: 'member',
+  },
   {
     name: 'review-errors',
-    path: findProviderPath('Ceibo', '/review'),
+    path: buildPathFinder('providers', 'Ceibo', '/review'),
     account: 'member',
     interact: (page) => pressButtons(page, 'Post review'),
   },
@@ -76,5 +65,5 @@ export const scenarios: Scenario[] = [
     account: 'member',
     interact: (page) => pressButtons(page, 'Send for approval'),
   },
-  { name: 'edit', path: findProviderPath('Jacarandá', '/edit'), account: 'member' },
+  { name: 'edit', path: buildPathFinder('providers', 'Jacarandá', '/edit'), account: 'member' },
 ];

@@ -1,27 +1,9 @@
-import {
-  applyModerationAction,
-  createAnswer,
-  createQuestion,
-  listAnswers,
-  listQuestions,
-} from '@/api/generated';
+import { applyModerationAction, createAnswer, createQuestion, listAnswers } from '@/api/generated';
 
 import type { DemoContext } from '../../demo/context';
+import { buildPathFinder, findPostId } from '../demoPosts';
 import { pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
-
-async function findQuestionId({ accounts }: DemoContext, titlePart: string): Promise<string> {
-  const { data } = await listQuestions({ client: accounts.member.client, query: { limit: 100 } });
-  const question = data.items.find(({ title }) => title.includes(titlePart));
-  if (!question) {
-    throw new Error(`no demo question title contains "${titlePart}"`);
-  }
-  return question.id;
-}
-
-function buildThreadPath(titlePart: string, suffix = ''): Scenario['path'] {
-  return async (context) => `/questions/${await findQuestionId(context, titlePart)}${suffix}`;
-}
 
 /** Creates a thread outside the default city, so that the other scenarios' lists do not show it. */
 async function createLongestThread({ accounts }: DemoContext): Promise<string> {
@@ -50,12 +32,12 @@ export const scenarios: Scenario[] = [
       await page.getByText('No results').waitFor();
     },
   },
-  { name: 'thread', path: buildThreadPath('bank account'), account: 'member' },
-  { name: 'thread-asker', path: buildThreadPath('guarantor'), account: 'member' },
-  { name: 'thread-empty-signed-out', path: buildThreadPath('pediatricians') },
+  { name: 'thread', path: buildPathFinder('questions', 'bank account'), account: 'member' },
+  { name: 'thread-asker', path: buildPathFinder('questions', 'guarantor'), account: 'member' },
+  { name: 'thread-empty-signed-out', path: buildPathFinder('questions', 'pediatricians') },
   {
     name: 'thread-composing',
-    path: buildThreadPath('Malvín'),
+    path: buildPathFinder('questions', 'Malvín'),
     account: 'resident',
     interact: (page) =>
       page
@@ -64,8 +46,8 @@ export const scenarios: Scenario[] = [
           'We raised two kids in Malvín. Walk the block at night before you sign, and ask which way the windows face.',
         ),
   },
-  { name: 'thread-closed', path: buildThreadPath('heat a flat'), account: 'member' },
-  { name: 'thread-banned', path: buildThreadPath('inscribir'), account: 'banned' },
+  { name: 'thread-closed', path: buildPathFinder('questions', 'heat a flat'), account: 'member' },
+  { name: 'thread-banned', path: buildPathFinder('questions', 'inscribir'), account: 'banned' },
   {
     name: 'thread-longest',
     path: async (context) => `/questions/${await createLongestThread(context)}`,
@@ -85,7 +67,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'thread-delete',
-    path: buildThreadPath('bank account'),
+    path: buildPathFinder('questions', 'bank account'),
     account: 'tom',
     interact: (page) => pressButtons(page, 'More options', 'Delete'),
   },
@@ -101,12 +83,17 @@ export const scenarios: Scenario[] = [
     account: 'member',
     interact: (page) => pressButtons(page, 'Post question'),
   },
-  { name: 'edit', path: buildThreadPath('guarantor', '/edit'), account: 'member' },
+  { name: 'edit', path: buildPathFinder('questions', 'guarantor', '/edit'), account: 'member' },
+  {
+    name: 'edit-not-author',
+    path: buildPathFinder('questions', 'guarantor', '/edit'),
+    account: 'resident',
+  },
   {
     name: 'edit-answer',
     account: 'resident',
     async path(context) {
-      const path = { id: await findQuestionId(context, 'bank account') };
+      const path = { id: await findPostId(context, 'questions', 'bank account') };
       const { data } = await listAnswers({ client: context.accounts.resident.client, path });
       return `/answers/${data.items[0]?.id}/edit`;
     },

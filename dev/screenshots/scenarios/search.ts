@@ -1,3 +1,4 @@
+import { pressButtons } from '../interactions';
 import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
@@ -17,7 +18,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'section',
     path: '/search?q=ID card',
-    interact: (page) => page.getByRole('button', { name: 'See all: Guides' }).click(),
+    interact: (page) => pressButtons(page, 'See all: Guides'),
   },
   { name: 'no-results', path: '/search?q=trombone tuning' },
   {
