@@ -78,11 +78,11 @@ export async function startScratchServer(
     databaseUrl,
     `rambla_test_${randomUUID().replaceAll('-', '')}`,
   );
+  await createDatabaseIfMissing(scratchUrl);
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'rambla-photos-'));
   async function removeData(): Promise<void> {
     await Promise.all([dropDatabase(scratchUrl), rm(photoDirectory, { recursive: true })]);
   }
-  await createDatabaseIfMissing(scratchUrl);
   try {
     const server = await startServer(
       { DATABASE_URL: scratchUrl, PHOTO_DIRECTORY: photoDirectory, LISTEN_ADDRESS: '127.0.0.1:0' },
