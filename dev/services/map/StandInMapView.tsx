@@ -17,7 +17,7 @@ import { useDrag } from './useDrag';
 
 /** Used until the first layout, which never comes in Jest. */
 const DEFAULT_SIZE = { width: 390, height: 600 };
-const MARKER_BOX = 160;
+const MARKER_BOX_SIZE = 160;
 
 function Marker({ marker, camera }: { marker: MapMarker; camera: Camera }): ReactNode {
   const { x, y } = projectCoordinates(camera, marker);
@@ -30,8 +30,8 @@ function Marker({ marker, camera }: { marker: MapMarker; camera: Camera }): Reac
       style={[
         styles.markerBox,
         {
-          left: x + offset.x - MARKER_BOX / 2,
-          top: y + offset.y - (isCentered ? MARKER_BOX / 2 : MARKER_BOX),
+          left: x + offset.x - MARKER_BOX_SIZE / 2,
+          top: y + offset.y - (isCentered ? MARKER_BOX_SIZE / 2 : MARKER_BOX_SIZE),
           justifyContent: isCentered ? 'center' : 'flex-end',
         },
       ]}
@@ -62,7 +62,7 @@ export function StandInMapView({
 }: MapViewProps): ReactNode {
   const [size, setSize] = useState(DEFAULT_SIZE);
   const [bounds, setBounds] = useState(initialBounds);
-  const restingCamera = fitCamera(bounds, size);
+  const cameraBeforeDrag = fitCamera(bounds, size);
 
   function showBounds(newBounds: MapBounds): void {
     setBounds(newBounds);
@@ -78,10 +78,10 @@ export function StandInMapView({
 
   useImperativeHandle(ref, () => ({ showBounds }));
   const [offset, dragProps] = useDrag({
-    onDragEnd: (end) => showBounds(getVisibleBounds(restingCamera, end)),
-    onTap: (point) => onPress?.(unprojectPoint(restingCamera, point)),
+    onDragEnd: (end) => showBounds(getVisibleBounds(cameraBeforeDrag, end)),
+    onTap: (point) => onPress?.(unprojectPoint(cameraBeforeDrag, point)),
   });
-  const camera = fitCamera(getVisibleBounds(restingCamera, offset), size);
+  const camera = fitCamera(getVisibleBounds(cameraBeforeDrag, offset), size);
 
   return (
     <View testID="map" style={styles.map} onLayout={updateSize}>
@@ -120,8 +120,8 @@ const styles = StyleSheet.create({
   map: { position: 'absolute', inset: 0, overflow: 'hidden' },
   markerBox: {
     position: 'absolute',
-    width: MARKER_BOX,
-    height: MARKER_BOX,
+    width: MARKER_BOX_SIZE,
+    height: MARKER_BOX_SIZE,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
