@@ -2,22 +2,12 @@ import type { PostType } from '@/api/generated';
 
 import type { Query } from './operation';
 import { hasRelation, type Post, store, type StoredUser } from './store';
+import { matchesText } from './textSearch';
 import { buildView, isVisible } from './views';
 
 const KM_PER_DEGREE = 111.2;
 const UNLISTED_STATUSES = ['draft', 'pending', 'hidden', 'sold', 'rented_sold'];
 const TEXT_FIELDS = ['title', 'name', 'headline', 'summary', 'body', 'description', 'neighborhood'];
-
-export function splitWords(text: unknown): string[] {
-  const foldedText = String(text).normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-  return foldedText.match(/[\p{L}\p{N}]+/gu) ?? [];
-}
-
-/** Whether each word of `searchText` starts a word of `text`, ignoring case and accents. */
-export function matchesText(text: string, searchText: unknown): boolean {
-  const words = splitWords(text);
-  return splitWords(searchText).every((prefix) => words.some((word) => word.startsWith(prefix)));
-}
 
 function isInBounds(post: Post, bounds: unknown): boolean {
   const [south = 0, west = 0, north = 0, east = 0] = String(bounds).split(',').map(Number);

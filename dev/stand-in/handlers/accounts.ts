@@ -6,16 +6,9 @@ import type {
   SignUpInput,
 } from '@/api/generated';
 
-import {
-  type AccountRequest,
-  buildPage,
-  type Handlers,
-  type OperationRequest,
-  type Query,
-} from '../operation';
+import type { AccountRequest, Handlers, OperationRequest } from '../operation';
 import { ProblemError } from '../problem';
-import { addRelation, listTargetIds, removeRelation, store, type StoredUser } from '../store';
-import { listSummaries } from '../views';
+import { store, type StoredUser } from '../store';
 
 function insertUser(email: string, password?: string): StoredUser {
   return store.users.insert({
@@ -40,13 +33,6 @@ function createSession(user: StoredUser | undefined): object {
 
 function logCodeNotice(): void {
   console.log('[stand-in] No mail is sent. Any code is accepted.');
-}
-
-function buildSummaryPage(ids: string[], query: Query): object {
-  return buildPage(
-    listSummaries(ids).filter(({ type }) => !query.type || type === query.type),
-    query,
-  );
 }
 
 export const accountHandlers: Handlers = {
@@ -90,13 +76,4 @@ export const accountHandlers: Handlers = {
     user: viewer,
     records: { posts: store.posts.findAll({ authorId: viewer.id }) },
   }),
-
-  listMyPosts({ viewer, query }) {
-    const ids = store.posts.findAll({ authorId: viewer.id }).map(({ id }) => id);
-    return buildSummaryPage(ids, query);
-  },
-  listSavedPosts: ({ viewer, query }) => buildSummaryPage(listTargetIds('saved', viewer), query),
-  listSavedIds: ({ viewer }) => ({ ids: listTargetIds('saved', viewer) }),
-  savePost: ({ viewer, id }) => addRelation('saved', viewer, id),
-  unsavePost: ({ viewer, id }) => removeRelation('saved', viewer, id),
 };
