@@ -3,20 +3,21 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { Image } from 'expo-image';
 
-import { createAnswer, createQuestion, getQuestion } from '@/api/generated';
+import { getQuestion } from '@/api/generated';
 import { getQuestionQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/api/queryClient';
 
 import { loadDemoContent } from '../dev/demo';
-import { buildSvg, uploadIllustration } from '../dev/demo/photos';
+import { uploadIllustration } from '../dev/demo/photos';
+import { buildSvg } from '../dev/demo/svg';
 import type { Account } from '../dev/server/accounts';
 import { fillField, launchApp, network, pressControl } from './support/app';
 import { countRenderedElements, expectWithinBudget } from './support/budget';
+import { postAnswer, postQuestion, QUESTION_TITLE } from './support/posts';
 import { waitForRequests } from './support/requests';
 import { createMember, server } from './support/server';
 import { waitUntilStored } from './support/storage';
 
-const TITLE = 'Can I open a bank account with a passport?';
 const ROW_NUMBERS = [1, 2, 3, 4, 5];
 /** The rental cards that fit wholly or partly on a 390 x 844 screen. */
 const CARDS_PER_SCREEN = 3;
@@ -31,16 +32,8 @@ let questionId: string;
 
 beforeEach(async () => {
   [author, reader] = await Promise.all([createMember('Lucía'), createMember('Tom')]);
-  const { data } = await createQuestion({
-    client: author.client,
-    body: { title: TITLE, body: 'We land in March.', topic: 'banks', city: 'montevideo' },
-  });
-  questionId = data.id;
+  questionId = (await postQuestion(author, { body: 'We land in March.' })).id;
 });
-
-function postAnswer(body: string) {
-  return createAnswer({ client: author.client, path: { id: questionId }, body: { body } });
-}
 
 describe('first render', () => {
   /** Runs `showScreen` while no response can arrive, and returns the bytes that arrived. */
@@ -55,11 +48,11 @@ describe('first render', () => {
 
   test('a cold start shows cached Home before any request finishes', async () => {
     await launchApp({ account: reader });
-    await waitUntilStored(TITLE);
+    await waitUntilStored(QUESTION_TITLE);
 
     const byteCount = await countReceivedBytes(async () => {
       await launchApp();
-      await screen.findByText(TITLE);
+      await screen.findByText(QUESTION_TITLE);
     });
 
     expectWithinBudget('Bytes received before a cold start shows Home', byteCount, 0);
@@ -67,11 +60,11 @@ describe('first render', () => {
 
   test('a detail screen opens with the data of its list', async () => {
     await launchApp({ path: '/questions' });
-    const row = await screen.findByText(TITLE);
+    const row = await screen.findByText(QUESTION_TITLE);
 
     const byteCount = await countReceivedBytes(() => {
       fireEvent.press(row);
-      return screen.findByRole('heading', { name: TITLE });
+      return screen.findByRole('heading', { name: QUESTION_TITLE });
     });
 
     expectWithinBudget('Bytes received before a detail screen shows its record', byteCount, 0);
@@ -82,7 +75,9 @@ describe('renders in a thread', () => {
   const findAnswers = () => screen.getAllByTestId('answer');
 
   beforeEach(async () => {
-    await Promise.all(ROW_NUMBERS.map((number) => postAnswer(`Answer ${number}`)));
+    await Promise.all(
+      ROW_NUMBERS.map((number) => postAnswer(author, questionId, `Answer ${number}`)),
+    );
     await launchApp({ path: `/questions/${questionId}`, account: reader });
     await Promise.all([screen.findByText('Live'), screen.findByText('Answer 5')]);
   });
@@ -98,7 +93,7 @@ describe('renders in a thread', () => {
 
   test('a live answer renders one row', async () => {
     const rowCount = await countRenderedElements(findAnswers, async () => {
-      await postAnswer('Live answer');
+      await postAnswer(author, questionId, 'Live answer');
       await Promise.all([screen.findByText('Live answer'), screen.findByText('6 answers')]);
     });
 
@@ -156,7 +151,7 @@ test('a first Home and one screen of rentals transfer under 250 KB', async () =>
       .filter(Boolean);
 
   await launchApp({ account: reader });
-  await screen.findByText(TITLE);
+  await screen.findByText(QUESTION_TITLE);
   const homeUrls = listPhotoUrls();
   await pressControl('Rentals', 'tab');
   await screen.findAllByLabelText('Save');

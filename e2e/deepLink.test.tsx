@@ -3,11 +3,10 @@ import axios from 'axios';
 import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 
-import { createQuestion } from '@/api/generated';
-
-import { findPostLinks } from '../dev/demo/postLinks';
 import { loadDemoContent } from '../dev/demo';
+import { findPostLinks } from '../dev/demo/postLinks';
 import { launchApp, pressControl } from './support/app';
+import { postQuestion } from './support/posts';
 import { createMember, server } from './support/server';
 
 jest.mock('expo-linking', () => ({
@@ -31,12 +30,8 @@ async function sendLinkToRunningApp(url: string) {
 }
 
 async function createQuestionPath(title: string) {
-  const { client } = await createMember('Ana');
-  const { data } = await createQuestion({
-    client,
-    body: { title, topic: 'banks', city: 'montevideo' },
-  });
-  return `/questions/${data.id}`;
+  const { id } = await postQuestion(await createMember('Ana'), { title });
+  return `/questions/${id}`;
 }
 
 test('the link of each type of post opens it from a cold start, above Home', async () => {

@@ -1,24 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
 
-import {
-  addAttendance,
-  createEvent,
-  type EventInput,
-  getEvent,
-  listEvents,
-  savePost,
-  updateEvent,
-} from '@/api/generated';
+import { addAttendance, getEvent, listEvents, savePost, updateEvent } from '@/api/generated';
 import { buildWeekendQuery } from '@/features/event/schedule';
 
 import type { Account } from '../dev/server/accounts';
 import { sharedFiles } from '../dev/services/fileSharing';
-import { fillField, launchApp, pressControl, setAirplaneMode } from './support/app';
+import { fillField, findButton, launchApp, pressControl, setAirplaneMode } from './support/app';
+import { postEvent } from './support/posts';
 import { createMember } from './support/server';
 import { submitSignIn } from './support/signIn';
+import { waitForTextRemoval } from './support/texts';
 
-const MADRID_OFFSET = -60;
+const MADRID_OFFSET_MINUTES = -60;
 const nextYear = new Date().getFullYear() + 1;
 const puntaDelEste = { city: 'punta_del_este', lat: -34.96, lng: -54.94 } as const;
 const deniedLocation = { locator: { locateDevice: async () => 'denied' as const } };
@@ -28,28 +22,6 @@ let organizer: Account;
 beforeEach(async () => {
   organizer = await createMember('Lucía');
 });
-
-async function addEvent(overrides: Partial<EventInput> = {}) {
-  const startAt = overrides.startAt ?? addHours(new Date(), 24).toISOString();
-  const { data } = await createEvent({
-    client: organizer.client,
-    body: {
-      title: 'Mate by the water',
-      venue: 'Parque Batlle',
-      city: 'montevideo',
-      lat: -34.894,
-      lng: -56.151,
-      startAt,
-      endAt: addHours(startAt, 2).toISOString(),
-      ...overrides,
-    },
-  });
-  return data;
-}
-
-function waitUntilAbsent(text: string) {
-  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
-}
 
 async function pickValue(button: RegExp, text: string) {
   await pressControl(button);
@@ -67,8 +39,8 @@ async function fillNewEventForm() {
 
 describe('the list', () => {
   test('acceptance check 7: with location denied, "Near me" lists events around the home city under a banner', async () => {
-    await addEvent();
-    await addEvent({ title: 'Beach cleanup', ...puntaDelEste });
+    await postEvent(organizer);
+    await postEvent(organizer, { title: 'Beach cleanup', ...puntaDelEste });
     const account = await createMember('Jonas', { homeCity: 'punta_del_este' });
     await launchApp({ path: '/events', account, services: deniedLocation });
     await screen.findByText('Mate by the water');
@@ -81,7 +53,7 @@ describe('the list', () => {
   });
 
   test('location is first requested by "Near me", which shows distances', async () => {
-    await addEvent();
+    await postEvent(organizer);
     const locateDevice = jest.fn(async () => ({ lat: -34.912, lng: -56.151 }));
     await launchApp({ path: '/events', services: { locator: { locateDevice } } });
     await screen.findByText('Parque Batlle');
@@ -93,7 +65,7 @@ describe('the list', () => {
   });
 
   test('with no location and no town, "Near me" lists every event', async () => {
-    await addEvent({ title: 'Beach cleanup', ...puntaDelEste });
+    await postEvent(organizer, { title: 'Beach cleanup', ...puntaDelEste });
     const account = await createMember('Tom', { homeCity: 'other' });
     await launchApp({ path: '/events', account, services: deniedLocation });
 
@@ -104,8 +76,11 @@ describe('the list', () => {
 
   test('"This weekend" leaves out an event on the Monday after it', async () => {
     const monday = buildWeekendQuery(Date.now()).startsBefore;
-    await addEvent({ title: 'Sunday night', startAt: addHours(monday, -1).toISOString() });
-    await addEvent({ title: 'Monday walk', startAt: monday });
+    await postEvent(organizer, {
+      title: 'Sunday night',
+      startAt: addHours(monday, -1).toISOString(),
+    });
+    await postEvent(organizer, { title: 'Monday walk', startAt: monday });
     await launchApp({ path: '/events' });
     await screen.findByText('Monday walk');
 
@@ -116,8 +91,8 @@ describe('the list', () => {
   });
 
   test('"Going" lists the member’s events in any city', async () => {
-    await addEvent();
-    const { id } = await addEvent({ title: 'Beach cleanup', ...puntaDelEste });
+    await postEvent(organizer);
+    const { id } = await postEvent(organizer, { title: 'Beach cleanup', ...puntaDelEste });
     await addAttendance({ client: organizer.client, path: { id } });
     await launchApp({ path: '/events', account: organizer });
 
@@ -128,20 +103,18 @@ describe('the list', () => {
   });
 
   test('a cancelled event stays listed, labelled, for a member who is going', async () => {
-    const path = { id: (await addEvent()).id };
+    const path = { id: (await postEvent(organizer)).id };
     const account = await createMember('Tom');
     await addAttendance({ client: account.client, path });
     await updateEvent({ client: organizer.client, path, body: { status: 'cancelled' } });
 
     await launchApp({ path: '/events', account });
 
-    expect(
-      await screen.findByRole('button', { name: /^Mate by the water, Cancelled/ }),
-    ).toBeVisible();
+    expect(await findButton(/^Mate by the water, Cancelled/)).toBeVisible();
   });
 
   test('a pin on the map previews its event', async () => {
-    await addEvent();
+    await postEvent(organizer);
     await launchApp({ path: '/events' });
     await pressControl('Map');
 
@@ -151,45 +124,43 @@ describe('the list', () => {
   });
 
   test.each(['/profile/posts', '/profile/saved'])('an event opens from %s', async (path) => {
-    await savePost({ client: organizer.client, path: { id: (await addEvent()).id } });
+    await savePost({ client: organizer.client, path: { id: (await postEvent(organizer)).id } });
     await launchApp({ path, account: organizer });
 
     await pressControl(/Mate by the water/);
 
-    expect(await screen.findByRole('button', { name: 'Add to calendar' })).toBeVisible();
+    expect(await findButton('Add to calendar')).toBeVisible();
   });
 });
 
 describe('attendance', () => {
   test('going is counted on the list after returning to it', async () => {
-    await addEvent();
+    await postEvent(organizer);
     await launchApp({ path: '/events', account: await createMember('Tom') });
     await pressControl(/^Mate by the water/);
 
     await pressControl('I’m going');
-    await screen.findByRole('button', { name: 'You’re going' });
+    await findButton('You’re going');
     await pressControl('Back');
 
-    expect(
-      await screen.findByRole('button', { name: /^Mate by the water, Going.*1 going$/ }),
-    ).toBeVisible();
+    expect(await findButton(/^Mate by the water, Going.*1 going$/)).toBeVisible();
   });
 
   test('a visitor is marked as going after signing in', async () => {
-    const { id } = await addEvent();
+    const { id } = await postEvent(organizer);
     await launchApp({ path: `/events/${id}` });
 
     await pressControl('I’m going');
     await submitSignIn(organizer.user.email);
 
-    await screen.findByRole('button', { name: 'You’re going' });
+    await findButton('You’re going');
     await waitFor(async () =>
       expect((await getEvent({ client: organizer.client, path: { id } })).data.isGoing).toBe(true),
     );
   });
 
   test('a member can stop going', async () => {
-    const request = { client: organizer.client, path: { id: (await addEvent()).id } };
+    const request = { client: organizer.client, path: { id: (await postEvent(organizer)).id } };
     await addAttendance(request);
     await launchApp({ path: `/events/${request.path.id}`, account: organizer });
 
@@ -199,7 +170,7 @@ describe('attendance', () => {
   });
 
   test('"Add to calendar" passes the event to the phone’s calendar', async () => {
-    const event = await addEvent();
+    const event = await postEvent(organizer);
     const addEntry = jest.fn(async () => 'saved' as const);
     await launchApp({ path: `/events/${event.id}`, services: { calendar: { addEntry } } });
 
@@ -238,7 +209,7 @@ describe('the organizer', () => {
 
   describe('with the event’s menu open', () => {
     beforeEach(async () => {
-      await addEvent();
+      await postEvent(organizer);
       await launchApp({ path: '/events', account: organizer });
       await pressControl(/^Mate by the water/);
       await pressControl('More options');
@@ -274,7 +245,9 @@ describe('on a phone set to Madrid, an event created for 10 March at 22:00', () 
   let offsetSpy: jest.SpyInstance;
 
   beforeEach(async () => {
-    offsetSpy = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(MADRID_OFFSET);
+    offsetSpy = jest
+      .spyOn(Date.prototype, 'getTimezoneOffset')
+      .mockReturnValue(MADRID_OFFSET_MINUTES);
     await fillNewEventForm();
     await pickValue(/^Start date/, `${nextYear}-03-10`);
     await pickValue(/^Start time/, '22:00');
@@ -316,14 +289,14 @@ describe('as time passes', () => {
   afterEach(() => clockSpy?.mockRestore());
 
   test('a running event is listed, and leaves the cached list when it ends', async () => {
-    await addEvent({ startAt: addHours(new Date(), -1).toISOString() });
+    await postEvent(organizer, { startAt: addHours(new Date(), -1).toISOString() });
     await launchApp({ path: '/events' });
     await screen.findByRole('heading', { name: 'Happening now' });
     setAirplaneMode(true);
 
     advanceClock(61 / 60);
 
-    await waitUntilAbsent('Mate by the water');
+    await waitForTextRemoval('Mate by the water');
   });
 
   test('a draft keeps the default date that it was written with', async () => {

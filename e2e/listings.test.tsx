@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createListing, getListing, type ListingInput, listListings } from '@/api/generated';
+import { getListing, listListings, updateListing } from '@/api/generated';
 
-import { buildSvg, uploadIllustration } from '../dev/demo/photos';
 import type { Account } from '../dev/server/accounts';
-import { fillField, launchApp, pressControl, setAirplaneMode } from './support/app';
+import { fillField, findButton, launchApp, pressControl, setAirplaneMode } from './support/app';
+import { postRental } from './support/posts';
 import { createMember } from './support/server';
 
 let owner: Account;
@@ -14,35 +14,17 @@ beforeEach(async () => {
   owner = await createMember('Ana');
 });
 
-async function createRental(overrides: ListingInput = {}) {
-  const body: ListingInput = {
-    dealType: 'rent',
-    kind: 'apartment',
-    price: 900,
-    currency: 'USD',
-    city: 'montevideo',
-    neighborhood: 'Pocitos',
-    address: 'Av. Brasil 2800',
-    lat: -34.909,
-    lng: -56.153,
-    contactPhone: '099 123 456',
-    photoKeys: [await uploadIllustration(owner, buildSvg(''))],
-    ...overrides,
-  };
-  return (await createListing({ client: owner.client, body })).data;
-}
-
-async function expectListedPrices(expected: string[]) {
+async function expectListedPrices(expectedPrices: string[]) {
   await waitFor(() => {
     const prices = screen.queryAllByText(/^(US\$|\$U) [\d,]+$/);
-    expect(prices.map((price) => price.children[0])).toEqual(expected);
+    expect(prices.map((price) => price.children[0])).toEqual(expectedPrices);
   });
 }
 
 async function filterThreeRentalsByPrice() {
-  await createRental({ price: 700 });
-  await createRental({ price: 1200 });
-  await createRental({ price: 30_000, currency: 'UYU' });
+  await postRental(owner, { price: 700 });
+  await postRental(owner, { price: 1200 });
+  await postRental(owner, { price: 30_000, currency: 'UYU' });
   await launchApp({ path: '/listings' });
   await expectListedPrices(['$U 30,000', 'US$ 1,200', 'US$ 700']);
   await pressControl('Filters');
@@ -67,7 +49,7 @@ test('acceptance check 4: a published rental is in Rentals, on the map and in My
   await screen.findByText('1 / 2');
 
   await pressControl('Back');
-  await screen.findByRole('button', { name: 'Apartment in Pocitos, US$ 900 a month' });
+  await findButton('Apartment in Pocitos, US$ 900 a month');
   await pressControl('Map');
   await screen.findByLabelText('US$ 900');
   act(() => router.push('/profile/posts'));
@@ -86,9 +68,9 @@ test('the count in the other currency switches to that currency', async () => {
 });
 
 test('a price sort keeps to one currency', async () => {
-  await createRental({ price: 700 });
-  await createRental({ price: 1200 });
-  await createRental({ price: 800, currency: 'UYU' });
+  await postRental(owner, { price: 700 });
+  await postRental(owner, { price: 1200 });
+  await postRental(owner, { price: 800, currency: 'UYU' });
   await launchApp({ path: '/listings' });
   await pressControl('Sort by: Newest');
   await pressControl('Lowest price');
@@ -96,8 +78,8 @@ test('a price sort keeps to one currency', async () => {
 });
 
 test('the distance sort puts the nearest rental first', async () => {
-  await createRental({ price: 700 });
-  await createRental({ price: 1200, lng: -56.06 });
+  await postRental(owner, { price: 700 });
+  await postRental(owner, { price: 1200, lng: -56.06 });
   await launchApp({ path: '/listings' });
   await pressControl('Sort by: Newest');
   await pressControl('Nearest');
@@ -105,8 +87,8 @@ test('the distance sort puts the nearest rental first', async () => {
 });
 
 test('the map uses the filters of the list', async () => {
-  await createRental({ price: 700, bedrooms: 1 });
-  await createRental({ price: 1200, bedrooms: 5, lat: -34.88, lng: -56.19 });
+  await postRental(owner, { price: 700, bedrooms: 1 });
+  await postRental(owner, { price: 1200, bedrooms: 5, lat: -34.88, lng: -56.19 });
   await launchApp({ path: '/listings' });
   await pressControl('Bedrooms');
   await pressControl('4+ bed');
@@ -116,7 +98,7 @@ test('the map uses the filters of the list', async () => {
 });
 
 test('an edit of the description leaves the price unchanged', async () => {
-  const { id } = await createRental({ price: 1200.5, commonExpenses: 30_000 });
+  const { id } = await postRental(owner, { price: 1200.5, commonExpenses: 30_000 });
   await launchApp({ path: `/listings/${id}`, account: owner });
   await pressControl('Edit');
   await fillField('Description', 'Sunny');
@@ -135,25 +117,31 @@ test('an empty form can be saved as a draft after publishing it was refused', as
 });
 
 test('the owner publishes a saved draft', async () => {
-  const { id } = await createRental({ status: 'draft' });
+  const { id } = await postRental(owner, { status: 'draft' });
   await launchApp({ path: `/listings/${id}`, account: owner });
   await pressControl('Finish and publish');
   await pressControl('Publish');
-  await screen.findByRole('button', { name: 'Mark as rented' });
+  await findButton('Mark as rented');
   expect((await listListings({ client: owner.client })).data.items).toMatchObject([{ id }]);
 });
 
-test('the owner marks a listing rented and relists it', async () => {
-  const { id } = await createRental();
+test('the owner marks a listing rented', async () => {
+  const { id } = await postRental(owner);
   await launchApp({ path: `/listings/${id}`, account: owner });
   await pressControl('Mark as rented');
-  await screen.findByText('This home has been rented.');
+  expect(await screen.findByText('This home has been rented.')).toBeOnTheScreen();
+});
+
+test('the owner relists a rented listing', async () => {
+  const { id } = await postRental(owner);
+  await updateListing({ client: owner.client, path: { id }, body: { status: 'rented_sold' } });
+  await launchApp({ path: `/listings/${id}`, account: owner });
   await pressControl('Relist');
-  expect(await screen.findByRole('button', { name: 'Mark as rented' })).toBeOnTheScreen();
+  expect(await findButton('Mark as rented')).toBeOnTheScreen();
 });
 
 test('a deleted listing leaves the list', async () => {
-  await createRental();
+  await postRental(owner);
   await launchApp({ path: '/listings', account: owner });
   await pressControl(/^Apartment in Pocitos/);
   await pressControl('More options');
@@ -164,10 +152,10 @@ test('a deleted listing leaves the list', async () => {
 });
 
 test('a listed rental opens offline and offers to load its contact details', async () => {
-  await createRental();
+  await postRental(owner);
   await launchApp({ path: '/listings' });
   await expectListedPrices(['US$ 900']);
   setAirplaneMode(true);
   await pressControl(/^Apartment in Pocitos/);
-  expect(await screen.findByRole('button', { name: 'Load contact details' })).toBeOnTheScreen();
+  expect(await findButton('Load contact details')).toBeOnTheScreen();
 });

@@ -1,30 +1,15 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  createClassified,
-  createReport,
-  getClassified,
-  getMe,
-  listClassifieds,
-} from '@/api/generated';
+import { createReport, getClassified, getMe, listClassifieds } from '@/api/generated';
 
 import { launchApp, pressControl } from './support/app';
+import { postAd } from './support/posts';
 import { createMember, createModerator } from './support/server';
+import { waitForTextRemoval } from './support/texts';
 
 async function createReportedAd(reportCount: number) {
   const owner = await createMember('Rocco');
-  const { data: ad } = await createClassified({
-    client: owner.client,
-    body: {
-      title: 'Phone at half price',
-      category: 'electronics',
-      price: 100,
-      currency: 'USD',
-      condition: 'new',
-      city: 'montevideo',
-      contactPhone: '099123456',
-    },
-  });
+  const ad = await postAd(owner, { title: 'Phone at half price' });
   for (let index = 0; index < reportCount; index++) {
     const { client } = await createMember(`Reporter ${index}`);
     await createReport({
@@ -47,7 +32,7 @@ test('acceptance check 9: a fifth report hides the ad from others and labels it 
   await screen.findByText('This isn’t here anymore');
   await pressControl('Back');
 
-  await waitFor(() => expect(screen.queryByText('Phone at half price')).toBeNull());
+  await waitForTextRemoval('Phone at half price');
   await launchApp({ path: `/classifieds/${ad.id}`, account: owner });
   expect(await screen.findByText(/^Hidden\..*Reason: Scam$/)).toBeOnTheScreen();
   expect(screen.getByText('Phone at half price')).toBeOnTheScreen();
@@ -92,7 +77,7 @@ test('blocking a member removes their ad until the block is undone', async () =>
   await pressControl('Block Rocco');
   await pressControl('Block');
   await screen.findByText('You blocked Rocco.');
-  await waitFor(() => expect(screen.queryByText('Phone at half price')).toBeNull());
+  await waitForTextRemoval('Phone at half price');
 
   await pressControl('Profile');
   await pressControl(/Blocked members/);

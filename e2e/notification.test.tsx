@@ -2,32 +2,20 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createAlert,
-  createAnswer,
-  createListing,
-  createQuestion,
-  type Currency,
   getNotificationSettings,
   listAlerts,
   listNotifications,
 } from '@/api/generated';
 
-import { buildSvg, uploadIllustration } from '../dev/demo/photos';
-import { launchApp, pressControl } from './support/app';
+import { findButton, launchApp, pressControl } from './support/app';
+import { postAnswer, postQuestion, postRental, QUESTION_TITLE } from './support/posts';
 import { createMember, executeSql } from './support/server';
 
 async function createThread() {
   const [asker, resident] = await Promise.all([createMember('Ana'), createMember('Lucía')]);
-  const { data: question } = await createQuestion({
-    client: asker.client,
-    body: { title: 'Which bank takes a passport?', topic: 'banks', city: 'montevideo' },
-  });
-  const postAnswer = () =>
-    createAnswer({
-      client: resident.client,
-      path: { id: question.id },
-      body: { body: 'Mine did, in Pocitos.' },
-    });
-  return { asker, postAnswer };
+  const { id } = await postQuestion(asker);
+  const answerQuestion = () => postAnswer(resident, id, 'Mine did, in Pocitos.');
+  return { asker, answerQuestion };
 }
 
 function waitForDispatch() {
@@ -36,40 +24,19 @@ function waitForDispatch() {
   );
 }
 
-async function publishRental(currency: Currency, neighborhood: string) {
-  const owner = await createMember('Owner');
-  const photoKeys = [await uploadIllustration(owner, buildSvg(''))];
-  await createListing({
-    client: owner.client,
-    body: {
-      dealType: 'rent',
-      kind: 'house',
-      price: 900,
-      currency,
-      city: 'montevideo',
-      neighborhood,
-      address: 'Rivera 3000',
-      lat: -34.9,
-      lng: -56.15,
-      contactPhone: '099123456',
-      photoKeys,
-    },
-  });
-}
-
 test('an answer raises the bell on the Home of the asker', async () => {
-  const { asker, postAnswer } = await createThread();
+  const { asker, answerQuestion } = await createThread();
   await launchApp({ account: asker });
-  await screen.findByText('Which bank takes a passport?');
+  await screen.findByText(QUESTION_TITLE);
 
-  await postAnswer();
+  await answerQuestion();
 
-  expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
+  expect(await findButton('Notifications, 1 unread')).toBeOnTheScreen();
 });
 
 test('a notification opens its thread and becomes read', async () => {
-  const { asker, postAnswer } = await createThread();
-  await postAnswer();
+  const { asker, answerQuestion } = await createThread();
+  await answerQuestion();
   await launchApp({ account: asker });
 
   await pressControl('Notifications, 1 unread');
@@ -77,11 +44,11 @@ test('a notification opens its thread and becomes read', async () => {
   await screen.findByText('Mine did, in Pocitos.');
   await pressControl('Back');
 
-  expect(await screen.findByRole('button', { name: /^Lucía answered, Which/ })).toBeOnTheScreen();
+  expect(await findButton(/^Lucía answered, Can I open/)).toBeOnTheScreen();
 });
 
 test('a setting silences answers', async () => {
-  const { asker, postAnswer } = await createThread();
+  const { asker, answerQuestion } = await createThread();
   await launchApp({ path: '/profile/notifications', account: asker });
   fireEvent(
     await screen.findByLabelText('A question I asked or saved gets an answer'),
@@ -94,7 +61,7 @@ test('a setting silences answers', async () => {
     ).toHaveLength(1),
   );
 
-  await postAnswer();
+  await answerQuestion();
   await waitForDispatch();
 
   expect((await listNotifications({ client: asker.client })).data.items).toHaveLength(0);
@@ -102,12 +69,12 @@ test('a setting silences answers', async () => {
 
 test('Alert me saves the current filters', async () => {
   const member = await createMember('Ana');
-  await publishRental('USD', 'Pocitos');
+  await postRental(await createMember('Owner'));
   await launchApp({ path: '/listings', account: member });
 
   await pressControl('No local guarantor needed');
   await pressControl('Alert me');
-  await screen.findByRole('button', { name: 'Alert on' });
+  await findButton('Alert on');
 
   expect((await listAlerts({ client: member.client })).data.items).toMatchObject([
     { filters: { city: 'montevideo', noLocalGuarantor: true } },
@@ -122,12 +89,13 @@ test('an alert fires for a matching listing and not for another currency', async
   });
   await launchApp({ account: member });
 
-  await publishRental('UYU', 'Cordón');
-  await publishRental('USD', 'Pocitos');
+  const owner = await createMember('Owner');
+  await postRental(owner, { price: 900, currency: 'UYU', neighborhood: 'Cordón' });
+  await postRental(owner, { price: 900, currency: 'USD', neighborhood: 'Pocitos' });
   await waitForDispatch();
   await pressControl('Notifications, 1 unread');
 
-  expect(await screen.findByText('House in Pocitos · US$ 900')).toBeOnTheScreen();
+  expect(await screen.findByText('Apartment in Pocitos · US$ 900')).toBeOnTheScreen();
 });
 
 test('the profile removes an alert', async () => {

@@ -10,9 +10,10 @@ import {
 } from '@/api/generated';
 
 import type { Account } from '../dev/server/accounts';
-import { fillField, launchApp, pressControl, setAirplaneMode } from './support/app';
+import { fillField, findButton, launchApp, pressControl, setAirplaneMode } from './support/app';
 import { createMember, createModerator } from './support/server';
 import { submitSignIn } from './support/signIn';
+import { listMatchingTexts } from './support/texts';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => undefined) }));
 
@@ -54,8 +55,8 @@ async function addReview(id: string, stars: number, text?: string) {
   return author;
 }
 
-function getListedNames() {
-  return screen.queryAllByText(/^Estudio \S+$/).map((element) => element.props.children);
+function expectListedNames(expectedNames: string[]) {
+  return waitFor(() => expect(listMatchingTexts(/^Estudio \S+$/)).toEqual(expectedNames));
 }
 
 describe('reviews', () => {
@@ -72,9 +73,7 @@ describe('reviews', () => {
     }
     await pressControl('Back');
 
-    const card = await screen.findByRole('button', {
-      name: /^Estudio Ceibo.*Rated 4.5 from 2 reviews/,
-    });
+    const card = await findButton(/^Estudio Ceibo.*Rated 4.5 from 2 reviews/);
     expect(card).toHaveTextContent(/4\.5\(2\)/);
   });
 
@@ -84,7 +83,7 @@ describe('reviews', () => {
     await pressControl('Write a review');
     await submitSignIn(moderator.user.email);
 
-    expect(await screen.findByRole('button', { name: 'Post review' })).toBeVisible();
+    expect(await findButton('Post review')).toBeVisible();
   });
 
   test('editing a review changes the average', async () => {
@@ -138,7 +137,7 @@ describe('the directory', () => {
       'verify',
     );
     await launchApp({ path: '/providers' });
-    await waitFor(() => expect(getListedNames()).toEqual(['Estudio Ceibo', 'Estudio Ombú']));
+    await expectListedNames(['Estudio Ceibo', 'Estudio Ombú']);
   });
 
   test.each([[['Trusted only']], [['Category', 'Accountant']], [['Language', 'German']]])(
@@ -146,14 +145,14 @@ describe('the directory', () => {
     async (controls) => {
       for (const control of controls) await pressControl(control);
 
-      await waitFor(() => expect(getListedNames()).toEqual(['Estudio Ombú']));
+      await expectListedNames(['Estudio Ombú']);
     },
   );
 
   test('finds a name typed without its accent', async () => {
     await fillField(/^Search lawyers/, 'ombu');
 
-    await waitFor(() => expect(getListedNames()).toEqual(['Estudio Ombú']));
+    await expectListedNames(['Estudio Ombú']);
   });
 
   test('"All of Uruguay" includes other cities', async () => {
@@ -169,7 +168,7 @@ describe('the directory', () => {
     await pressControl('Sort by: Top rated');
     await pressControl('Nearest');
 
-    await waitFor(() => expect(getListedNames()).toEqual(['Estudio Ombú', 'Estudio Ceibo']));
+    await expectListedNames(['Estudio Ombú', 'Estudio Ceibo']);
   });
 
   test('previews a provider from its pin on the map', async () => {

@@ -1,9 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createClassified, createQuestion } from '@/api/generated';
-
 import type { Account } from '../dev/server/accounts';
-import { fillField, launchApp, pressControl, setAirplaneMode } from './support/app';
+import { fillField, findButton, launchApp, pressControl, setAirplaneMode } from './support/app';
+import { postAd, postQuestion } from './support/posts';
 import { createMember } from './support/server';
 
 const SEARCH_FIELD = 'Search all of Rambla';
@@ -15,20 +14,13 @@ beforeEach(async () => {
   member = await createMember('Ana');
 });
 
-function addQuestion(title: string) {
-  return createQuestion({
-    client: member.client,
-    body: { title, topic: 'everyday', city: 'montevideo' },
-  });
-}
-
 async function submitSearch(text: string) {
   await fillField(SEARCH_FIELD, text);
   fireEvent(screen.getByLabelText(SEARCH_FIELD), 'submitEditing');
 }
 
 test('the header search opens a Spanish question found with English words', async () => {
-  await addQuestion(FEES_TITLE);
+  await postQuestion(member, { title: FEES_TITLE });
   await launchApp();
 
   await pressControl('Search');
@@ -39,7 +31,7 @@ test('the header search opens a Spanish question found with English words', asyn
 });
 
 test('the matching words are highlighted', async () => {
-  await addQuestion('¿Dónde compro una guitarra criolla?');
+  await postQuestion(member, { title: '¿Dónde compro una guitarra criolla?' });
   await launchApp({ path: '/search' });
 
   await submitSearch('GITARRA');
@@ -48,17 +40,8 @@ test('the matching words are highlighted', async () => {
 });
 
 test('results are grouped by section', async () => {
-  await addQuestion('¿Dónde compro una guitarra criolla?');
-  await createClassified({
-    client: member.client,
-    body: {
-      title: 'Guitar',
-      category: 'other',
-      condition: 'used',
-      city: 'other',
-      contactPhone: '099123456',
-    },
-  });
+  await postQuestion(member, { title: '¿Dónde compro una guitarra criolla?' });
+  await postAd(member, { title: 'Guitar', category: 'other', city: 'other' });
   await launchApp({ path: '/search' });
 
   await submitSearch('guitar');
@@ -68,7 +51,9 @@ test('results are grouped by section', async () => {
 });
 
 test('See all lists the rest of a section', async () => {
-  await Promise.all([1, 2, 3, 4].map((number) => addQuestion(`Guitar lessons, part ${number}`)));
+  await Promise.all(
+    [1, 2, 3, 4].map((number) => postQuestion(member, { title: `Guitar lessons, part ${number}` })),
+  );
   await launchApp({ path: '/search' });
   await submitSearch('guitar');
 
@@ -116,7 +101,7 @@ describe('a recent search', () => {
 
     await pressControl('Clear search');
 
-    await screen.findByRole('button', { name: 'violin' });
+    await findButton('violin');
     expect(screen.queryByRole('button', { name: 'trombone' })).toBeNull();
   });
 
@@ -130,10 +115,10 @@ describe('a recent search', () => {
 });
 
 test('similar questions appear under the title on Ask', async () => {
-  await addQuestion(FEES_TITLE);
+  await postQuestion(member, { title: FEES_TITLE });
   await launchApp({ path: '/questions/new', account: member });
 
   await fillField('Your question', 'What do building fees include?');
 
-  expect(await screen.findByRole('button', { name: /gastos comunes\?, Question/ })).toBeVisible();
+  expect(await findButton(/gastos comunes\?, Question/)).toBeVisible();
 });

@@ -1,20 +1,27 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createAnswer, createQuestion, listClassifieds, listQuestions } from '@/api/generated';
-import { client } from '@/api/generated/client.gen';
+import { listQuestions } from '@/api/generated';
+import { client as appClient } from '@/api/generated/client.gen';
 
 import { type Account, createAccount } from '../dev/server/accounts';
 import { type StandInServer, startStandInServer } from '../dev/stand-in/process';
-import { fillField, launchApp, pressControl, setUpDevice, tearDownDevice } from './support/device';
+import {
+  fillField,
+  findButton,
+  launchApp,
+  pressControl,
+  setUpDevice,
+  tearDownDevice,
+} from './support/device';
+import { fillAdForm, NEW_AD_PATH, submitAdForm } from './support/forms';
+import { fetchNewestAd, postAnswer, postQuestion, QUESTION_TITLE } from './support/posts';
 import { waitForRequests } from './support/requests';
 import { submitSignIn } from './support/signIn';
 import { waitUntilStored } from './support/storage';
+import { waitForTextRemoval } from './support/texts';
 
-const TITLE = 'Can I open a bank account with a passport?';
 const INTERNAL_MESSAGE = 'Something went wrong on our side. Please try again.';
 const UNREACHABLE_MESSAGE = 'We can’t reach Rambla. Check your connection and try again.';
-/** Covers the app's 15 s request timeout, and its 1 + 2 + 4 s of upload backoff. */
-const LONG_WAIT = { timeout: 60_000 };
 
 let server: StandInServer;
 let member: Account;
@@ -30,15 +37,10 @@ beforeEach(async () => {
 afterEach(tearDownDevice);
 afterAll(() => server.stop());
 
-async function postQuestion() {
-  const body = { title: TITLE, topic: 'banks', city: 'montevideo' } as const;
-  return (await createQuestion({ client: member.client, body })).data.id;
-}
-
 describe('a form', () => {
   beforeEach(async () => {
     await launchApp({ path: '/questions/new?topic=banks', account: member });
-    await fillField('Your question', TITLE);
+    await fillField('Your question', QUESTION_TITLE);
     await waitForRequests();
   });
 
@@ -47,9 +49,9 @@ describe('a form', () => {
 
     await pressControl('Post question');
 
-    expect(await screen.findByText(UNREACHABLE_MESSAGE, {}, LONG_WAIT)).toBeVisible();
-    expect(screen.getByLabelText('Your question')).toHaveDisplayValue(TITLE);
-    expect(client.getConfig().timeout).toBe(15_000);
+    expect(await screen.findByText(UNREACHABLE_MESSAGE)).toBeVisible();
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue(QUESTION_TITLE);
+    expect(appClient.getConfig().timeout).toBe(15_000);
   });
 
   test('a response that takes 5 s is awaited', async () => {
@@ -58,7 +60,7 @@ describe('a form', () => {
     await pressControl('Post question');
 
     expect(screen.getByRole('button', { name: 'Post question' })).toBeBusy();
-    expect(await screen.findByRole('heading', { name: TITLE })).toBeVisible();
+    expect(await screen.findByRole('heading', { name: QUESTION_TITLE })).toBeVisible();
   });
 
   test('401 opens Sign in and then returns to the form', async () => {
@@ -69,7 +71,7 @@ describe('a form', () => {
     await submitSignIn(member.user.email);
     await pressControl('Post question');
 
-    await screen.findByRole('heading', { name: TITLE });
+    await screen.findByRole('heading', { name: QUESTION_TITLE });
     expect((await listQuestions({ client: member.client })).data.items).toHaveLength(1);
   });
 
@@ -90,14 +92,14 @@ describe('a form', () => {
 });
 
 describe('a list', () => {
-  beforeEach(postQuestion);
+  beforeEach(() => postQuestion(member));
 
   test('a single 500 is retried without a message', async () => {
     await server.setFault('listQuestions', { status: 500, count: 1 });
 
     await launchApp({ path: '/questions' });
 
-    expect(await screen.findByText(TITLE)).toBeVisible();
+    expect(await screen.findByText(QUESTION_TITLE)).toBeVisible();
   });
 
   test('a repeated 500 offers Retry', async () => {
@@ -107,7 +109,7 @@ describe('a list', () => {
 
     await pressControl('Retry');
 
-    expect(await screen.findByText(TITLE)).toBeVisible();
+    expect(await screen.findByText(QUESTION_TITLE)).toBeVisible();
   });
 
   test('429 says how long to wait and is not retried', async () => {
@@ -127,53 +129,56 @@ describe('a list', () => {
     await launchApp({ path: '/questions' });
 
     await screen.findByText(/^You’re offline/);
-    expect(screen.getByText(TITLE)).toBeVisible();
+    expect(screen.getByText(QUESTION_TITLE)).toBeVisible();
     await server.clearFaults();
-    await waitFor(() => expect(screen.queryAllByText(/^You’re offline/).length).toBe(0));
+    await waitForTextRemoval(/^You’re offline/);
   });
 });
 
 describe('an upload', () => {
-  beforeEach(() => launchApp({ path: '/classifieds/new', account: member }));
+  beforeEach(() => launchApp({ path: NEW_AD_PATH, account: member }));
 
   test('succeeds on its third retry', async () => {
     await server.setFault('uploadPhoto', { status: 500, count: 3 });
 
     await pressControl('Gallery');
 
-    await screen.findByRole('button', { name: 'Photo 1, Cover' }, LONG_WAIT);
+    await findButton('Photo 1, Cover');
     expect(await server.getOperation('uploadPhoto')).toMatchObject({ requestCount: 4 });
   });
 
-  test('stops after three retries and stays in the draft', async () => {
+  test('stops after three retries', async () => {
     await server.setFault('uploadPhoto', { status: 500 });
-    await fillField('Title', 'Green sofa');
-    await pressControl('Furniture', 'radio');
-    await pressControl('Free', 'radio');
-    await fillField('Phone or WhatsApp', '099 123 456');
 
     await pressControl('Gallery');
 
-    await screen.findByRole('button', { name: /Not sent/ }, LONG_WAIT);
+    await findButton(/Not sent/);
     expect(await server.getOperation('uploadPhoto')).toMatchObject({ requestCount: 4 });
+  });
+
+  test('that failed stays in the draft and is sent after a restart', async () => {
+    await server.setFault('uploadPhoto', { status: 500 });
+    await fillAdForm();
+    await pressControl('Gallery');
+    await findButton(/Not sent/);
     await server.clearFaults();
-    await launchApp({ path: '/classifieds/new' });
-    await pressControl('Publish');
-    await screen.findByRole('heading', { name: 'Green sofa' });
-    const [ad] = (await listClassifieds({ client: member.client })).data.items;
-    expect(ad?.photoKeys).toHaveLength(1);
+
+    await launchApp({ path: NEW_AD_PATH });
+    await submitAdForm();
+
+    expect((await fetchNewestAd(member))?.photoKeys).toHaveLength(1);
   });
 });
 
 test('a dropped socket reconnects and loads the answer that it missed', async () => {
-  const id = await postQuestion();
+  const { id } = await postQuestion(member);
   await launchApp({ path: `/questions/${id}` });
   await screen.findByText('Live');
   await waitForRequests();
   await server.setFault('openSocket', { status: 503 });
   await server.dropSockets();
   await screen.findByText('Connecting…');
-  await createAnswer({ client: member.client, path: { id }, body: { body: 'Missed answer' } });
+  await postAnswer(member, id, 'Missed answer');
 
   await server.clearFaults();
 

@@ -6,28 +6,22 @@ import { addUpvote, deleteAnswer, deleteQuestion, getAnswer, listAnswers } from 
 import { socketTiming } from '@/api/socket/timing';
 
 import { fillField, launchApp, network, pressControl, setAirplaneMode } from './support/app';
-import {
-  asker,
-  chooseMenuAction,
-  OFFLINE_TOAST,
-  openThread,
-  postAnswer,
-  postQuestion,
-  resident,
-  TITLE,
-} from './support/questions';
+import { postAnswer, postQuestion, QUESTION_TITLE } from './support/posts';
+import { asker, chooseMenuAction, openThread, resident } from './support/questions';
 import { waitForRequests } from './support/requests';
 import { createMember, executeSql } from './support/server';
 import { submitSignIn } from './support/signIn';
 import { waitUntilStored } from './support/storage';
+
+const OFFLINE_TOAST = 'You can post again when you’re back online.';
 
 describe('a thread with one answer', () => {
   let questionId: string;
   let answerId: string;
 
   beforeEach(async () => {
-    questionId = await postQuestion();
-    answerId = await postAnswer(questionId, 'First answer');
+    questionId = (await postQuestion(asker)).id;
+    answerId = (await postAnswer(resident, questionId, 'First answer')).id;
   });
 
   async function fetchUpvoteCount() {
@@ -37,13 +31,13 @@ describe('a thread with one answer', () => {
   test('acceptance check 2: an answer from another device appears within 3 s, with no refresh', async () => {
     await openThread(questionId, asker);
 
-    await postAnswer(questionId, 'Second answer');
+    await postAnswer(resident, questionId, 'Second answer');
 
     expect(await screen.findByText('Second answer', {}, { timeout: 3_000 })).toBeVisible();
   });
 
   test('acceptance check 3: accepting makes the question answered and pins the answer first', async () => {
-    await postAnswer(questionId, 'Second answer');
+    await postAnswer(resident, questionId, 'Second answer');
     await openThread(questionId, asker);
 
     fireEvent.press((await screen.findAllByRole('button', { name: 'Accept' }))[1]);
@@ -183,9 +177,9 @@ describe('a thread with one answer', () => {
       await openThread(questionId, asker);
       network.dropPackets();
 
-      await postAnswer(questionId, 'Second answer');
+      await postAnswer(resident, questionId, 'Second answer');
 
-      expect(await screen.findAllByText('Second answer', {}, { timeout: 60_000 })).toHaveLength(1);
+      expect(await screen.findAllByText('Second answer')).toHaveLength(1);
     } finally {
       replacedProperties.forEach((property) => property.restore());
     }
@@ -198,7 +192,7 @@ describe('a thread with one answer', () => {
     await pressControl('Share');
 
     expect(share).toHaveBeenCalledWith({
-      message: `${TITLE}\n${network.url}/questions/${questionId}`,
+      message: `${QUESTION_TITLE}\n${network.url}/questions/${questionId}`,
     });
   });
 
@@ -236,14 +230,14 @@ describe('a thread with one answer', () => {
 
   test('offline, a question that was only listed opens', async () => {
     await launchApp({ path: '/questions' });
-    await screen.findByText(TITLE);
+    await screen.findByText(QUESTION_TITLE);
     setAirplaneMode(true);
 
     await pressControl(/^Can I open/);
 
     await screen.findByText('No connection');
     await waitForRequests();
-    expect(screen.getByRole('heading', { name: TITLE })).toBeVisible();
+    expect(screen.getByRole('heading', { name: QUESTION_TITLE })).toBeVisible();
   });
 
   test('offline, an answer stays in the composer and is not sent', async () => {

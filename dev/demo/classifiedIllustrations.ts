@@ -1,4 +1,4 @@
-import { buildSvg } from './photos';
+import { buildSvg } from './svg';
 
 /** Each subject stands on the floor line at y = 190, centered on x = 200. */
 const subjects = {

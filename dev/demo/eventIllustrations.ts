@@ -1,4 +1,4 @@
-import { buildSvg } from './photos';
+import { buildSvg, repeatShape } from './svg';
 
 const accentColors = ['#B8441A', '#F5B82E', '#2F86B5', '#3F8566'];
 
@@ -7,10 +7,6 @@ function drawScene(skyColor: string, groundColor: string, subject: string): stri
   return buildSvg(`<rect width="400" height="260" fill="${skyColor}"/>
     <rect y="190" width="400" height="70" fill="${groundColor}"/>
     <g stroke-linecap="round" stroke-linejoin="round">${subject}</g>`);
-}
-
-function repeatShape(count: number, drawShape: (index: number) => string): string {
-  return Array.from({ length: count }, (_, index) => drawShape(index)).join('');
 }
 
 function drawTree(x: number): string {

@@ -16,7 +16,7 @@ const questionPatterns: Record<string, RegExp> = {
   'Work and tax numbers': /revalidó/,
 };
 
-/** Publishes the starter guides, and takes the `member` login two steps into the cédula guide. */
+/** Publishes the starter guides, and completes the checklist of `member` up to step 2 of the cédula guide. */
 export async function loadGuides({ accounts }: DemoContext): Promise<void> {
   const { client } = accounts.moderator;
   const { data: drafts } = await listGuides({ client, query: { status: 'draft' } });

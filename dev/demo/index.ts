@@ -3,12 +3,12 @@ import type { ApiServer } from '../server/fixtures';
 import { type DemoAccounts, demoAccounts } from './accounts';
 import { loadClassifieds } from './classifieds';
 import type { DemoContext } from './context';
-import { loadModeration } from './moderation';
-import { loadSubscriptions } from './notifications';
 import { loadEvents } from './events';
 import { loadGuides } from './guides';
-import { loadNews } from './news';
 import { loadListings } from './listings';
+import { loadModeration } from './moderation';
+import { loadNews } from './news';
+import { loadSubscriptions } from './notifications';
 import { loadProviders } from './providers';
 import { loadQuestions } from './questions';
 

@@ -6,11 +6,6 @@ import type { Account } from '../server/accounts';
 
 const PHOTO_WIDTH = 1000;
 
-/** Wraps shapes in the 400 x 260 canvas that the demo illustrations share. */
-export function buildSvg(body: string): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 400 260">${body}</svg>`;
-}
-
 /** Renders `svg` as a JPEG, uploads it as `account` and returns its key. */
 export async function uploadIllustration({ client }: Account, svg: string): Promise<string> {
   const jpeg = await sharp(Buffer.from(svg)).resize(PHOTO_WIDTH).jpeg({ quality: 92 }).toBuffer();

@@ -7,7 +7,8 @@ import { WebSocket } from 'ws';
 import { getHome, listListings, searchPosts } from '@/api/generated';
 
 import { loadDemoContent } from '../demo';
-import { buildSvg, uploadIllustration } from '../demo/photos';
+import { uploadIllustration } from '../demo/photos';
+import { buildSvg } from '../demo/svg';
 import { type Account, createAccount, TEST_PASSWORD } from '../server/accounts';
 import type { OperationId } from './operation';
 import { type StandInServer, startStandInServer } from './process';

@@ -2,7 +2,7 @@
 import { setUpDevice, tearDownDevice } from './device';
 import { server, startTestServer } from './server';
 
-export { fillField, launchApp, network, pressControl, setAirplaneMode } from './device';
+export { fillField, findButton, launchApp, network, pressControl, setAirplaneMode } from './device';
 
 beforeEach(async () => {
   await startTestServer();

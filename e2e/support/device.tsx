@@ -11,6 +11,7 @@ import { queryClient, stopCachePersistence } from '@/api/queryClient';
 import { type AppServices, ServicesContext } from '@/services';
 
 import { createStandInServices } from '../../dev/services';
+import { standInFileSharing } from '../../dev/services/fileSharing';
 import { closeHttpConnections, type NetworkProxy, startNetworkProxy } from './network';
 import { resetStores } from './stores';
 
@@ -22,6 +23,7 @@ export let network: NetworkProxy;
 /** Gives the test a phone with empty storage, connected to the server at `serverUrl`. */
 export async function setUpDevice(serverUrl: string) {
   await AsyncStorage.clear();
+  standInFileSharing.deleteSharedFiles();
   network = await startNetworkProxy(serverUrl);
 }
 
@@ -78,6 +80,10 @@ export function setAirplaneMode(isOn: boolean) {
   network.setConnected(!isOn);
   const listener = jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0];
   act(() => listener?.({ isConnected: !isOn }));
+}
+
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
 }
 
 /** Waits for the control with this accessible name and presses it. */

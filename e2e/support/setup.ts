@@ -17,6 +17,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 globalThis.WebSocket = require('ws');
 
 // With an empty cache, a first render also waits for Babel to transform the modules that it loads.
+// The timeout must also exceed the app's 15 s request timeout and its 7 s of upload backoff.
 configure({ asyncUtilTimeout: 60_000 });
 
 // Responses from the real server arrive between the awaited steps of a test, outside any act() scope.

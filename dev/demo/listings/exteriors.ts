@@ -1,3 +1,4 @@
+import { repeatShape } from '../svg';
 import {
   colors,
   drawCircle,
@@ -8,7 +9,6 @@ import {
   drawTree,
   fillPath,
   type Palette,
-  repeatShape,
   strokePath,
 } from './shapes';
 

@@ -1,4 +1,4 @@
-import { buildSvg } from '../photos';
+import { buildSvg } from '../svg';
 import {
   drawApartmentBuilding,
   drawBalconyView,

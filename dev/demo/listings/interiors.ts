@@ -1,3 +1,4 @@
+import { repeatShape } from '../svg';
 import {
   colors,
   drawCircle,
@@ -6,7 +7,6 @@ import {
   drawRect,
   fillPath,
   type Palette,
-  repeatShape,
   strokePath,
 } from './shapes';
 

@@ -1,3 +1,5 @@
+import { repeatShape } from '../svg';
+
 export interface Palette {
   wall: string;
   floor: string;
@@ -49,10 +51,6 @@ export function fillPath(path: string, fill: string, opacity = 1): string {
 
 export function strokePath(path: string, stroke: string, width: number): string {
   return `<path d="${path}" fill="none" stroke="${stroke}" stroke-width="${width}" stroke-linecap="round"/>`;
-}
-
-export function repeatShape(count: number, draw: (index: number) => string): string {
-  return Array.from({ length: count }, (_, index) => draw(index)).join('');
 }
 
 export function drawRailing(
