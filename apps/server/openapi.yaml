@@ -300,7 +300,8 @@ components:
           description: The question of an answer or the provider of a review.
         title:
           type: string
-          description: The neighborhood of a listing, and the parent's title for an answer or a review.
+          description: >-
+            The neighborhood of a listing. For an answer or a review it is the parent's title, or empty while the parent is hidden from the caller.
         excerpt:
           type: string
           description: The first 200 code points of the text.

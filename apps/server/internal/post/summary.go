@@ -18,6 +18,8 @@ type summaryHeader struct {
 	Type      api.PostType
 	ParentID  *uuid.UUID
 	CreatedAt time.Time
+	// IsParentRestricted is true if the parent is neither public nor by the viewer.
+	IsParentRestricted bool
 	Metadata
 }
 
@@ -48,6 +50,9 @@ func (r Registry) LoadSummaries(ctx context.Context, db database.Querier, viewer
 			summary.Type, summary.ParentID, summary.CreatedAt = header.Type, header.ParentID, header.CreatedAt
 			summary.Author, summary.HiddenReason = header.BuildAuthor(), header.HiddenReason
 			summary.Status = ResolveStatus(header.Metadata, summary.Status)
+			if header.IsParentRestricted && !viewer.IsModerator {
+				summary.Title, summary.Category, summary.City = "", nil, nil // These come from the parent.
+			}
 			summaries = append(summaries, summary)
 		}
 	}
@@ -59,8 +64,10 @@ func loadSummaryHeaders(ctx context.Context, db database.Querier, viewer auth.Vi
 	idArray := filter.Bind(ids)
 	filter.Add("posts.id = ANY(" + idArray + ")")
 	RequireVisible(&filter, viewer)
+	isParentRestricted := "NOT posts.is_parent_public AND " + filter.Bind(viewer.ID) +
+		" IS DISTINCT FROM (SELECT author_id FROM posts AS parent WHERE parent.id = posts.parent_id)"
 	return database.QueryRows(ctx, db, pgx.RowToStructByPos[summaryHeader], `
-		SELECT posts.id, posts.type, posts.parent_id, posts.created_at, `+MetadataColumns+`
+		SELECT posts.id, posts.type, posts.parent_id, posts.created_at, `+isParentRestricted+`, `+MetadataColumns+`
 		FROM posts LEFT JOIN users AS authors ON authors.id = posts.author_id`+
 		filter.BuildWhere()+"ORDER BY array_position("+idArray+", posts.id)", filter.Arguments...)
 }

@@ -159,3 +159,13 @@ func TestMyPostsListsAnswersOnlyOnRequest(t *testing.T) {
 	require.Empty(t, member.ListIDs("/me/posts"))
 	require.Len(t, member.ListIDs("/me/posts?type=answer"), 1)
 }
+
+func TestOwnAnswerOmitsTheTitleOfAHiddenQuestion(t *testing.T) {
+	server := servertest.Start(t)
+	questionID, answerer := createQuestion(server.CreateMember("Ana")), server.CreateMember("Bruno")
+	answerer.CreateRecord("/questions/"+questionID.String()+"/answers", servertest.BuildAnswerBody())
+
+	server.CreateModerator("Martín").Moderate("hide", questionID)
+
+	require.Empty(t, loadPage(answerer, "/me/posts?type=answer").Items[0].Title)
+}
