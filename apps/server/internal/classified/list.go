@@ -39,7 +39,7 @@ func (h *Handler) ListClassifieds(ctx context.Context, request api.ListClassifie
 	var db database.Querier = h.Pool
 	if params.Currency != nil {
 		// A wide price range is best read in date order and a narrow one by price.
-		db = database.CustomPlanQuerier{Pool: h.Pool}
+		db = database.WithPlanner(h.Pool, database.CustomPlan)
 	}
 	items, nextCursor, err := listQuery.ListPage(ctx, db, filter, params.Cursor, params.Limit)
 	return api.ListClassifieds200JSONResponse{Items: items, NextCursor: nextCursor}, err

@@ -34,8 +34,9 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	if !strings.Contains(databaseURL, "pool_max_conns") {
 		poolConfig.MaxConns = defaultMaxConnections
 	}
-	// Compiling a query takes longer than running any of the server's.
+	// Compiling a query, or starting worker processes for it, takes longer than running any of the server's.
 	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
+	poolConfig.ConnConfig.RuntimeParams["max_parallel_workers_per_gather"] = "0"
 	poolConfig.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
 		connection.TypeMap().RegisterType(&pgtype.Type{
 			Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},

@@ -1,6 +1,7 @@
 package database
 
 import (
+	"slices"
 	"strconv"
 	"strings"
 )
@@ -21,6 +22,11 @@ func (f *Filter) Bind(value any) string {
 // Add appends a SQL condition. Values in it must come from Bind.
 func (f *Filter) Add(condition string) {
 	f.conditions = append(f.conditions, condition)
+}
+
+// Clone returns a copy that can be extended independently.
+func (f *Filter) Clone() Filter {
+	return Filter{Arguments: slices.Clone(f.Arguments), conditions: slices.Clone(f.conditions)}
 }
 
 // BuildWhere returns the WHERE clause with a space on each side.

@@ -10,21 +10,21 @@ import (
 	"rambla/internal/database/databasetest"
 )
 
-func TestIndexOrderSettingsApplyToOneQuery(t *testing.T) {
+func TestPlannerSettingsApplyToOneQuery(t *testing.T) {
 	const sql = `SELECT current_setting('enable_sort')`
 	pool := databasetest.Open(t)
 
-	settings, err := database.QueryRows(t.Context(), database.IndexOrderQuerier{Pool: pool}, pgx.RowTo[string], sql)
+	settings, err := database.QueryRows(t.Context(), database.WithPlanner(pool, database.NoSort), pgx.RowTo[string], sql)
 
 	require.NoError(t, err)
 	require.Equal(t, []string{"off"}, settings)
 	require.Equal(t, "on", queryValue[string](t, pool, sql))
 }
 
-func TestIndexOrderQuerierReleasesItsConnection(t *testing.T) {
+func TestQueryWithPlannerSettingsReleasesItsConnection(t *testing.T) {
 	pool := databasetest.Open(t)
 	for sql, isValid := range map[string]bool{`SELECT 1`: true, `SELECT missing_column`: false, `SELECT 1 / generate_series(0, 1)`: false} {
-		_, err := database.QueryRows(t.Context(), database.IndexOrderQuerier{Pool: pool}, pgx.RowTo[int], sql)
+		_, err := database.QueryRows(t.Context(), database.WithPlanner(pool, database.NoSort), pgx.RowTo[int], sql)
 
 		require.Equal(t, isValid, err == nil, sql)
 		require.Zero(t, pool.Stat().AcquiredConns(), sql)

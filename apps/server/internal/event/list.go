@@ -38,7 +38,9 @@ func List(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, params ap
 	if err != nil {
 		return api.EventPage{}, err
 	}
-	filter, area, err := buildFilter(ctx, pool, viewer, api.GetEventMapParams{
+	filter := &database.Filter{}
+	post.RequirePublic(filter, viewer)
+	area, err := applyFilters(ctx, pool, filter, viewer, api.GetEventMapParams{
 		Q: params.Q, City: params.City, Going: params.Going, EndsAfter: params.EndsAfter, StartsBefore: params.StartsBefore,
 		Lat: params.Lat, Lng: params.Lng, RadiusKm: params.RadiusKm, Bounds: params.Bounds,
 	})
@@ -70,28 +72,28 @@ func List(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, params ap
 
 // GetEventMap implements GET /events/map.
 func (h *Handler) GetEventMap(ctx context.Context, request api.GetEventMapRequestObject) (api.GetEventMapResponseObject, error) {
-	filter, area, err := buildFilter(ctx, h.Pool, auth.GetViewer(ctx), request.Params)
+	filter, viewer := &database.Filter{}, auth.GetViewer(ctx)
+	post.ExcludeNonPublic(filter, viewer, api.PostTypeEvent, "events")
+	area, err := applyFilters(ctx, h.Pool, filter, viewer, request.Params)
 	if err != nil {
 		return nil, err
 	}
-	markers, err := geo.LoadMarkers(ctx, h.Pool, filter, area.Bounds, geo.MarkerSource{Table: "events", TitleColumn: "title"})
+	markers, err := geo.LoadMarkers(ctx, h.Pool, *filter, area.Bounds, geo.MarkerSource{Table: "events", TitleColumn: "title"})
 	return api.GetEventMap200JSONResponse(markers), err
 }
 
-// buildFilter returns the conditions that the list and the map share.
-func buildFilter(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, params api.GetEventMapParams) (*database.Filter, geo.Area, error) {
+// applyFilters adds the conditions that the list and the map share. filter must have its visibility condition.
+func applyFilters(ctx context.Context, pool *pgxpool.Pool, filter *database.Filter, viewer auth.Viewer, params api.GetEventMapParams) (geo.Area, error) {
 	area, err := geo.ParseArea(params.Lat, params.Lng, params.RadiusKm, params.Bounds)
 	if err != nil {
-		return nil, area, err
+		return area, err
 	}
-	filter := &database.Filter{}
-	post.RequirePublic(filter, viewer)
 	filter.Add(notEndedCondition)
 	isGoing := buildGoingCondition(filter, viewer)
 	if params.Going != nil && *params.Going {
 		filter.Add(isGoing)
 	} else {
-		filter.Add("events.status = 'active' OR posts.author_id = " + filter.Bind(viewer.ID) + " OR " + isGoing)
+		filter.Add("events.status = 'active' OR (SELECT author_id FROM posts WHERE posts.id = events.id) = " + filter.Bind(viewer.ID) + " OR " + isGoing)
 	}
 	database.AddIfSet(filter, "events.city =", params.City)
 	database.AddIfSet(filter, "events.end_at >", params.EndsAfter)
@@ -100,7 +102,7 @@ func buildFilter(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, pa
 	if textsearch.HasText(params.Q) {
 		err = textsearch.RequireMatch(ctx, pool, textsearch.Query{Text: *params.Q, Type: api.PostTypeEvent, Table: "events", Viewer: viewer}, filter)
 	}
-	return filter, area, err
+	return area, err
 }
 
 // ArchiveEnded removes the events that have ended from the list's indexes. They can still be opened.

@@ -44,13 +44,12 @@ func ParseArea(lat, lng, radiusKm *float64, bounds *string) (Area, error) {
 // Apply restricts a query on table to the rows inside Bounds and within RadiusKm of Origin.
 func (a Area) Apply(filter *database.Filter, table string) {
 	if a.Bounds != nil {
-		filter.Add(fmt.Sprintf("point(%[1]s.lng, %[1]s.lat) <@ box(point(%s, %s), point(%s, %s))", table,
-			filter.Bind(a.Bounds.West), filter.Bind(a.Bounds.South), filter.Bind(a.Bounds.East), filter.Bind(a.Bounds.North)))
+		filter.Add(fmt.Sprintf("point(%[1]s.lng, %[1]s.lat) <@ %s::box", table, filter.Bind(*a.Bounds)))
 	}
 	if a.RadiusKm != nil {
 		// The index finds the enclosing cube; the distance test then removes its corners.
 		filter.Add(fmt.Sprintf("%[1]s <@ cube_enlarge(%[2]s, %[3]s, 3) AND %[1]s <-> %[2]s <= %[3]s",
-			buildRowPosition(table), bindPosition(filter, *a.Origin), filter.Bind(convertToChord(*a.RadiusKm))))
+			buildRowPosition(table), bindPosition(filter, *a.Origin), filter.Bind(convertToChord(*a.RadiusKm/meanEarthRadiusKm))))
 	}
 }
 
@@ -66,6 +65,12 @@ func buildRowPosition(table string) string {
 	return "to_position(" + table + ".lat, " + table + ".lng)"
 }
 
+// bindPosition returns a subquery, which PostgreSQL evaluates once instead of once per row.
 func bindPosition(filter *database.Filter, point Point) string {
-	return "to_position(" + filter.Bind(database.FlushToZero(point.Lat)) + ", " + filter.Bind(database.FlushToZero(point.Lng)) + ")"
+	return "(SELECT to_position(" + filter.Bind(database.FlushToZero(point.Lat)) + ", " + filter.Bind(database.FlushToZero(point.Lng)) + "))"
+}
+
+// selectBoxLookups plans a join to an array of boxes as one index scan per box.
+func selectBoxLookups(db database.Querier) database.Querier {
+	return database.WithPlanner(db, database.GenericPlan, database.IndexJoins, database.NoBitmapScan)
 }

@@ -4,7 +4,10 @@ import (
 	"strconv"
 	"strings"
 
+	"github.com/jackc/pgx/v5/pgtype"
+
 	"rambla/internal/apierror"
+	"rambla/internal/database"
 )
 
 var errInvalidBounds = apierror.NewInvalidField("bounds", "invalid",
@@ -42,6 +45,22 @@ func (b Bounds) String() string {
 		parts = append(parts, strconv.FormatFloat(edge, 'g', -1, 64))
 	}
 	return strings.Join(parts, ",")
+}
+
+// ApplyAsRanges restricts a query on table to b without its spatial index. PostgreSQL estimates
+// these conditions from its statistics, whereas it estimates any box at 0.1% of the table.
+func (b Bounds) ApplyAsRanges(filter *database.Filter, table string) {
+	filter.Add(table + ".lat BETWEEN " + filter.Bind(b.South) + " AND " + filter.Bind(b.North))
+	filter.Add(table + ".lng BETWEEN " + filter.Bind(b.West) + " AND " + filter.Bind(b.East))
+}
+
+// BoxValue implements pgtype.BoxValuer, with longitude as x.
+func (b Bounds) BoxValue() (pgtype.Box, error) {
+	return pgtype.Box{P: [2]pgtype.Vec2{{X: b.East, Y: b.North}, {X: b.West, Y: b.South}}, Valid: true}, nil
+}
+
+func (b Bounds) isEmpty() bool {
+	return b.South > b.North || b.West > b.East
 }
 
 func (b Bounds) measureLongerSide() float64 {

@@ -1,9 +1,11 @@
 package geo
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"math"
+	"slices"
 
 	"github.com/jackc/pgx/v5"
 
@@ -15,13 +17,13 @@ const (
 	maxCellsPerSide = 10
 	// minCellDegrees, about 10 cm, gives bounds of zero size a cell size.
 	minCellDegrees = 1e-6
-	// wideMapDegrees, about 3 km, is the size from which a map holds a large share of a city's posts.
-	wideMapDegrees = 0.03
-	// locatedPostCondition matches the predicate of the posts_located index.
-	locatedPostCondition = "posts.type IN ('listing', 'provider', 'event')"
 	// MaxMarkerCount allows for the partial cells at both ends of each side.
 	MaxMarkerCount = (maxCellsPerSide + 1) * (maxCellsPerSide + 1)
+	// totalsColumns describe a set of matches: its size, the sums and extent of its locations, and any one member.
+	totalsColumns = "match_count, lat_sum, lng_sum, south, west, north, east, sample_id"
 )
+
+var worldBounds = Bounds{South: -90, West: -180, North: 90, East: 180}
 
 // MarkerSource names a typed table of posts and its columns that label a pin. Each column is optional.
 type MarkerSource struct {
@@ -29,57 +31,76 @@ type MarkerSource struct {
 	TitleColumn    string
 	PriceColumn    string
 	CurrencyColumn string
+	// CellTable, if set, holds totals of Table like listing_cells does, and is read in its place.
+	CellTable string
 }
 
 // LoadMarkers groups every row that matches filter into the cells of a grid over bounds, or over
 // the matches if bounds is nil, and merges the cells whose markers would overlap. A group with one
 // match is a pin and a group with more is a cluster.
-// filter must hold the visibility and area conditions, and may refer to the posts table.
-func LoadMarkers(ctx context.Context, db database.Querier, filter *database.Filter, bounds *Bounds, source MarkerSource) (api.MapMarkers, error) {
-	fromSQL := " FROM " + source.Table + " JOIN posts ON posts.id = " + source.Table + ".id AND " + locatedPostCondition + filter.BuildWhere()
+//
+// With a CellTable, filter may name only the columns of Table that the cells have. Otherwise it must
+// hold the visibility and area conditions, and may refer to the posts table.
+func LoadMarkers(ctx context.Context, db database.Querier, filter database.Filter, bounds *Bounds, source MarkerSource) (api.MapMarkers, error) {
+	if source.CellTable != "" {
+		db = selectBoxLookups(db)
+	} else {
+		// PostgreSQL estimates any box at 0.1% of the table, and would sort the matches of a whole city.
+		db = database.WithPlanner(db, database.CustomPlan, database.NoSort)
+	}
 	if bounds == nil {
-		bounds = &Bounds{}
-		err := db.QueryRow(ctx, "SELECT coalesce(min(lat), 0), coalesce(min(lng), 0), coalesce(max(lat), 0), coalesce(max(lng), 0)"+fromSQL,
-			filter.Arguments...).Scan(&bounds.South, &bounds.West, &bounds.North, &bounds.East)
+		extent, err := queryExtent(ctx, db, filter.Clone(), source)
 		if err != nil {
 			return api.MapMarkers{}, fmt.Errorf("load extent of %s: %w", source.Table, err)
 		}
+		bounds = &extent
 	}
-
-	// In a cell with one match, the minimum of a column is that match's value.
-	sql := fmt.Sprintf(`
-		SELECT count(*), avg(lat), avg(lng), min(lat), min(lng), max(lat), max(lng), (array_agg(posts.id))[1],
-			min(%s::text COLLATE "C"), min(%s::numeric), min(%s::text COLLATE "C")
-		%s GROUP BY floor(lat / %[5]s), floor(lng / %[5]s) ORDER BY min(lat), min(lng)`,
-		source.qualifyColumn(source.TitleColumn), source.qualifyColumn(source.PriceColumn), source.qualifyColumn(source.CurrencyColumn),
-		fromSQL, filter.Bind(chooseCellDegrees(*bounds)))
-	groups, err := queryGroups(ctx, db, *bounds, sql, filter.Arguments)
+	groups, err := queryGroups(ctx, db, filter, *bounds, source)
 	if err != nil {
 		return api.MapMarkers{}, fmt.Errorf("load markers of %s: %w", source.Table, err)
 	}
 	return buildMarkers(mergeOverlapping(groups, *bounds)), nil
 }
 
-// queryGroups overrides the planner, which estimates any box at 0.1% of the table and would
-// therefore sort the matches of a whole city and look up the posts row of each.
-func queryGroups(ctx context.Context, db database.Querier, bounds Bounds, sql string, arguments []any) (groups []group, err error) {
-	isWide := bounds.measureLongerSide() >= wideMapDegrees
-	var batch pgx.Batch
-	batch.Queue(`SELECT set_config('enable_sort', 'off', true), set_config('enable_nestloop', $1::boolean::text, true)`, !isWide)
-	// A statement's cached plan keeps the settings that it was made under, so each size has its own text.
-	batch.Queue(fmt.Sprintf("/* wide: %t */ %s", isWide, sql), arguments...).Query(func(rows pgx.Rows) (err error) {
-		groups, err = pgx.CollectRows(rows, scanGroup)
-		return err
+func queryExtent(ctx context.Context, db database.Querier, filter database.Filter, source MarkerSource) (Bounds, error) {
+	sql := "SELECT coalesce(min(south), 0), coalesce(min(west), 0), coalesce(max(north), 0), coalesce(max(east), 0) FROM " +
+		source.buildTotalsSQL(&filter, worldBounds)
+	rows, _ := db.Query(ctx, sql, filter.Arguments...)
+	return pgx.CollectOneRow(rows, pgx.RowToStructByPos[Bounds])
+}
+
+func queryGroups(ctx context.Context, db database.Querier, filter database.Filter, bounds Bounds, source MarkerSource) ([]group, error) {
+	sql := fmt.Sprintf(`
+		SELECT groups.*, %s::text, %s::float8, %s::text FROM (
+			SELECT sum(match_count) AS match_count, sum(lat_sum), sum(lng_sum), min(south), min(west), max(north), max(east),
+				(array_agg(sample_id))[1] AS sample_id
+			FROM %s GROUP BY floor(south / %[5]s), floor(west / %[5]s)) AS groups`,
+		source.buildLabelSQL(source.TitleColumn), source.buildLabelSQL(source.PriceColumn), source.buildLabelSQL(source.CurrencyColumn),
+		source.buildTotalsSQL(&filter, bounds), filter.Bind(chooseCellDegrees(bounds)))
+	groups, err := database.QueryRows(ctx, db, scanGroup, sql, filter.Arguments...)
+	slices.SortFunc(groups, func(a, b group) int {
+		return cmp.Or(cmp.Compare(a.extent.South, b.extent.South), cmp.Compare(a.extent.West, b.extent.West))
 	})
-	err = db.SendBatch(ctx, &batch).Close()
 	return groups, err
 }
 
-func (s MarkerSource) qualifyColumn(column string) string {
+// buildTotalsSQL returns a FROM item with totalsColumns. Each match in bounds is in one of its
+// rows, and no row spans two cells of the grid over bounds.
+func (s MarkerSource) buildTotalsSQL(filter *database.Filter, bounds Bounds) string {
+	// PostgreSQL drops the join unless filter refers to posts.
+	sql := "SELECT 1, lat, lng, lat, lng, lat, lng, id FROM " + s.Table + " LEFT JOIN posts USING (id)" + filter.BuildWhere()
+	if s.CellTable != "" {
+		sql = buildCellTotalsSQL(filter, s, bounds, chooseCellDegrees(bounds))
+	}
+	return "(" + sql + ") AS totals (" + totalsColumns + ")"
+}
+
+// buildLabelSQL reads column for a group with one match.
+func (s MarkerSource) buildLabelSQL(column string) string {
 	if column == "" {
 		return "NULL"
 	}
-	return s.Table + "." + column
+	return "(SELECT " + column + " FROM " + s.Table + " WHERE id = sample_id AND match_count = 1)"
 }
 
 // chooseCellDegrees returns a power of two, so that the grid stays the same while a map is panned.
@@ -89,8 +110,10 @@ func chooseCellDegrees(bounds Bounds) float64 {
 
 func scanGroup(row pgx.CollectableRow) (group, error) {
 	var g group
-	err := row.Scan(&g.count, &g.pin.Lat, &g.pin.Lng, &g.extent.South, &g.extent.West, &g.extent.North, &g.extent.East,
+	var latSum, lngSum float64
+	err := row.Scan(&g.count, &latSum, &lngSum, &g.extent.South, &g.extent.West, &g.extent.North, &g.extent.East,
 		&g.pin.ID, &g.pin.Title, &g.pin.Price, &g.pin.Currency)
+	g.pin.Lat, g.pin.Lng = latSum/float64(g.count), lngSum/float64(g.count)
 	return g, err
 }
 

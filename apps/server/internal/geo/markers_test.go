@@ -14,7 +14,7 @@ func loadMarkers(t *testing.T, db database.Querier, bounds *geo.Bounds) api.MapM
 	t.Helper()
 	var filter database.Filter
 	geo.Area{Bounds: bounds}.Apply(&filter, "records")
-	markers, err := geo.LoadMarkers(t.Context(), db, &filter, bounds, geo.MarkerSource{Table: "records", TitleColumn: "name"})
+	markers, err := geo.LoadMarkers(t.Context(), db, filter, bounds, geo.MarkerSource{Table: "records", TitleColumn: "name"})
 	require.NoError(t, err)
 	return markers
 }

@@ -12,7 +12,6 @@ import (
 	"rambla/internal/auth"
 	"rambla/internal/database"
 	"rambla/internal/geo"
-	"rambla/internal/post"
 	"rambla/internal/textsearch"
 )
 
@@ -89,19 +88,16 @@ func parseSelection(ctx context.Context, params any) (selection, error) {
 	return result, err
 }
 
-// buildFieldFilter returns every condition but the search text.
-func (s selection) buildFieldFilter() (database.Filter, error) {
-	var filter database.Filter
-	post.RequirePublic(&filter, s.viewer)
-	geo.Area{Origin: s.area.Origin, RadiusKm: s.area.RadiusKm}.Apply(&filter, "listings")
-	err := ApplyFilters(&filter, s.filters)
-	return filter, err
+// applyFields adds every condition but visibility and the search text.
+func (s selection) applyFields(filter *database.Filter) error {
+	geo.Area{Origin: s.area.Origin, RadiusKm: s.area.RadiusKm}.Apply(filter, "listings")
+	return ApplyFilters(filter, s.filters)
 }
 
-func (s selection) buildFilter(ctx context.Context, pool *pgxpool.Pool) (database.Filter, error) {
-	filter, err := s.buildFieldFilter()
-	if err == nil && s.textQuery != nil {
-		err = textsearch.RequireMatch(ctx, pool, *s.textQuery, &filter)
+// applyAll is applyFields with the search text. filter must have its visibility condition.
+func (s selection) applyAll(ctx context.Context, pool *pgxpool.Pool, filter *database.Filter) error {
+	if err := s.applyFields(filter); err != nil || s.textQuery == nil {
+		return err
 	}
-	return filter, err
+	return textsearch.RequireMatch(ctx, pool, *s.textQuery, filter)
 }

@@ -7,6 +7,8 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"rambla/internal/api"
+	"rambla/internal/database"
+	"rambla/internal/post"
 	"rambla/internal/textsearch"
 )
 
@@ -24,11 +26,12 @@ func (h *Handler) ListListings(ctx context.Context, request api.ListListingsRequ
 }
 
 func loadPage(ctx context.Context, pool *pgxpool.Pool, selected selection, params api.ListListingsParams) (api.ListingPage, error) {
+	var filter database.Filter
+	post.RequirePublic(&filter, selected.viewer)
 	if selected.textQuery != nil && params.Sort == nil {
-		return listByRelevance(ctx, pool, selected, params)
+		return listByRelevance(ctx, pool, filter, selected, params)
 	}
-	filter, err := selected.buildFilter(ctx, pool)
-	if err != nil {
+	if err := selected.applyAll(ctx, pool, &filter); err != nil {
 		return api.ListingPage{}, err
 	}
 	sort := *cmp.Or(params.Sort, new(api.ListingSortNewest))
@@ -47,9 +50,8 @@ func loadPage(ctx context.Context, pool *pgxpool.Pool, selected selection, param
 	}
 }
 
-func listByRelevance(ctx context.Context, pool *pgxpool.Pool, selected selection, params api.ListListingsParams) (api.ListingPage, error) {
-	filter, err := selected.buildFieldFilter()
-	if err != nil {
+func listByRelevance(ctx context.Context, pool *pgxpool.Pool, filter database.Filter, selected selection, params api.ListListingsParams) (api.ListingPage, error) {
+	if err := selected.applyFields(&filter); err != nil {
 		return api.ListingPage{}, err
 	}
 	items, nextCursor, err := textsearch.ListPage(ctx, pool, *selected.textQuery, filter, params.Cursor, params.Limit, selectItemsSQL, scanItem)

@@ -148,31 +148,3 @@ func TestListOmitsContactDetails(t *testing.T) {
 	require.Nil(t, item.ContactPhone)
 	require.Nil(t, item.ContactEmail)
 }
-
-func TestCountIgnoresThePriceRangeInTheOtherCurrency(t *testing.T) {
-	server, owner := startServer(t)
-	createListing(owner, body{"price": 700})
-	createListing(owner, body{"price": 1200})
-	createListing(owner, body{"price": 30000, "currency": "UYU"})
-	createListing(owner, body{"price": 30000, "currency": "UYU", "kind": "house"})
-	actual := getCount(server.Visitor, "kind=apartment&currency=USD&minPrice=500&maxPrice=1000")
-	require.Equal(t, api.ListingCount{Count: 1, OtherCurrencyCount: 1}, actual)
-}
-
-func TestCountIsCappedAboveOneThousand(t *testing.T) {
-	server, owner := startServer(t)
-	server.Exec(`
-		WITH inserted AS (INSERT INTO posts (id, type) SELECT gen_random_uuid(), 'listing' FROM generate_series(1, 1000) RETURNING id)
-		INSERT INTO listings (id, status, deal_type, kind, price, currency, city, lat, lng, photo_keys, contact_phone, published_at)
-		SELECT id, 'active', 'rent', 'room', 300, 'USD', 'montevideo', -34.9, -56.2, '{key}', '+59899123456', now() FROM inserted`)
-	require.Equal(t, api.ListingCount{Count: 1000}, getCount(server.Visitor, ""))
-	createListing(owner, nil)
-	require.Equal(t, api.ListingCount{Count: 1000, IsCapped: true}, getCount(server.Visitor, ""))
-}
-
-func TestMapPinCarriesThePrice(t *testing.T) {
-	server, owner := startServer(t)
-	created := createListing(owner, body{"price": 900.5})
-	expected := api.MapPin{ID: created.ID, Lat: *created.Lat, Lng: *created.Lng, Price: new(900.5), Currency: new(api.CurrencyUSD)}
-	require.Equal(t, []api.MapPin{expected}, getMarkers(server.Visitor, "").Pins)
-}

@@ -22,16 +22,20 @@ func selectQuerier(ctx context.Context, pool *pgxpool.Pool, selected selection, 
 	needsSort := selected.textQuery != nil || (filters.Neighborhood != nil && sort != api.ListingSortNewest)
 	if usesSpatialIndex || needsSort {
 		if filters.MinPrice != nil && filters.MaxPrice != nil {
-			return database.CustomPlanQuerier{Pool: pool}, nil
+			return database.WithPlanner(pool, database.CustomPlan), nil
 		}
 		return pool, nil
 	}
 	if sort == api.ListingSortNewest && (filters.MinPrice != nil || filters.MaxPrice != nil) {
 		if isSparse, err := isPriceRangeSparse(ctx, pool, filters); isSparse || err != nil {
-			return database.CustomPlanQuerier{Pool: pool}, err
+			return database.WithPlanner(pool, database.CustomPlan), err
 		}
 	}
-	return database.IndexOrderQuerier{Pool: pool}, nil
+	return selectIndexOrder(pool), nil
+}
+
+func selectIndexOrder(pool *pgxpool.Pool) database.Querier {
+	return database.WithPlanner(pool, database.GenericPlan, database.NoSort)
 }
 
 func isPriceRangeSparse(ctx context.Context, pool *pgxpool.Pool, filters api.ListingFilters) (bool, error) {
@@ -41,9 +45,29 @@ func isPriceRangeSparse(ctx context.Context, pool *pgxpool.Pool, filters api.Lis
 		return false, err
 	}
 	sql := fmt.Sprintf("SELECT true FROM listings %s ORDER BY price OFFSET %d LIMIT 1", filter.BuildWhere(), maxSparseRangeCount)
-	rows, err := database.QueryRows(ctx, database.IndexOrderQuerier{Pool: pool}, pgx.RowTo[bool], sql, filter.Arguments...)
+	rows, err := database.QueryRows(ctx, selectIndexOrder(pool), pgx.RowTo[bool], sql, filter.Arguments...)
 	if err != nil {
 		return false, fmt.Errorf("probe price range: %w", err)
 	}
 	return len(rows) == 0, nil
+}
+
+// addSkipScanConditions lists every value of each leading column of listings_by_filter that filters
+// leaves unset. They exclude no active listing, and let PostgreSQL seek on the columns that follow.
+func addSkipScanConditions(filter *database.Filter, filters api.ListingFilters) {
+	if filters.DealType == nil {
+		filter.Add("listings.deal_type IN ('rent', 'sale')")
+	}
+	if filters.Currency == nil {
+		filter.Add("listings.currency IN ('USD', 'UYU')")
+	}
+	if filters.Kind == nil {
+		filter.Add("listings.kind IN ('apartment', 'house', 'room', 'land', 'commercial')")
+	}
+	if filters.Furnished == nil {
+		filter.Add("listings.furnished IN (true, false)")
+	}
+	if filters.PetsAllowed == nil {
+		filter.Add("listings.pets_allowed IN (true, false)")
+	}
 }

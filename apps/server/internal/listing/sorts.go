@@ -74,21 +74,14 @@ func (l sortedList) loadByPrice(ctx context.Context) (api.ListingPage, error) {
 }
 
 func (l sortedList) loadByDistance(ctx context.Context) (api.ListingPage, error) {
-	page, err := pagination.Parse[geo.DistanceKey](l.params.Cursor, l.params.Limit)
-	if err != nil {
-		return api.ListingPage{}, err
+	query := geo.NearestQuery[api.Listing]{
+		Table: "listings", SelectSQL: selectItemsSQL, IndexCondition: activeCondition, ScanRow: scanItem,
+		GetKey: func(item api.Listing) geo.DistanceKey {
+			return geo.DistanceKey{Lat: *item.Lat, Lng: *item.Lng, ID: item.ID}
+		},
 	}
-	sql, err := l.area.BuildNearestQuery(l.filter, "listings", selectItemsSQL, page)
-	if err != nil {
-		return api.ListingPage{}, err
-	}
-	rows, err := database.QueryRows(ctx, l.db, scanItem, sql, l.filter.Arguments...)
-	if err != nil {
-		return api.ListingPage{}, fmt.Errorf("list listings by distance: %w", err)
-	}
-	return buildPage(page, rows, func(item api.Listing) geo.DistanceKey {
-		return geo.DistanceKey{Lat: *item.Lat, Lng: *item.Lng, ID: item.ID}
-	}), nil
+	items, nextCursor, err := query.ListPage(ctx, l.db, l.area, *l.filter, l.params.Cursor, l.params.Limit)
+	return api.ListingPage{Items: items, NextCursor: nextCursor}, err
 }
 
 func buildSortedQuery(orderBy string, pageSize int) geo.SortedQuery {

@@ -4,10 +4,13 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"rambla/internal/api"
+	"rambla/internal/database"
 	"rambla/internal/geo"
+	"rambla/internal/post"
 )
 
 const maxCount = 1000
@@ -33,13 +36,15 @@ func (h *Handler) CountListings(ctx context.Context, request api.CountListingsRe
 }
 
 func countMatches(ctx context.Context, pool *pgxpool.Pool, selected selection) (count int, isCapped bool, err error) {
-	filter, err := selected.buildFilter(ctx, pool)
+	filter, err := buildTotalsFilter(ctx, pool, selected)
 	if err != nil {
 		return 0, false, err
 	}
-	sql := fmt.Sprintf("SELECT count(*) FROM (SELECT FROM listings JOIN posts ON posts.id = listings.id %s LIMIT %d) AS matches",
+	// PostgreSQL drops the join unless filter refers to posts.
+	sql := fmt.Sprintf("SELECT count(*) FROM (SELECT FROM listings LEFT JOIN posts USING (id) %s LIMIT %d) AS matches",
 		filter.BuildWhere(), maxCount+1)
-	if err := pool.QueryRow(ctx, sql, filter.Arguments...).Scan(&count); err != nil {
+	rows, _ := database.WithPlanner(pool, database.CustomPlan).Query(ctx, sql, filter.Arguments...)
+	if count, err = pgx.CollectOneRow(rows, pgx.RowTo[int]); err != nil {
 		return 0, false, fmt.Errorf("count listings: %w", err)
 	}
 	return min(count, maxCount), count > maxCount, nil
@@ -51,11 +56,37 @@ func (h *Handler) GetListingMarkers(ctx context.Context, request api.GetListingM
 	if err != nil {
 		return nil, err
 	}
-	filter, err := selected.buildFilter(ctx, h.Pool)
-	if err != nil {
+	source := geo.MarkerSource{Table: "listings", PriceColumn: "price", CurrencyColumn: "currency"}
+	filter, ok := buildCellFilter(selected)
+	if ok {
+		source.CellTable = "listing_cells"
+	} else if filter, err = buildTotalsFilter(ctx, h.Pool, selected); err != nil {
 		return nil, err
 	}
-	source := geo.MarkerSource{Table: "listings", PriceColumn: "price", CurrencyColumn: "currency"}
-	markers, err := geo.LoadMarkers(ctx, h.Pool, &filter, selected.area.Bounds, source)
+	markers, err := geo.LoadMarkers(ctx, h.Pool, filter, selected.area.Bounds, source)
 	return api.GetListingMarkers200JSONResponse(markers), err
+}
+
+func buildTotalsFilter(ctx context.Context, pool *pgxpool.Pool, selected selection) (database.Filter, error) {
+	var filter database.Filter
+	post.ExcludeNonPublic(&filter, selected.viewer, api.PostTypeListing, "listings")
+	addSkipScanConditions(&filter, selected.filters)
+	if bounds := selected.area.Bounds; bounds != nil {
+		bounds.ApplyAsRanges(&filter, "listings")
+		selected.filters.Bounds = nil
+	}
+	err := selected.applyAll(ctx, pool, &filter)
+	return filter, err
+}
+
+// buildCellFilter returns a filter for listing_cells, unless selected depends on anything that the cells lack.
+func buildCellFilter(selected selection) (filter database.Filter, ok bool) {
+	filters := selected.filters
+	hasOtherFilters := filters != api.ListingFilters{City: filters.City, DealType: filters.DealType, Bounds: filters.Bounds}
+	if hasOtherFilters || selected.area.RadiusKm != nil || selected.textQuery != nil || len(selected.viewer.BlockedIDs) > 0 {
+		return filter, false
+	}
+	database.AddIfSet(&filter, "listings.city =", filters.City)
+	database.AddIfSet(&filter, "listings.deal_type =", filters.DealType)
+	return filter, true
 }

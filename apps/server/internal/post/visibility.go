@@ -1,6 +1,7 @@
 package post
 
 import (
+	"rambla/internal/api"
 	"rambla/internal/auth"
 	"rambla/internal/database"
 )
@@ -10,6 +11,16 @@ import (
 func RequirePublic(filter *database.Filter, viewer auth.Viewer) {
 	filter.Add("posts.is_public")
 	excludeBlockedAuthors(filter, viewer)
+}
+
+// ExcludeNonPublic selects the same rows as RequirePublic from a typed table that is not joined to
+// posts. A count or a map then reads the few excluded posts instead of one post per match.
+func ExcludeNonPublic(filter *database.Filter, viewer auth.Viewer, postType api.PostType, table string) {
+	noPostMatches := "NOT EXISTS (SELECT FROM posts WHERE posts.id = " + table + ".id AND "
+	filter.Add(noPostMatches + "posts.type = '" + string(postType) + "' AND NOT posts.is_public)")
+	if len(viewer.BlockedIDs) > 0 {
+		filter.Add(noPostMatches + "posts.author_id = ANY(" + filter.Bind(viewer.BlockedIDs) + "))")
+	}
 }
 
 // RequireVisible restricts a query on posts to what the viewer may open: public posts, the viewer's

@@ -25,13 +25,14 @@ type ratingKey struct {
 // ListProviders implements GET /providers.
 func (h *Handler) ListProviders(ctx context.Context, request api.ListProvidersRequestObject) (api.ListProvidersResponseObject, error) {
 	params := request.Params
-	filter, area, err := buildFilter(auth.GetViewer(ctx), api.GetProviderMapParams{
+	filter, area, err := buildFilter(api.GetProviderMapParams{
 		City: params.City, Category: params.Category, Trusted: params.Trusted, Language: params.Language,
 		Lat: params.Lat, Lng: params.Lng, RadiusKm: params.RadiusKm, Bounds: params.Bounds,
 	})
 	if err != nil {
 		return nil, err
 	}
+	post.RequirePublic(filter, auth.GetViewer(ctx))
 	page, err := h.listInOrder(ctx, filter, area, params)
 	if err != nil {
 		return nil, fmt.Errorf("list providers: %w", err)
@@ -44,21 +45,21 @@ func (h *Handler) ListProviders(ctx context.Context, request api.ListProvidersRe
 
 // GetProviderMap implements GET /providers/map.
 func (h *Handler) GetProviderMap(ctx context.Context, request api.GetProviderMapRequestObject) (api.GetProviderMapResponseObject, error) {
-	filter, area, err := buildFilter(auth.GetViewer(ctx), request.Params)
+	filter, area, err := buildFilter(request.Params)
 	if err != nil {
 		return nil, err
 	}
+	post.ExcludeNonPublic(filter, auth.GetViewer(ctx), api.PostTypeProvider, "providers")
 	if err := h.requireTextMatch(ctx, filter, request.Params.Q); err != nil {
 		return nil, err
 	}
-	markers, err := geo.LoadMarkers(ctx, h.Pool, filter, area.Bounds, geo.MarkerSource{Table: "providers", TitleColumn: "name"})
+	markers, err := geo.LoadMarkers(ctx, h.Pool, *filter, area.Bounds, geo.MarkerSource{Table: "providers", TitleColumn: "name"})
 	return api.GetProviderMap200JSONResponse(markers), err
 }
 
-// buildFilter returns the conditions, other than the search text, that the list and the map share.
-func buildFilter(viewer auth.Viewer, params api.GetProviderMapParams) (*database.Filter, geo.Area, error) {
+// buildFilter returns the conditions, other than visibility and the search text, that the list and the map share.
+func buildFilter(params api.GetProviderMapParams) (*database.Filter, geo.Area, error) {
 	filter := &database.Filter{}
-	post.RequirePublic(filter, viewer)
 	database.AddIfSet(filter, "providers.city =", params.City)
 	database.AddIfSet(filter, "providers.category =", params.Category)
 	if params.Language != nil {
@@ -119,17 +120,12 @@ func (h *Handler) listByRating(ctx context.Context, filter *database.Filter, are
 }
 
 func (h *Handler) listByDistance(ctx context.Context, filter *database.Filter, area geo.Area, params api.ListProvidersParams) (api.ProviderPage, error) {
-	page, err := pagination.Parse[geo.DistanceKey](params.Cursor, params.Limit)
-	if err != nil {
-		return api.ProviderPage{}, err
+	query := geo.NearestQuery[api.Provider]{
+		Table: "providers", SelectSQL: selectProvidersSQL, IndexCondition: "true", ScanRow: scanProvider,
+		GetKey: func(provider api.Provider) geo.DistanceKey {
+			return geo.DistanceKey{Lat: provider.Lat, Lng: provider.Lng, ID: provider.ID}
+		},
 	}
-	sql, err := area.BuildNearestQuery(filter, "providers", selectProvidersSQL, page)
-	if err != nil {
-		return api.ProviderPage{}, err
-	}
-	providers, err := database.QueryRows(ctx, h.Pool, scanProvider, sql, filter.Arguments...)
-	items, nextCursor := pagination.Trim(page, providers, func(provider api.Provider) geo.DistanceKey {
-		return geo.DistanceKey{Lat: provider.Lat, Lng: provider.Lng, ID: provider.ID}
-	})
+	items, nextCursor, err := query.ListPage(ctx, h.Pool, area, *filter, params.Cursor, params.Limit)
 	return api.ProviderPage{Items: items, NextCursor: nextCursor}, err
 }

@@ -30,6 +30,7 @@ type workload struct {
 	threads       []thread
 	answerIDs     [askerCount][]uuid.UUID
 	reviewIDs     map[*servertest.Client]uuid.UUID
+	listingIDs    map[*servertest.Client]uuid.UUID
 	providerID    uuid.UUID
 	eventID       uuid.UUID
 	reportTargets []reportTarget
@@ -52,7 +53,7 @@ func pickItem[T any](random *rand.Rand, items []T) T {
 }
 
 func createWorkload(servers ...*process) *workload {
-	w := &workload{random: rand.New(rand.NewPCG(2027, 1)), reviewIDs: map[*servertest.Client]uuid.UUID{}}
+	w := &workload{random: rand.New(rand.NewPCG(2027, 1)), reviewIDs: map[*servertest.Client]uuid.UUID{}, listingIDs: map[*servertest.Client]uuid.UUID{}}
 	for _, server := range servers {
 		w.moderators = append(w.moderators, server.CreateModerator("Martín"))
 	}
@@ -66,6 +67,7 @@ func createWorkload(servers ...*process) *workload {
 			w.threads = append(w.threads, createThread(member))
 		}
 		w.answerIDs[threadIndex] = append(w.answerIDs[threadIndex], w.threads[threadIndex].createAnswer(member))
+		w.listingIDs[member] = member.CreateRecord("/listings", servertest.BuildListingBody(member.UploadPhoto()))
 		if index%3 != 0 {
 			w.reviewIDs[member] = member.CreateRecord("/providers/"+w.providerID.String()+"/reviews", servertest.Body{"stars": 1 + index%5})
 		}
@@ -73,7 +75,7 @@ func createWorkload(servers ...*process) *workload {
 	// With few targets, some collect five reports.
 	w.reportTargets = []reportTarget{
 		{"question", w.threads[2].id}, {"answer", w.answerIDs[0][0]}, {"answer", w.answerIDs[1][3]},
-		{"review", w.reviewIDs[w.members[1]]}, {"review", w.reviewIDs[w.members[8]]},
+		{"review", w.reviewIDs[w.members[1]]}, {"review", w.reviewIDs[w.members[8]]}, {"listing", w.listingIDs[w.members[0]]},
 	}
 	return w
 }
@@ -90,6 +92,7 @@ func (w *workload) planRequest(member *servertest.Client) plannedRequest {
 		{"accept", w.members[threadIndex], http.MethodPut, thread.path + "/accepted-answer", servertest.Body{"answerId": answerID}},
 		{"review", member, http.MethodPost, "/providers/" + w.providerID.String() + "/reviews", rating},
 		{"edit review", member, http.MethodPatch, "/reviews/" + w.reviewIDs[member].String(), rating},
+		{"move listing", member, http.MethodPatch, "/listings/" + w.listingIDs[member].String(), servertest.Body{"lat": -34.9 + w.random.Float64()/50, "lng": -56.15}},
 		{"attend", member, http.MethodPut, "/events/" + w.eventID.String() + "/going", nil},
 		{"hide", moderator, http.MethodPost, "/moderation/actions", servertest.Body{"action": "hide", "targetId": target.id}},
 		{"restore", moderator, http.MethodPost, "/moderation/actions", servertest.Body{"action": "restore", "targetId": target.id}},

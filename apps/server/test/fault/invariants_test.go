@@ -28,6 +28,9 @@ var violationQueries = map[string]string{
 			FROM reviews JOIN posts USING (id) WHERE provider_id = providers.id AND hidden_at IS NULL) AS recount
 		WHERE rating_count <> count OR rating_avg IS DISTINCT FROM round(avg, 1)
 			OR star_counts <> ARRAY(SELECT cardinality(array_positions(all_stars, stars)) FROM generate_series(1, 5) AS stars)`,
+	"each size of map cell counts every public, active listing": `
+		SELECT sample_id FROM (SELECT sample_id, sum(match_count) OVER (PARTITION BY size) AS total FROM listing_cells) AS cells
+		WHERE total <> (SELECT count(*) FROM listings JOIN posts USING (id) WHERE status = 'active' AND is_public)`,
 	"a child has its parent's visibility": `
 		SELECT child.id FROM posts AS child JOIN posts AS parent ON parent.id = child.parent_id WHERE child.is_parent_public <> parent.is_public`,
 	"a post with five open reports is hidden": `

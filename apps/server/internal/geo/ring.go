@@ -1,0 +1,66 @@
+package geo
+
+import "math"
+
+const (
+	maxBandsPerSide = 64
+	// marginDegrees, about 10 cm, widens each box by more than any rounding error.
+	marginDegrees = 1e-6
+)
+
+// ring is the locations whose great-circle distance from origin is between two angles in radians.
+type ring struct {
+	origin                 Point
+	innerAngle, outerAngle float64
+	// innerRowCount is the number of rows nearer than innerAngle.
+	innerRowCount int
+}
+
+// estimateRing returns the ring that starts at innerPoint and holds rowCount rows if their density is uniform.
+func estimateRing(origin, innerPoint Point, innerRowCount, rowCount int) ring {
+	innerAngle := origin.measureAngle(innerPoint)
+	return ring{origin, innerAngle, innerAngle * math.Sqrt(1+float64(rowCount)/float64(innerRowCount)), innerRowCount}
+}
+
+// isSupported is false if the ring reaches a pole or the 180th meridian.
+func (r ring) isSupported() bool {
+	minCosine, _ := r.measureCosineRange()
+	return math.Abs(r.origin.Lat)+r.outerAngle/radiansPerDegree < 90 &&
+		math.Abs(r.origin.Lng)+r.measureHalfWidth(r.outerAngle, 0, minCosine) < 180
+}
+
+// listBoxes covers the ring with bands of latitude, each with a box to the west and one to the east.
+// More bands cost more index scans and enclose fewer rows outside the ring.
+func (r ring) listBoxes() []Bounds {
+	bandCount := min(1+int(math.Sqrt(float64(r.innerRowCount))/4), maxBandsPerSide)
+	minCosine, maxCosine := r.measureCosineRange()
+	lat, lng := r.origin.Lat, r.origin.Lng
+	var boxes []Bounds
+	for band := range bandCount {
+		// The bands cut the outer circle into equal arcs.
+		startAngle := r.outerAngle * math.Sin(math.Pi/2*float64(band)/float64(bandCount))
+		endAngle := r.outerAngle * math.Sin(math.Pi/2*float64(band+1)/float64(bandCount))
+		nearLat, farLat := startAngle/radiansPerDegree-marginDegrees, endAngle/radiansPerDegree+marginDegrees
+		nearLng := r.measureHalfWidth(r.innerAngle, endAngle, maxCosine) - marginDegrees
+		farLng := r.measureHalfWidth(r.outerAngle, startAngle, minCosine) + marginDegrees
+		boxes = append(boxes,
+			Bounds{South: lat + nearLat, West: lng + nearLng, North: lat + farLat, East: lng + farLng},
+			Bounds{South: lat + nearLat, West: lng - farLng, North: lat + farLat, East: lng - nearLng},
+			Bounds{South: lat - farLat, West: lng + nearLng, North: lat - nearLat, East: lng + farLng},
+			Bounds{South: lat - farLat, West: lng - farLng, North: lat - nearLat, East: lng - nearLng})
+	}
+	return boxes
+}
+
+// measureHalfWidth solves the haversine formula for the difference in longitude, in degrees, of a
+// location that is radiusAngle from the origin and latAngle north or south of it.
+func (r ring) measureHalfWidth(radiusAngle, latAngle, latCosine float64) float64 {
+	lngHaversine := (computeHaversine(radiusAngle) - computeHaversine(latAngle)) / (math.Cos(r.origin.Lat*radiansPerDegree) * latCosine)
+	return invertHaversine(lngHaversine) / radiansPerDegree
+}
+
+// measureCosineRange returns the extremes of the cosine of latitude in the ring.
+func (r ring) measureCosineRange() (minCosine, maxCosine float64) {
+	originAngle := math.Abs(r.origin.Lat) * radiansPerDegree
+	return math.Cos(originAngle + r.outerAngle), math.Cos(max(originAngle-r.outerAngle, 0))
+}

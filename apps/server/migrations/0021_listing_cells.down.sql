@@ -1,0 +1,3 @@
+DROP TABLE listing_cells, listing_cell_changes;
+DROP FUNCTION enqueue_listing_change, enqueue_listing_visibility_change CASCADE;
+DROP FUNCTION apply_listing_cell_changes, recount_listing_cells, recount_listing_locations;
