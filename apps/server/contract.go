@@ -9,7 +9,7 @@ import (
 )
 
 //go:generate sh -c "go tool -modfile=tools/generate/go.mod yq eval-all --yaml-fix-merge-anchor-to-spec --from-file openapi/merge.yq openapi/base.yaml openapi/features/*.yaml > openapi.yaml"
-//go:generate go tool -modfile=tools/generate/go.mod oapi-codegen -config openapi/codegen.yaml openapi.yaml
+//go:generate sh -c "go tool -modfile=tools/generate/go.mod yq --from-file openapi/pointers.yq openapi.yaml | go tool -modfile=tools/generate/go.mod oapi-codegen -config openapi/codegen.yaml /dev/stdin"
 
 //go:embed openapi.yaml
 var contractYAML []byte

@@ -75,7 +75,7 @@ func TestDeletionRecomputesRating(t *testing.T) {
 	createReview(f.member, providerID, 2)
 	deleteAccount(f.member)
 	provider := getRecord[api.Provider](f, "/providers/"+providerID)
-	require.Equal(t, 5.0, provider.RatingAvg.MustGet())
+	require.Equal(t, 5.0, *provider.RatingAvg)
 	require.Equal(t, 2, provider.RatingCount)
 }
 

@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/oapi-codegen/nullable"
 
 	"rambla/internal/api"
 	"rambla/internal/apierror"
@@ -27,7 +26,7 @@ type Handler struct {
 // ListAlerts implements GET /me/alerts.
 func (h *Handler) ListAlerts(ctx context.Context, _ api.ListAlertsRequestObject) (api.ListAlertsResponseObject, error) {
 	alerts, err := loadAlerts(ctx, h.Pool, auth.GetViewer(ctx).ID)
-	return api.ListAlerts200JSONResponse{Items: alerts, NextCursor: nullable.NewNullNullable[string]()}, err
+	return api.ListAlerts200JSONResponse{Items: alerts}, err
 }
 
 // CreateAlert implements POST /me/alerts.

@@ -34,13 +34,13 @@ func TestProfileEditClearsNullFields(t *testing.T) {
 	member := servertest.Start(t).CreateMember("Ana")
 	updateProfile(member, servertest.Body{"phone": "099123456", "arrivalMonth": "2026-03"})
 	user := updateProfile(member, servertest.Body{"phone": nil, "arrivalMonth": nil})
-	require.True(t, user.Phone.IsNull())
-	require.True(t, user.ArrivalMonth.IsNull())
+	require.Nil(t, user.Phone)
+	require.Nil(t, user.ArrivalMonth)
 }
 
 func TestProfilePhoneIsNormalized(t *testing.T) {
 	member := servertest.Start(t).CreateMember("Ana")
-	require.Equal(t, "+59899123456", updateProfile(member, servertest.Body{"phone": "099 123 456"}).Phone.MustGet())
+	require.Equal(t, "+59899123456", *updateProfile(member, servertest.Body{"phone": "099 123 456"}).Phone)
 }
 
 func TestInvalidProfilePhoneIsRefused(t *testing.T) {

@@ -16,12 +16,11 @@ import (
 // LoadUser returns an account with its private fields. Only its owner may receive it.
 func LoadUser(ctx context.Context, db database.Querier, userID uuid.UUID) (api.User, error) {
 	user := api.User{ID: userID}
-	var displayName, phone, arrivalMonth *string
 	err := db.QueryRow(ctx, `
 		SELECT email, email_confirmed, password_hash IS NOT NULL, display_name, phone, home_city, arrival_month,
 			is_resident, language, role, banned, created_at
 		FROM users WHERE id = $1`, userID,
-	).Scan(&user.Email, &user.EmailConfirmed, &user.HasPassword, &displayName, &phone, &user.HomeCity, &arrivalMonth,
+	).Scan(&user.Email, &user.EmailConfirmed, &user.HasPassword, &user.DisplayName, &user.Phone, &user.HomeCity, &user.ArrivalMonth,
 		&user.IsResident, &user.Language, &user.Role, &user.Banned, &user.CreatedAt)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return api.User{}, ErrUnauthenticated // The account was deleted during the request.
@@ -29,10 +28,7 @@ func LoadUser(ctx context.Context, db database.Querier, userID uuid.UUID) (api.U
 	if err != nil {
 		return api.User{}, fmt.Errorf("load user %s: %w", userID, err)
 	}
-	user.DisplayName = database.ToNullable(displayName)
-	user.Phone = database.ToNullable(phone)
-	user.ArrivalMonth = database.ToNullable(arrivalMonth)
-	user.IsProfileComplete = displayName != nil
+	user.IsProfileComplete = user.DisplayName != nil
 	return user, nil
 }
 

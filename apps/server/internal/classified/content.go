@@ -34,7 +34,7 @@ func buildContent(input api.ClassifiedInput) (content, error) {
 func extractContent(ad api.Classified) content {
 	return content{
 		title: ad.Title, description: *ad.Description, category: ad.Category, condition: ad.Condition,
-		price: database.ToPointer(ad.Price), currency: ad.Currency, city: ad.City, photoKeys: ad.PhotoKeys,
+		price: ad.Price, currency: ad.Currency, city: ad.City, photoKeys: ad.PhotoKeys,
 		contactPhone: ad.ContactPhone, contactEmail: ad.ContactEmail,
 	}
 }

@@ -34,13 +34,13 @@ func TestContactPhoneIsNormalized(t *testing.T) {
 func TestPriceKeepsItsCents(t *testing.T) {
 	ad := servertest.Start(t).CreateMember("Ana").CreateClassified(body{"price": 1200.5})
 
-	require.Equal(t, 1200.5, ad.Price.MustGet())
+	require.Equal(t, 1200.5, *ad.Price)
 }
 
 func TestFreeAdHasANullPrice(t *testing.T) {
 	ad := servertest.Start(t).CreateMember("Ana").CreateClassified(body{"price": nil})
 
-	require.True(t, ad.Price.IsNull())
+	require.Nil(t, ad.Price)
 }
 
 func TestInvalidFieldIsNamed(t *testing.T) {

@@ -104,7 +104,7 @@ func TestAdsWithOneTimestampEachAppearOnOnePage(t *testing.T) {
 	}
 	server.Exec(`UPDATE classifieds SET created_at = now()`)
 
-	cursor := loadPage(member, "limit=2").NextCursor.MustGet()
+	cursor := *loadPage(member, "limit=2").NextCursor
 
 	require.ElementsMatch(t, expectedTitles, append(listTitles(member, "limit=2"), listTitles(member, "limit=2&cursor="+cursor)...))
 }

@@ -25,12 +25,10 @@ var (
 
 func scanClassified(row pgx.CollectableRow) (api.Classified, error) {
 	var ad api.Classified
-	var price *float64
 	var metadata post.Metadata
-	err := row.Scan(&ad.ID, &ad.Title, &ad.Category, &ad.Condition, &price, &ad.Currency, &ad.City,
+	err := row.Scan(&ad.ID, &ad.Title, &ad.Category, &ad.Condition, &ad.Price, &ad.Currency, &ad.City,
 		&ad.PhotoKeys, &ad.Status, &ad.CreatedAt, &metadata.AuthorID, &metadata.AuthorName, &metadata.HiddenReason,
 		&ad.Description, &ad.ContactPhone, &ad.ContactEmail)
-	ad.Price = database.ToNullable(price)
 	ad.Author, ad.HiddenReason = metadata.BuildAuthor(), metadata.HiddenReason
 	ad.Status = post.ResolveStatus(metadata, ad.Status)
 	return ad, err

@@ -59,12 +59,10 @@ func buildGoingCondition(filter *database.Filter, viewer auth.Viewer) string {
 
 func scanEvent(row pgx.CollectableRow) (api.Event, error) {
 	var event api.Event
-	var imageKey *string
 	var metadata post.Metadata
 	err := row.Scan(&event.ID, &event.Title, &event.Description, &event.StartAt, &event.EndAt, &event.Venue, &event.Address,
-		&event.City, &event.Lat, &event.Lng, &imageKey, &event.Status, &event.CreatedAt, &event.GoingCount,
+		&event.City, &event.Lat, &event.Lng, &event.ImageKey, &event.Status, &event.CreatedAt, &event.GoingCount,
 		&event.IsGoing, &metadata.AuthorID, &metadata.AuthorName, &metadata.HiddenReason)
-	event.ImageKey = database.ToNullable(imageKey)
 	event.Author, event.HiddenReason = metadata.BuildAuthor(), metadata.HiddenReason
 	event.Status = post.ResolveStatus(metadata, event.Status)
 	return event, err

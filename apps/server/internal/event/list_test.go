@@ -55,7 +55,7 @@ func TestNearbyEventsArePagedInStartOrder(t *testing.T) {
 	}
 	const query = "lat=-34.9&lng=-56.15&radiusKm=25&limit=1"
 
-	cursor := listEvents(server.Visitor, query).NextCursor.MustGet()
+	cursor := *listEvents(server.Visitor, query).NextCursor
 
 	require.Equal(t, []string{"Second"}, listTitles(server.Visitor, query+"&cursor="+cursor))
 }
@@ -100,7 +100,7 @@ func TestEventsWithTheSameStartAppearOnceAcrossPages(t *testing.T) {
 	created := []api.Event{createEvent(organizer, schedule), createEvent(organizer, schedule), createEvent(organizer, schedule)}
 
 	firstPage := listEvents(server.Visitor, "limit=2")
-	secondPage := listEvents(server.Visitor, "limit=2&cursor="+firstPage.NextCursor.MustGet())
+	secondPage := listEvents(server.Visitor, "limit=2&cursor="+*firstPage.NextCursor)
 
 	require.ElementsMatch(t, created, append(firstPage.Items, secondPage.Items...))
 }

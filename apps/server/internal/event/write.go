@@ -107,10 +107,8 @@ func applyPatch(ctx context.Context, tx pgx.Tx, viewer auth.Viewer, event api.Ev
 	if err := validateSchedule(startAt, endAt); err != nil {
 		return err
 	}
-	imageKey := database.ToPointer(event.ImageKey)
-	if patch.ImageKey.IsSpecified() {
-		imageKey = database.ToPointer(patch.ImageKey)
-	}
+	imageKey := event.ImageKey
+	database.MergeNullable(&imageKey, patch.ImageKey)
 	_, err := tx.Exec(ctx, `
 		UPDATE events SET
 			start_at = $2, end_at = $3, is_archived = false, image_key = $4,

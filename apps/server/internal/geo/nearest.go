@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"github.com/oapi-codegen/nullable"
 
 	"rambla/internal/apierror"
 	"rambla/internal/database"
@@ -45,7 +44,7 @@ type NearestQuery[Item any] struct {
 }
 
 // ListPage returns the page that the cursor and limit query parameters select, and the next cursor.
-func (q NearestQuery[Item]) ListPage(ctx context.Context, db database.Querier, area Area, filter database.Filter, cursor *string, limit *int) ([]Item, nullable.Nullable[string], error) {
+func (q NearestQuery[Item]) ListPage(ctx context.Context, db database.Querier, area Area, filter database.Filter, cursor *string, limit *int) ([]Item, *string, error) {
 	page, err := pagination.Parse[distanceCursor](cursor, limit)
 	if err != nil {
 		return nil, nil, err

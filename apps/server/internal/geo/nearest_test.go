@@ -23,7 +23,7 @@ func loadPage(t *testing.T, db database.Querier, origin geo.Point, cursor *strin
 	t.Helper()
 	keys, nextCursor, err := nearestQuery.ListPage(t.Context(), db, geo.Area{Origin: &origin}, database.Filter{}, cursor, &limit)
 	require.NoError(t, err)
-	return keys, database.ToPointer(nextCursor)
+	return keys, nextCursor
 }
 
 func loadAllPages(t *testing.T, db database.Querier, origin geo.Point, limit int) []geo.DistanceKey {

@@ -33,11 +33,9 @@ func applyPatch(guide api.Guide, patch api.GuidePatch) (api.Guide, error) {
 	database.MergeValue(&guide.Phase, patch.Phase)
 	database.MergeValue(&guide.Audience, patch.Audience)
 	database.MergeValue(&guide.RelatedQuestionIds, patch.RelatedQuestionIds)
+	database.MergeNullable(&guide.Translation, patch.Translation)
 	if patch.Status != nil {
 		guide.Status = api.GuideStatus(*patch.Status)
-	}
-	if patch.Translation.IsSpecified() {
-		guide.Translation = patch.Translation
 	}
 	if patch.Steps != nil {
 		var err error
@@ -67,8 +65,8 @@ func buildSteps(inputs []api.GuideStepInput, currentSteps []api.GuideStep) ([]ap
 			delete(unusedIDs, id)
 		}
 		steps[index] = api.GuideStep{
-			ID: id, Title: input.Title, Body: input.Body, Agency: input.Agency, Website: database.ToNullable(website),
-			Translation: database.ToNullable(database.ToPointer(input.Translation)),
+			ID: id, Title: input.Title, Body: input.Body, Agency: input.Agency, Website: website,
+			Translation: database.ToPointer(input.Translation),
 			Audience:    getOrDefault(input.Audience, api.GuideAudienceEveryone),
 		}
 	}
@@ -77,9 +75,9 @@ func buildSteps(inputs []api.GuideStepInput, currentSteps []api.GuideStep) ([]ap
 
 // validateTranslation refuses a partial translation, which would show a reader two languages at once.
 func validateTranslation(guide api.Guide) error {
-	isGuideTranslated := database.ToPointer(guide.Translation) != nil
+	isGuideTranslated := guide.Translation != nil
 	for index, step := range guide.Steps {
-		isStepTranslated := !step.Translation.IsNull()
+		isStepTranslated := step.Translation != nil
 		if isGuideTranslated && !isStepTranslated {
 			return apierror.NewInvalidField(fmt.Sprintf("steps.%d.translation", index), "required", "is required when the guide has a translation")
 		}

@@ -41,7 +41,7 @@ func TestListPagesOldestFirst(t *testing.T) {
 
 	page := servertest.Decode[api.GuidePage](f.Visitor.Get("/guides?limit=2"), http.StatusOK)
 
-	require.Equal(t, guides, append(page.Items, listGuides(f.Visitor, "cursor="+page.NextCursor.MustGet())...))
+	require.Equal(t, guides, append(page.Items, listGuides(f.Visitor, "cursor="+*page.NextCursor)...))
 }
 
 func TestListFiltersByTopic(t *testing.T) {
@@ -66,8 +66,8 @@ func TestFirstPublicationCountsAsReview(t *testing.T) {
 	f := createFixture(t)
 	draft := f.createGuide(servertest.Body{"status": "draft"})
 
-	require.True(t, draft.LastReviewedAt.IsNull())
-	require.False(t, f.updateGuide(draft, servertest.Body{"status": "published"}).LastReviewedAt.IsNull())
+	require.Nil(t, draft.LastReviewedAt)
+	require.NotNil(t, f.updateGuide(draft, servertest.Body{"status": "published"}).LastReviewedAt)
 }
 
 func TestEditDoesNotCountAsReview(t *testing.T) {
@@ -83,7 +83,7 @@ func TestMarkingReviewedAdvancesTheDate(t *testing.T) {
 
 	f.moderator.Put(buildPath(guide)+"/reviewed", nil).RequireStatus(http.StatusNoContent)
 
-	require.Greater(t, getGuide(f.Visitor, guide).LastReviewedAt.MustGet(), guide.LastReviewedAt.MustGet())
+	require.Greater(t, *getGuide(f.Visitor, guide).LastReviewedAt, *guide.LastReviewedAt)
 }
 
 func TestRepeatedStepIDIsReplaced(t *testing.T) {
@@ -108,7 +108,7 @@ func TestStepIDOfAnotherGuideIsReplaced(t *testing.T) {
 func TestStepWebsiteIsNormalized(t *testing.T) {
 	guide := createFixture(t).createGuide(servertest.Body{"steps": []servertest.Body{{"title": "Book", "body": "Online.", "website": "gub.uy/tramites"}}})
 
-	require.Equal(t, "https://gub.uy/tramites", guide.Steps[0].Website.MustGet())
+	require.Equal(t, "https://gub.uy/tramites", *guide.Steps[0].Website)
 }
 
 func TestInvalidGuideIsRefused(t *testing.T) {

@@ -3,7 +3,6 @@ package guide
 
 import (
 	"context"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -114,15 +113,10 @@ func (h *Handler) resolveRelatedQuestions(ctx context.Context, db database.Queri
 
 func scanGuide(row pgx.CollectableRow) (api.Guide, error) {
 	guide := api.Guide{RelatedQuestions: []api.PostSummary{}}
-	var (
-		translation    *api.GuideTranslation
-		lastReviewedAt *time.Time
-		metadata       post.Metadata
-	)
-	err := row.Scan(&guide.ID, &guide.Topic, &guide.Title, &guide.Summary, &guide.Language, &translation, &guide.Steps,
-		&guide.Phase, &guide.Audience, &guide.RelatedQuestionIds, &lastReviewedAt, &guide.CreatedAt, &guide.Version,
+	var metadata post.Metadata
+	err := row.Scan(&guide.ID, &guide.Topic, &guide.Title, &guide.Summary, &guide.Language, &guide.Translation, &guide.Steps,
+		&guide.Phase, &guide.Audience, &guide.RelatedQuestionIds, &guide.LastReviewedAt, &guide.CreatedAt, &guide.Version,
 		&guide.Status, &metadata.AuthorID, &metadata.AuthorName, &metadata.HiddenReason)
-	guide.Translation, guide.LastReviewedAt = database.ToNullable(translation), database.ToNullable(lastReviewedAt)
 	guide.Author, guide.HiddenReason = metadata.BuildAuthor(), metadata.HiddenReason
 	guide.Status = post.ResolveStatus(metadata, guide.Status)
 	return guide, err

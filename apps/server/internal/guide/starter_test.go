@@ -51,11 +51,11 @@ func TestEveryStarterGuideIsValidBilingualAndLinked(t *testing.T) {
 		require.NoError(t, err)
 		created := servertest.Decode[api.Guide](f.moderator.Post("/guides", json.RawMessage(inputJSON)), http.StatusCreated)
 
-		require.False(t, created.Translation.IsNull(), path)
+		require.NotNil(t, created.Translation, path)
 		require.NotEqual(t, api.GuidePhaseNone, created.Phase, path)
 		for _, step := range created.Steps {
 			require.NotEmpty(t, step.Agency, step.Title)
-			require.Regexp(t, `^https://[a-z.]+\.uy(/|$)`, step.Website.MustGet(), step.Title)
+			require.Regexp(t, `^https://[a-z.]+\.uy(/|$)`, *step.Website, step.Title)
 		}
 	}
 }

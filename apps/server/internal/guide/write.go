@@ -130,7 +130,7 @@ func storeGuide(ctx context.Context, tx pgx.Tx, guide api.Guide) error {
 			topic = $2, title = $3, summary = $4, language = $5, translation = $6, steps = $7, phase = $8, audience = $9,
 			related_question_ids = $10, version = guides.version + 1,
 			last_reviewed_at = coalesce(guides.last_reviewed_at, excluded.last_reviewed_at)`,
-		guide.ID, guide.Topic, guide.Title, guide.Summary, guide.Language, database.ToPointer(guide.Translation), guide.Steps,
+		guide.ID, guide.Topic, guide.Title, guide.Summary, guide.Language, guide.Translation, guide.Steps,
 		guide.Phase, guide.Audience, guide.RelatedQuestionIds, guide.Status == api.GuideStatusPublished)
 	if err != nil {
 		return fmt.Errorf("store guide %s: %w", guide.ID, err)
@@ -140,13 +140,13 @@ func storeGuide(ctx context.Context, tx pgx.Tx, guide api.Guide) error {
 
 func buildDocument(guide api.Guide) textsearch.Document {
 	titles, paragraphs := []string{guide.Title}, []string{guide.Summary}
-	if translation := database.ToPointer(guide.Translation); translation != nil {
+	if translation := guide.Translation; translation != nil {
 		titles = append(titles, translation.Title)
 		paragraphs = append(paragraphs, getOrDefault(translation.Summary, ""))
 	}
 	for _, step := range guide.Steps {
 		paragraphs = append(paragraphs, step.Title, step.Body, step.Agency)
-		if translation := database.ToPointer(step.Translation); translation != nil {
+		if translation := step.Translation; translation != nil {
 			paragraphs = append(paragraphs, translation.Title, translation.Body)
 		}
 	}

@@ -8,7 +8,6 @@ import (
 
 	"rambla/internal/api"
 	"rambla/internal/auth"
-	"rambla/internal/database"
 	"rambla/internal/event"
 	"rambla/internal/news"
 	"rambla/internal/question"
@@ -65,7 +64,7 @@ func (h *Handler) listEvents(ctx context.Context, viewer auth.Viewer, params api
 func convertNews(items []api.NewsItem, language api.Language) []api.HomeNewsItem {
 	converted := make([]api.HomeNewsItem, len(items))
 	for index, item := range items {
-		if translation := database.ToPointer(item.Translation); translation != nil && item.Language != language {
+		if translation := item.Translation; translation != nil && item.Language != language {
 			item.Headline, item.Language = translation.Headline, language
 		}
 		converted[index] = api.HomeNewsItem{

@@ -15,7 +15,7 @@ import (
 func TestStringsAreNormalized(t *testing.T) {
 	member := servertest.Start(t).CreateMember("Ana")
 	response := member.Patch("/me", servertest.Body{"displayName": "\uFEFF Luci\u0301a \r\n"})
-	require.Equal(t, "Lucía", servertest.Decode[api.User](response, http.StatusOK).DisplayName.MustGet())
+	require.Equal(t, "Lucía", *servertest.Decode[api.User](response, http.StatusOK).DisplayName)
 }
 
 func TestFieldErrorNamesTheLimit(t *testing.T) {

@@ -16,8 +16,8 @@ const distanceSortQuery = "sort=distance&lat=-34.9&lng=-56.152"
 // collectRemainingIDs returns the IDs of page and of every page after it.
 func collectRemainingIDs(client *servertest.Client, query string, page api.ListingPage) []uuid.UUID {
 	ids := collectIDs(page.Items...)
-	for !page.NextCursor.IsNull() {
-		page = getPage(client, query+"&cursor="+page.NextCursor.MustGet())
+	for page.NextCursor != nil {
+		page = getPage(client, query+"&cursor="+*page.NextCursor)
 		ids = append(ids, collectIDs(page.Items...)...)
 	}
 	return ids

@@ -79,5 +79,5 @@ func TestLogNamesTheModeratorAndTheMember(t *testing.T) {
 	f.applyAction("hide", f.adID)
 	entry := f.listLog()[0]
 	require.Equal(t, []string{"hide", "Martín", "Rocco"},
-		[]string{string(entry.Action), entry.Moderator.MustGet().DisplayName, entry.Member.MustGet().DisplayName})
+		[]string{string(entry.Action), entry.Moderator.DisplayName, entry.Member.DisplayName})
 }

@@ -27,10 +27,10 @@ func TestQueuePagesAutoHiddenThenOldestThenPending(t *testing.T) {
 	f.addReports("classified", autoHiddenAdID, 5)
 
 	var ids []uuid.UUID
-	for cursor := ""; len(ids) == 0 || cursor != ""; {
-		page := servertest.Decode[api.ModerationItemPage](f.moderator.Get("/moderation/queue?limit=1&cursor="+cursor), http.StatusOK)
+	for cursor := new(""); cursor != nil; {
+		page := servertest.Decode[api.ModerationItemPage](f.moderator.Get("/moderation/queue?limit=1&cursor="+*cursor), http.StatusOK)
 		ids = append(ids, page.Items[0].ID)
-		cursor, _ = page.NextCursor.Get()
+		cursor = page.NextCursor
 	}
 	require.Equal(t, []uuid.UUID{autoHiddenAdID, f.adID, newerAdID, providerID}, ids)
 }

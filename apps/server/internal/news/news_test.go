@@ -37,7 +37,7 @@ func TestVisitorReadsPublishedItem(t *testing.T) {
 	item := servertest.Decode[api.NewsItem](server.Visitor.Get(path), http.StatusOK)
 
 	require.Equal(t, "Beaches open", item.Headline)
-	require.Equal(t, "Abren las playas", item.Translation.MustGet().Headline)
+	require.Equal(t, "Abren las playas", item.Translation.Headline)
 }
 
 func TestCityFilterIncludesItemsWithNoCity(t *testing.T) {
@@ -60,7 +60,7 @@ func TestCursorContinuesAcrossEqualDates(t *testing.T) {
 
 	page := servertest.Decode[api.NewsPage](server.Visitor.Get("/news?limit=2"), http.StatusOK)
 
-	require.Equal(t, []string{"First"}, listHeadlines(server.Visitor, "cursor="+page.NextCursor.MustGet()))
+	require.Equal(t, []string{"First"}, listHeadlines(server.Visitor, "cursor="+*page.NextCursor))
 }
 
 func TestMemberCannotWriteNews(t *testing.T) {
@@ -91,8 +91,8 @@ func TestNullClearsOptionalFields(t *testing.T) {
 
 	item := servertest.Decode[api.NewsItem](moderator.Patch(path, servertest.Body{"translation": nil, "city": nil}), http.StatusOK)
 
-	require.True(t, item.Translation.IsNull())
-	require.True(t, item.City.IsNull())
+	require.Nil(t, item.Translation)
+	require.Nil(t, item.City)
 }
 
 func TestImageIsPublicUntilItsItemIsDeleted(t *testing.T) {

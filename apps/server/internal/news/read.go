@@ -64,16 +64,10 @@ func loadItem(ctx context.Context, db database.Querier, viewer auth.Viewer, id u
 }
 
 func scanItem(row pgx.CollectableRow) (api.NewsItem, error) {
-	var (
-		item        api.NewsItem
-		translation *api.NewsTranslation
-		imageKey    *string
-		city        *api.City
-		metadata    post.Metadata
-	)
-	err := row.Scan(&item.ID, &item.Headline, &item.Body, &item.Language, &translation, &imageKey, &city,
+	var item api.NewsItem
+	var metadata post.Metadata
+	err := row.Scan(&item.ID, &item.Headline, &item.Body, &item.Language, &item.Translation, &item.ImageKey, &item.City,
 		&item.PublishedAt, &metadata.AuthorID, &metadata.AuthorName, &metadata.HiddenReason)
-	item.Translation, item.ImageKey, item.City = database.ToNullable(translation), database.ToNullable(imageKey), database.ToNullable(city)
 	item.Author, item.HiddenReason = metadata.BuildAuthor(), metadata.HiddenReason
 	item.Status = post.ResolveStatus(metadata, api.NewsStatusPublished)
 	return item, err

@@ -93,11 +93,11 @@ func updateImageAndIndex(ctx context.Context, tx pgx.Tx, viewer auth.Viewer, id 
 	if err != nil {
 		return err
 	}
-	if err := photo.AttachImage(ctx, tx, viewer, id, "imageKey", database.ToPointer(item.ImageKey)); err != nil {
+	if err := photo.AttachImage(ctx, tx, viewer, id, "imageKey", item.ImageKey); err != nil {
 		return err
 	}
 	document := textsearch.Document{ID: id, Type: api.PostTypeNews, Title: item.Headline, Body: item.Body}
-	if translation := database.ToPointer(item.Translation); translation != nil {
+	if translation := item.Translation; translation != nil {
 		document.Title += "\n" + translation.Headline
 		document.Body += "\n" + translation.Body
 	}

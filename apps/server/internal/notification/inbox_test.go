@@ -62,7 +62,7 @@ func TestAnotherMemberCannotMarkANotificationRead(t *testing.T) {
 func TestSecondPageContinuesTheFirst(t *testing.T) {
 	f, _ := createInboxOfTwo(t)
 	first := servertest.Decode[api.NotificationPage](f.asker.Get("/me/notifications?limit=1"), http.StatusOK)
-	second := servertest.Decode[api.NotificationPage](f.asker.Get("/me/notifications?cursor="+first.NextCursor.MustGet()), http.StatusOK)
+	second := servertest.Decode[api.NotificationPage](f.asker.Get("/me/notifications?cursor="+*first.NextCursor), http.StatusOK)
 	require.Equal(t, f.asker.ListNotifications(), append(first.Items, second.Items...))
 }
 

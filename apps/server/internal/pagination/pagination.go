@@ -9,7 +9,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/nullable"
 
 	"rambla/internal/apierror"
 )
@@ -53,12 +52,12 @@ func (p Page[Key]) BuildLimit() string {
 }
 
 // Trim cuts rows, selected with BuildLimit, to the page and returns the next page's cursor.
-func Trim[Item, Key any](page Page[Key], rows []Item, getKey func(Item) Key) ([]Item, nullable.Nullable[string]) {
+func Trim[Item, Key any](page Page[Key], rows []Item, getKey func(Item) Key) ([]Item, *string) {
 	if len(rows) <= page.Limit {
-		return rows, nullable.NewNullNullable[string]()
+		return rows, nil
 	}
 	items := rows[:page.Limit]
-	return items, nullable.NewNullableWithValue(encodeCursor(getKey(items[len(items)-1])))
+	return items, new(encodeCursor(getKey(items[len(items)-1])))
 }
 
 func encodeCursor(key any) string {

@@ -14,7 +14,7 @@ type priceKey struct{ Price float64 }
 
 func buildCursor(price float64) string {
 	_, cursor := pagination.Trim(pagination.Page[priceKey]{Limit: 1}, []float64{price, 0}, func(price float64) priceKey { return priceKey{price} })
-	return cursor.MustGet()
+	return *cursor
 }
 
 func TestCursorRoundTripsAnyKey(t *testing.T) {
@@ -32,5 +32,5 @@ func TestParseRefusesCursorOfAnotherSortOrder(t *testing.T) {
 
 func TestFullLastPageHasNoCursor(t *testing.T) {
 	_, cursor := pagination.Trim(pagination.Page[int]{Limit: 2}, []int{1, 2}, func(item int) int { return item })
-	require.True(t, cursor.IsNull())
+	require.Nil(t, cursor)
 }

@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/oapi-codegen/nullable"
 
 	"rambla/internal/database"
 )
@@ -21,7 +20,7 @@ type TimeQuery[Item any] struct {
 }
 
 // ListPage returns the page that the cursor and limit query parameters select, and the next cursor.
-func (q TimeQuery[Item]) ListPage(ctx context.Context, db database.Querier, filter database.Filter, cursor *string, limit *int) ([]Item, nullable.Nullable[string], error) {
+func (q TimeQuery[Item]) ListPage(ctx context.Context, db database.Querier, filter database.Filter, cursor *string, limit *int) ([]Item, *string, error) {
 	page, err := Parse[TimeKey](cursor, limit)
 	if err != nil {
 		return nil, nil, err

@@ -2,7 +2,6 @@ package post
 
 import (
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/nullable"
 
 	"rambla/internal/api"
 )
@@ -22,12 +21,12 @@ type Metadata struct {
 	HiddenReason *string
 }
 
-// BuildAuthor returns the author, or null for a former member.
-func (m Metadata) BuildAuthor() nullable.Nullable[api.Author] {
+// BuildAuthor returns the author, or nil for a former member.
+func (m Metadata) BuildAuthor() *api.Author {
 	if m.AuthorID == nil || m.AuthorName == nil {
-		return nullable.NewNullNullable[api.Author]()
+		return nil
 	}
-	return nullable.NewNullableWithValue(api.Author{ID: *m.AuthorID, DisplayName: *m.AuthorName})
+	return &api.Author{ID: *m.AuthorID, DisplayName: *m.AuthorName}
 }
 
 // ResolveStatus returns "hidden" while the post is hidden, and its lifecycle status otherwise.

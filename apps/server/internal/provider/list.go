@@ -114,7 +114,7 @@ func (h *Handler) listByRating(ctx context.Context, filter *database.Filter, are
 	}
 	providers, err := geo.QuerySorted(ctx, h.Pool, area, filter, query, scanProvider)
 	items, nextCursor := pagination.Trim(page, providers, func(provider api.Provider) ratingKey {
-		return ratingKey{Average: database.ToPointer(provider.RatingAvg), Count: int32(provider.RatingCount), ID: provider.ID}
+		return ratingKey{Average: provider.RatingAvg, Count: int32(provider.RatingCount), ID: provider.ID}
 	})
 	return api.ProviderPage{Items: items, NextCursor: nextCursor}, err
 }

@@ -68,10 +68,10 @@ func (f fixture) listNames(query string) []string {
 		for _, provider := range page.Items {
 			names = append(names, provider.Name)
 		}
-		if page.NextCursor.IsNull() {
+		if page.NextCursor == nil {
 			return names
 		}
-		cursor = page.NextCursor.MustGet()
+		cursor = *page.NextCursor
 	}
 }
 

@@ -6,7 +6,6 @@ package provider
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -67,20 +66,13 @@ func loadProvider(ctx context.Context, db database.Querier, viewer auth.Viewer, 
 }
 
 func scanProvider(row pgx.CollectableRow) (api.Provider, error) {
-	var (
-		provider       api.Provider
-		phone, website *string
-		verifiedAt     *time.Time
-		ratingAvg      *float64
-		metadata       post.Metadata
-	)
+	var provider api.Provider
+	var metadata post.Metadata
 	err := row.Scan(&provider.ID, &provider.Name, &provider.Category, &provider.Description, &provider.Languages,
-		&phone, &website, &provider.City, &provider.Address, &provider.Neighborhood,
-		&provider.Lat, &provider.Lng, &verifiedAt, &ratingAvg, &provider.RatingCount,
+		&provider.Phone, &provider.Website, &provider.City, &provider.Address, &provider.Neighborhood,
+		&provider.Lat, &provider.Lng, &provider.VerifiedAt, &provider.RatingAvg, &provider.RatingCount,
 		&provider.StarCounts, &provider.CreatedAt, &provider.Status, &metadata.AuthorID, &metadata.AuthorName, &metadata.HiddenReason)
-	provider.Phone, provider.Website = database.ToNullable(phone), database.ToNullable(website)
-	provider.Trusted, provider.VerifiedAt = verifiedAt != nil, database.ToNullable(verifiedAt)
-	provider.RatingAvg = database.ToNullable(ratingAvg)
+	provider.Trusted = provider.VerifiedAt != nil
 	provider.Author, provider.HiddenReason = metadata.BuildAuthor(), metadata.HiddenReason
 	provider.Status = post.ResolveStatus(metadata, provider.Status)
 	return provider, err

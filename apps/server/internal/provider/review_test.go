@@ -15,7 +15,7 @@ func (f fixture) requireRating(t *testing.T, provider api.Provider, expectedAver
 	t.Helper()
 	provider = reloadProvider(f.Visitor, provider)
 	require.Equal(t, expectedCount, provider.RatingCount)
-	require.Equal(t, expectedAverage, provider.RatingAvg.MustGet())
+	require.Equal(t, expectedAverage, *provider.RatingAvg)
 }
 
 func TestConcurrentRatingsAreBothCounted(t *testing.T) {
@@ -65,7 +65,7 @@ func TestDeletingTheOnlyReviewLeavesANullAverage(t *testing.T) {
 
 	author.Delete("/reviews/" + review.ID.String()).RequireStatus(http.StatusNoContent)
 
-	require.True(t, reloadProvider(f.Visitor, provider).RatingAvg.IsNull())
+	require.Nil(t, reloadProvider(f.Visitor, provider).RatingAvg)
 }
 
 func TestHiddenReviewLeavesTheRatingUntilRestored(t *testing.T) {
@@ -164,7 +164,7 @@ func TestReviewsArePagedNewestFirst(t *testing.T) {
 	newer, _ := f.addReview(provider, 5)
 
 	firstPage := listReviews(f.Visitor, provider, "limit=1")
-	secondPage := listReviews(f.Visitor, provider, "limit=1&cursor="+firstPage.NextCursor.MustGet())
+	secondPage := listReviews(f.Visitor, provider, "limit=1&cursor="+*firstPage.NextCursor)
 
 	require.Equal(t, []api.Review{newer, older}, append(firstPage.Items, secondPage.Items...))
 }

@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"maps"
 	"reflect"
 
 	"github.com/google/uuid"
@@ -115,7 +114,7 @@ func editProvider(ctx context.Context, tx pgx.Tx, viewer auth.Viewer, id uuid.UU
 
 // hasSameIdentity compares the fields that a moderator's approval covers.
 func hasSameIdentity(a, b api.Provider) bool {
-	return a.Name == b.Name && maps.Equal(a.Phone, b.Phone) && maps.Equal(a.Website, b.Website) &&
+	return a.Name == b.Name && reflect.DeepEqual(a.Phone, b.Phone) && reflect.DeepEqual(a.Website, b.Website) &&
 		a.Address == b.Address && a.City == b.City && a.Lat == b.Lat && a.Lng == b.Lng
 }
 

@@ -43,7 +43,7 @@ func TestVerifiedProviderIsTrustedWithADate(t *testing.T) {
 	provider := startFixture(t).createProvider("verify", nil)
 
 	require.True(t, provider.Trusted)
-	require.WithinRange(t, provider.VerifiedAt.MustGet(), provider.CreatedAt, time.Now())
+	require.WithinRange(t, *provider.VerifiedAt, provider.CreatedAt, time.Now())
 }
 
 func TestSubmitterCannotSetTrusted(t *testing.T) {

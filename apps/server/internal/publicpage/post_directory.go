@@ -20,8 +20,8 @@ func loadEvent(ctx context.Context, server api.StrictServerInterface, l *locale,
 		Details: []string{l.Translate("event.period", l.formatPeriod(event.StartAt, event.EndAt)), l.formatLocation(event.Venue, event.City)},
 		Body:    event.Description,
 	}
-	if key := event.ImageKey.GetOrEmpty(); key != "" {
-		view.PhotoKeys = []string{key}
+	if event.ImageKey != nil {
+		view.PhotoKeys = []string{*event.ImageKey}
 	}
 	switch {
 	case event.Status == api.EventStatusCancelled:
@@ -40,9 +40,9 @@ func loadProvider(ctx context.Context, server api.StrictServerInterface, l *loca
 		return postView{}, err
 	}
 	rating := l.Translate("provider.noReviews")
-	if provider.RatingCount > 0 {
+	if provider.RatingAvg != nil {
 		// The app rounds a tie such as 4.25 up, and the %.1f verb would round it to even.
-		average := math.Round(provider.RatingAvg.GetOrEmpty()*10) / 10
+		average := math.Round(*provider.RatingAvg*10) / 10
 		rating = l.Translate("provider.rating", average, l.formatCount("provider.reviews", provider.RatingCount))
 	}
 	view := postView{

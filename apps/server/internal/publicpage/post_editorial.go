@@ -22,17 +22,16 @@ func loadGuide(ctx context.Context, server api.StrictServerInterface, l *locale,
 		Footnote:       l.Translate("guide.disclaimer"),
 		EntriesHeading: l.formatCount("guide.steps", len(guide.Steps)),
 	}
-	if reviewedAt, err := guide.LastReviewedAt.Get(); err == nil {
-		view.Badges = []badge{{"success", l.Translate("guide.lastReviewed", l.formatDate(reviewedAt))}}
+	if guide.LastReviewedAt != nil {
+		view.Badges = []badge{{"success", l.Translate("guide.lastReviewed", l.formatDate(*guide.LastReviewedAt))}}
 	}
-	translation, err := guide.Translation.Get()
-	isTranslated := err == nil && guide.Language != l.Language
+	isTranslated := guide.Translation != nil && guide.Language != l.Language
 	if isTranslated {
-		view.Title, view.Body = translation.Title, getValue(translation.Summary)
+		view.Title, view.Body = guide.Translation.Title, getValue(guide.Translation.Summary)
 	}
 	for index, step := range guide.Steps {
-		if stepTranslation, err := step.Translation.Get(); err == nil && isTranslated {
-			step.Title, step.Body = stepTranslation.Title, stepTranslation.Body
+		if step.Translation != nil && isTranslated {
+			step.Title, step.Body = step.Translation.Title, step.Translation.Body
 		}
 		view.Entries = append(view.Entries, buildStepEntry(l, step, index+1))
 	}
@@ -40,7 +39,7 @@ func loadGuide(ctx context.Context, server api.StrictServerInterface, l *locale,
 }
 
 func buildStepEntry(l *locale, step api.GuideStep, number int) entry {
-	result := entry{Heading: fmt.Sprintf("%d. %s", number, step.Title), Caption: step.Agency, Body: step.Body, Website: step.Website.GetOrEmpty()}
+	result := entry{Heading: fmt.Sprintf("%d. %s", number, step.Title), Caption: step.Agency, Body: step.Body, Website: getValue(step.Website)}
 	if step.Audience != api.GuideAudienceEveryone {
 		result.Badges = []badge{{"guide", l.Translate("GuideAudience." + string(step.Audience))}}
 	}
@@ -53,14 +52,14 @@ func loadNewsItem(ctx context.Context, server api.StrictServerInterface, l *loca
 		return postView{}, err
 	}
 	view := postView{Title: item.Headline, Details: []string{l.formatDate(item.PublishedAt)}, Body: item.Body}
-	if translation, err := item.Translation.Get(); err == nil && item.Language != l.Language {
-		view.Title, view.Body = translation.Headline, translation.Body
+	if item.Translation != nil && item.Language != l.Language {
+		view.Title, view.Body = item.Translation.Headline, item.Translation.Body
 	}
-	if city, err := item.City.Get(); err == nil {
-		view.Category = l.formatLocation("", city)
+	if item.City != nil {
+		view.Category = l.formatLocation("", *item.City)
 	}
-	if key := item.ImageKey.GetOrEmpty(); key != "" {
-		view.PhotoKeys = []string{key}
+	if item.ImageKey != nil {
+		view.PhotoKeys = []string{*item.ImageKey}
 	}
 	return view, nil
 }

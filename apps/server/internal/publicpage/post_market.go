@@ -76,7 +76,7 @@ func loadClassified(ctx context.Context, server api.StrictServerInterface, l *lo
 		Body:      getValue(ad.Description),
 		PhotoKeys: ad.PhotoKeys,
 	}
-	if price := ad.Price.GetOrEmpty(); price > 0 {
+	if price := getValue(ad.Price); price > 0 {
 		view.Price = l.formatPrice(price, ad.Currency)
 	}
 	if ad.Status == api.ClassifiedStatusSold {

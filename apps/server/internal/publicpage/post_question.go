@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/nullable"
 
 	"rambla/internal/api"
 )
@@ -31,7 +30,7 @@ func loadQuestion(ctx context.Context, server api.StrictServerInterface, l *loca
 		EntriesHeading: formatAnswersHeading(l, len(answers.Items), question.AnswerCount),
 	}
 	for _, answer := range answers.Items {
-		view.Entries = append(view.Entries, buildAnswerEntry(l, answer, answer.ID == question.AcceptedAnswerID.GetOrEmpty()))
+		view.Entries = append(view.Entries, buildAnswerEntry(l, answer, answer.ID == getValue(question.AcceptedAnswerID)))
 	}
 	return view, nil
 }
@@ -61,9 +60,9 @@ func buildAnswerEntry(l *locale, answer api.Answer, isAccepted bool) entry {
 	return result
 }
 
-func formatAuthor(l *locale, author nullable.Nullable[api.Author]) string {
-	if author.IsNull() {
+func formatAuthor(l *locale, author *api.Author) string {
+	if author == nil {
 		return l.Translate("question.formerMember")
 	}
-	return author.GetOrEmpty().DisplayName
+	return author.DisplayName
 }

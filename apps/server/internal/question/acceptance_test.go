@@ -14,7 +14,7 @@ func (f fixture) requireOpenQuestion(expectedAnswerCount int) {
 	f.t.Helper()
 	actual := f.getQuestion()
 	require.Equal(f.t, api.QuestionStatusOpen, actual.Status)
-	require.True(f.t, actual.AcceptedAnswerID.IsNull())
+	require.Nil(f.t, actual.AcceptedAnswerID)
 	require.Equal(f.t, expectedAnswerCount, actual.AnswerCount)
 }
 
@@ -23,7 +23,7 @@ func TestAcceptingMakesTheQuestionAnswered(t *testing.T) {
 	answerID := f.createAnswer("Yes.").ID
 	actual := f.acceptAnswer(answerID)
 	require.Equal(t, api.QuestionStatusAnswered, actual.Status)
-	require.Equal(t, answerID, actual.AcceptedAnswerID.MustGet())
+	require.Equal(t, answerID, *actual.AcceptedAnswerID)
 }
 
 func TestAcceptingTheSameAnswerAgainChangesNothing(t *testing.T) {
@@ -94,7 +94,7 @@ func TestDeletingAnotherAnswerKeepsTheAcceptedAnswer(t *testing.T) {
 	acceptedID := f.createAnswer("A").ID
 	f.acceptAnswer(acceptedID)
 	f.answerer.Delete(buildAnswerPath(f.createAnswer("B").ID)).RequireStatus(http.StatusNoContent)
-	require.Equal(t, acceptedID, f.getQuestion().AcceptedAnswerID.MustGet())
+	require.Equal(t, acceptedID, *f.getQuestion().AcceptedAnswerID)
 }
 
 func TestRestoredAnswerIsCountedAndNotAccepted(t *testing.T) {

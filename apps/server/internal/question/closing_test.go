@@ -72,7 +72,7 @@ func TestClosedQuestionKeepsItsAcceptedAnswer(t *testing.T) {
 	f.acceptAnswer(answerID)
 	f.closeQuestions()
 	require.Equal(t, api.QuestionStatusClosed, f.getQuestion().Status)
-	require.Equal(t, answerID, f.getQuestion().AcceptedAnswerID.MustGet())
+	require.Equal(t, answerID, *f.getQuestion().AcceptedAnswerID)
 }
 
 func TestClosedQuestionRefusesAnswers(t *testing.T) {

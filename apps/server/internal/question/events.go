@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"github.com/oapi-codegen/nullable"
 
 	"rambla/internal/api"
 	"rambla/internal/apierror"
@@ -67,9 +66,9 @@ func isNotFound(err error) bool {
 	return ok && refusal.Status == http.StatusNotFound
 }
 
-func getAuthorID(author nullable.Nullable[api.Author]) *uuid.UUID {
-	if value := database.ToPointer(author); value != nil {
-		return &value.ID
+func getAuthorID(author *api.Author) *uuid.UUID {
+	if author == nil {
+		return nil
 	}
-	return nil
+	return &author.ID
 }

@@ -90,12 +90,10 @@ func loadQuestion(ctx context.Context, db database.Querier, viewer auth.Viewer, 
 
 func scanQuestion(row pgx.CollectableRow) (api.Question, error) {
 	var question api.Question
-	var acceptedAnswerID *uuid.UUID
 	var metadata post.Metadata
 	err := row.Scan(&question.ID, &question.Title, &question.Body, &question.Topic, &question.City, &question.Status,
-		&acceptedAnswerID, &question.AnswerCount, &question.CreatedAt, &question.UpdatedAt,
+		&question.AcceptedAnswerID, &question.AnswerCount, &question.CreatedAt, &question.UpdatedAt,
 		&question.EditedAt, &metadata.AuthorID, &metadata.AuthorName, &metadata.HiddenReason)
-	question.AcceptedAnswerID = database.ToNullable(acceptedAnswerID)
 	question.Author, question.HiddenReason = metadata.BuildAuthor(), metadata.HiddenReason
 	question.Status = post.ResolveStatus(metadata, question.Status)
 	return question, err

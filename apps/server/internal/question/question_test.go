@@ -17,7 +17,7 @@ func TestVisitorReadsNewQuestion(t *testing.T) {
 	require.Equal(t, f.question, actual)
 	require.Equal(t, "Can I open a bank account?", actual.Title)
 	require.Equal(t, api.QuestionStatusOpen, actual.Status)
-	require.Equal(t, api.Author{ID: f.asker.UserID, DisplayName: "Tom"}, actual.Author.MustGet())
+	require.Equal(t, api.Author{ID: f.asker.UserID, DisplayName: "Tom"}, *actual.Author)
 }
 
 func TestBodyIsOptional(t *testing.T) {

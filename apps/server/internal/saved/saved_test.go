@@ -56,7 +56,7 @@ func TestSavedPostsArePagedByTimeOfSaving(t *testing.T) {
 	first, second, third := createQuestion(member), member.CreateClassified(nil).ID, createQuestion(member)
 	savePosts(member, second, third, first)
 
-	cursor := loadPage(member, "/me/saved?limit=2").NextCursor.MustGet()
+	cursor := *loadPage(member, "/me/saved?limit=2").NextCursor
 
 	require.Equal(t, []uuid.UUID{first, third}, member.ListIDs("/me/saved?limit=2"))
 	require.Equal(t, []uuid.UUID{second}, member.ListIDs("/me/saved?limit=2&cursor="+cursor))

@@ -8,7 +8,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/oapi-codegen/nullable"
 
 	"rambla/internal/api"
 	"rambla/internal/apierror"
@@ -38,12 +37,12 @@ func (h *Handler) SearchPosts(ctx context.Context, request api.SearchPostsReques
 	if err != nil {
 		return nil, err
 	}
-	page := api.SearchPage{Items: []api.SearchHit{}, TruncatedTypes: []api.SearchType{}, NextCursor: nullable.NewNullNullable[string]()}
+	page := api.SearchPage{Items: []api.SearchHit{}, TruncatedTypes: []api.SearchType{}}
 	for _, results := range found {
 		if page.Items, err = h.appendHits(ctx, page.Items, viewer, results); err != nil {
 			return nil, err
 		}
-		if !results.NextCursor.IsNull() {
+		if results.NextCursor != nil {
 			page.TruncatedTypes = append(page.TruncatedTypes, results.searchType)
 		}
 		if len(selected) == 1 {

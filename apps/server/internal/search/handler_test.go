@@ -73,13 +73,13 @@ func TestOneSectionIsPagedByCursor(t *testing.T) {
 	f := newFixture(t)
 	olderID := f.publishPost(api.SearchTypeQuestion, bankTitle)
 	f.publishPost(api.SearchTypeQuestion, bankTitle)
-	cursor := searchPage(f.Visitor, "BROU", "&type=question&limit=1").NextCursor.MustGet()
+	cursor := *searchPage(f.Visitor, "BROU", "&type=question&limit=1").NextCursor
 
 	page := searchPage(f.Visitor, "BROU", "&type=question&limit=1&cursor="+cursor)
 
 	require.Len(t, page.Items, 1)
 	assert.Equal(t, olderID, page.Items[0].ID)
-	assert.True(t, page.NextCursor.IsNull())
+	assert.Nil(t, page.NextCursor)
 }
 
 func TestCursorWithoutATypeIsRefused(t *testing.T) {

@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/oapi-codegen/nullable"
 
 	"rambla/internal/database"
 	"rambla/internal/pagination"
@@ -37,7 +36,7 @@ func HasText(text *string) bool {
 func ListPage[Item any](
 	ctx context.Context, pool *pgxpool.Pool, query Query, filter database.Filter,
 	cursor *string, limit *int, selectSQL string, scanRow pgx.RowToFunc[Item],
-) ([]Item, nullable.Nullable[string], error) {
+) ([]Item, *string, error) {
 	compiled, err := compileSearch(ctx, pool, query, filter)
 	if err != nil {
 		return nil, nil, err
@@ -81,7 +80,7 @@ func requireIDs(filter *database.Filter, matches []match) string {
 	return idArray
 }
 
-func (s *search) findPage(ctx context.Context, cursor *string, limit *int) ([]match, nullable.Nullable[string], error) {
+func (s *search) findPage(ctx context.Context, cursor *string, limit *int) ([]match, *string, error) {
 	page, err := pagination.Parse[rankKey](cursor, limit)
 	if err != nil {
 		return nil, nil, err

@@ -72,13 +72,10 @@ func (f *fixture) buildQuery(text string) (Query, database.Filter) {
 
 func (f *fixture) listPage(query Query, filter database.Filter, cursor *string, limit int) (titles []string, nextCursor *string) {
 	f.t.Helper()
-	titles, next, err := ListPage(f.t.Context(), f.pool, query, filter, cursor, &limit,
+	titles, nextCursor, err := ListPage(f.t.Context(), f.pool, query, filter, cursor, &limit,
 		"SELECT samples.title FROM samples"+post.BuildJoin("samples"), pgx.RowTo[string])
 	require.NoError(f.t, err)
-	if next.IsNull() {
-		return titles, nil
-	}
-	return titles, new(next.MustGet())
+	return titles, nextCursor
 }
 
 func (f *fixture) searchTitles(text string) []string {

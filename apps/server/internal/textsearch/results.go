@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/oapi-codegen/nullable"
 
 	"rambla/internal/database"
 )
@@ -27,7 +26,7 @@ type Hit struct {
 // Results is a page of hits, best first.
 type Results struct {
 	Hits       []Hit
-	NextCursor nullable.Nullable[string]
+	NextCursor *string
 	matcher    *matcher
 }
 
