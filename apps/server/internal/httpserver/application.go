@@ -2,6 +2,7 @@ package httpserver
 
 import (
 	"context"
+	"errors"
 	"net/http"
 	"time"
 
@@ -36,8 +37,8 @@ import (
 )
 
 const (
-	dispatchInterval   = 250 * time.Millisecond
-	vocabularyInterval = time.Second
+	dispatchInterval    = 250 * time.Millisecond
+	searchIndexInterval = 3 * time.Second
 )
 
 // The aliases give the embedded fields of apiHandlers distinct names.
@@ -97,7 +98,9 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 	sessions := &auth.Sessions{Pool: pool, Secret: []byte(options.Config.JWTSecret)}
 	codes := &auth.Codes{Pool: pool, Limiter: limiter, Secret: sessions.Secret, IsMailConfigured: options.MailSender != nil}
 	mailWorker := &mail.Worker{Pool: pool, Sender: options.MailSender, Logger: options.Logger}
-	updateVocabulary := func(ctx context.Context) error { return textsearch.UpdateVocabulary(ctx, pool) }
+	updateSearchIndex := func(ctx context.Context) error {
+		return errors.Join(textsearch.UpdateVocabulary(ctx, pool), textsearch.FlushPendingEntries(ctx, pool))
+	}
 	photos, err := photo.NewStore(pool, options.Config.PhotoDirectory)
 	if err != nil {
 		return application{}, err
@@ -177,7 +180,7 @@ func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelim
 		countSockets: hub.CountSockets,
 		workers: []func(context.Context) error{
 			hub.Run, mailWorker.Run,
-			jobs.NewPoller(options.Logger, "vocabulary", vocabularyInterval, updateVocabulary),
+			jobs.NewPoller(options.Logger, "search_index", searchIndexInterval, updateSearchIndex),
 			jobs.NewPoller(options.Logger, "notifications", dispatchInterval, dispatcher.DispatchEvents),
 			jobs.NewPoller(options.Logger, "alerts", dispatchInterval, alertDispatcher.DispatchEvents),
 		},

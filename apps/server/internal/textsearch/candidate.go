@@ -46,6 +46,7 @@ func (s *search) buildProbeSQL(candidates []candidate, current probe, rowLimit i
 	}
 	if current.isTitleOnly {
 		column = "document.title_terms"
+		filter.Add("document.id = document.result_id") // The predicate of the title index.
 	}
 	// The subqueries hide the values from the planner, which then reuses one plan for every query.
 	for _, terms := range current.termGroups {

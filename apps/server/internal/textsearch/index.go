@@ -28,31 +28,40 @@ type Document struct {
 	Keywords []string
 }
 
-const indexDocumentSQL = `
-	WITH change AS (
+// documentRow is a row of the JSON argument of indexDocumentsSQL.
+type documentRow struct {
+	ID           uuid.UUID    `json:"id"`
+	Section      api.PostType `json:"section"`
+	TitleTerms   []int64      `json:"title_terms"`
+	KeywordTerms []int64      `json:"keyword_terms"`
+	BodyTerms    []int64      `json:"body_terms"`
+	Body         string       `json:"body"`
+	Words        []string     `json:"words"`
+}
+
+const indexDocumentsSQL = `
+	WITH document AS (
+		SELECT * FROM json_to_recordset($1) AS document (
+			id uuid, section text, title_terms bigint[], keyword_terms bigint[], body_terms bigint[], body text, words text[])
+	), change AS (
 		INSERT INTO search_changes (section, count_delta, terms, words)
-		VALUES ($2, 1, $3::bigint[] || $4::bigint[] || $5::bigint[], $7)
+		SELECT section, 1, title_terms || keyword_terms || body_terms, words FROM document
 	)
 	INSERT INTO search_documents (id, result_id, section, title_terms, keyword_terms, body_terms, body)
-	VALUES ($1, (SELECT coalesce(parent_id, id) FROM posts WHERE id = $1), $2, $3, $4, $5, $6)
-	ON CONFLICT (id) DO UPDATE SET title_terms = $3, keyword_terms = $4, body_terms = $5, body = $6`
+	SELECT id, (SELECT coalesce(parent_id, id) FROM posts WHERE id = document.id), section, title_terms, keyword_terms, body_terms, body
+	FROM document
+	ON CONFLICT (id) DO UPDATE SET (title_terms, keyword_terms, body_terms, body) =
+		(excluded.title_terms, excluded.keyword_terms, excluded.body_terms, excluded.body)`
 
 // Index adds or replaces the text of existing posts. An answer counts toward its question.
 // Visibility is checked when searching, and deleting a post deletes its document.
 func Index(ctx context.Context, db database.Querier, documents ...Document) error {
-	var batch pgx.Batch
-	for _, document := range documents {
-		section := document.Type
-		if section == api.PostTypeAnswer {
-			section = api.PostTypeQuestion
-		}
-		title, keywords, body := splitTokens(document.Title), splitTokens(strings.Join(document.Keywords, " ")), splitTokens(document.Body)
-		tokens := slices.Concat(title, keywords, body)
-		isEnglishText := isEnglish(tokens)
-		batch.Queue(indexDocumentSQL, document.ID, section,
-			encodeField(section, title, isEnglishText), encodeField(section, keywords, true), encodeField(section, body, isEnglishText),
-			document.Body, listVocabularyWords(tokens))
+	rows := make([]documentRow, len(documents))
+	for index, document := range documents {
+		rows[index] = encodeDocument(document)
 	}
+	var batch pgx.Batch
+	batch.Queue(indexDocumentsSQL, rows)
 	if err := database.SendBeforeCommit(ctx, db, &batch); err != nil {
 		return fmt.Errorf("index %d documents: %w", len(documents), err)
 	}
@@ -68,6 +77,32 @@ func SetAcceptedAnswer(ctx context.Context, db database.Querier, questionID uuid
 		return fmt.Errorf("index the accepted answer of question %s: %w", questionID, err)
 	}
 	return nil
+}
+
+// FlushPendingEntries merges the pending lists of the GIN indexes, which every search reads in
+// full. Merging many documents at once costs far less than merging each as it is written.
+func FlushPendingEntries(ctx context.Context, db database.Querier) error {
+	_, err := db.Exec(ctx, `SELECT gin_clean_pending_list('search_documents_title_idx'), gin_clean_pending_list('search_documents_text_idx')`)
+	if err != nil {
+		return fmt.Errorf("flush pending lists of search_documents: %w", err)
+	}
+	return nil
+}
+
+func encodeDocument(document Document) documentRow {
+	section := document.Type
+	if section == api.PostTypeAnswer {
+		section = api.PostTypeQuestion
+	}
+	title, keywords, body := splitTokens(document.Title), splitTokens(strings.Join(document.Keywords, " ")), splitTokens(document.Body)
+	tokens := slices.Concat(title, keywords, body)
+	isEnglishText := isEnglish(tokens)
+	return documentRow{
+		ID: document.ID, Section: section, Body: document.Body, Words: listVocabularyWords(tokens),
+		TitleTerms:   encodeField(section, title, isEnglishText),
+		KeywordTerms: encodeField(section, keywords, true),
+		BodyTerms:    encodeField(section, body, isEnglishText),
+	}
 }
 
 // encodeField returns the value of a *_terms column.
@@ -88,6 +123,5 @@ func listVocabularyWords(tokens []token) []string {
 			words = append(words, content.word)
 		}
 	}
-	slices.Sort(words)
-	return slices.Compact(words)
+	return sortDistinct(words)
 }

@@ -3,8 +3,8 @@ package textsearch
 import (
 	"context"
 	"fmt"
+	"maps"
 	"slices"
-	"strings"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -21,6 +21,12 @@ type change struct {
 	CountDelta int
 	Terms      []int64
 	Words      []string
+}
+
+// sectionWord is the primary key of search_words.
+type sectionWord struct {
+	Section api.PostType
+	Word    string
 }
 
 // UpdateVocabulary applies the committed search_changes rows to search_terms and search_words.
@@ -48,56 +54,69 @@ func applyChangeBatch(ctx context.Context, tx pgx.Tx) (isBatchFull bool, err err
 	if err != nil || len(changes) == 0 {
 		return false, err
 	}
-	terms, countDeltas := sumCountDeltas(changes)
-	var batch pgx.Batch
-	batch.Queue(`
-		INSERT INTO search_terms SELECT * FROM unnest($1::bigint[], $2::integer[])
-		ON CONFLICT (id) DO UPDATE SET document_count = search_terms.document_count + excluded.document_count`, terms, countDeltas)
-	queueWordUpsert(&batch, changes)
-	batch.Queue(`DELETE FROM search_terms WHERE id IN (SELECT unnest($1::bigint[])) AND document_count <= 0`, terms)
-	return len(changes) == changeBatchSize, tx.SendBatch(ctx, &batch).Close()
+	deltasByTerm := sumCountDeltas(changes)
+	if err := addTermCounts(ctx, tx, deltasByTerm); err != nil {
+		return false, err
+	}
+	if err := addWordCounts(ctx, tx, changes); err != nil {
+		return false, err
+	}
+	maps.DeleteFunc(deltasByTerm, func(_ int64, countDelta int) bool { return countDelta > 0 })
+	_, err = tx.Exec(ctx, `DELETE FROM search_terms WHERE id = ANY($1) AND document_count <= 0`, slices.Collect(maps.Keys(deltasByTerm)))
+	return len(changes) == changeBatchSize, err
 }
 
-func sumCountDeltas(changes []change) (terms []int64, countDeltas []int) {
+func sumCountDeltas(changes []change) map[int64]int {
 	deltasByTerm := map[int64]int{}
 	for _, pending := range changes {
 		deltasByTerm[hashSectionTerm(pending.Section)] += pending.CountDelta
-		slices.Sort(pending.Terms)
-		for _, term := range slices.Compact(pending.Terms) {
+		for _, term := range sortDistinct(pending.Terms) {
 			deltasByTerm[term] += pending.CountDelta
 		}
 	}
-	for term, countDelta := range deltasByTerm {
-		terms, countDeltas = append(terms, term), append(countDeltas, countDelta)
-	}
-	return terms, countDeltas
+	return deltasByTerm
 }
 
-func queueWordUpsert(batch *pgx.Batch, changes []change) {
-	type sectionWord struct {
-		section api.PostType
-		word    string
+func addTermCounts(ctx context.Context, tx pgx.Tx, deltasByTerm map[int64]int) error {
+	// In key order, successive lookups read the same index page.
+	terms := slices.Sorted(maps.Keys(deltasByTerm))
+	countDeltas := make([]int, len(terms))
+	for index, term := range terms {
+		countDeltas[index] = deltasByTerm[term]
 	}
+	_, err := tx.Exec(ctx, `
+		MERGE INTO search_terms USING unnest($1::bigint[], $2::integer[]) AS changed (id, count_delta) ON search_terms.id = changed.id
+		WHEN MATCHED THEN UPDATE SET document_count = document_count + count_delta
+		WHEN NOT MATCHED THEN INSERT VALUES (changed.id, count_delta)`, terms, countDeltas)
+	return err
+}
+
+// addWordCounts computes the stem and the spelling keys only of the words that are new.
+func addWordCounts(ctx context.Context, tx pgx.Tx, changes []change) error {
 	countsByWord := map[sectionWord]int{}
 	for _, pending := range changes {
 		for _, word := range pending.Words {
 			countsByWord[sectionWord{pending.Section, word}]++
 		}
 	}
-	var sections, words, spellingKeys []string
-	var terms []int64
+	var sections, words []string
 	var useCounts []int
 	for key, useCount := range countsByWord {
-		sections = append(sections, string(key.section))
-		words = append(words, key.word)
-		terms = append(terms, stemWord(key.word, true).hashTerms(key.section)[0])
-		useCounts = append(useCounts, useCount)
-		spellingKeys = append(spellingKeys, strings.Join(listSpellingKeys(key.word), " "))
+		sections, words, useCounts = append(sections, string(key.Section)), append(words, key.Word), append(useCounts, useCount)
 	}
-	batch.Queue(`
-		INSERT INTO search_words (section, word, term_id, use_count, spelling_keys)
-		SELECT section, word, term_id, use_count, string_to_array(spelling_keys, ' ')
-		FROM unnest($1::text[], $2::text[], $3::bigint[], $4::bigint[], $5::text[]) AS added (section, word, term_id, use_count, spelling_keys)
-		ON CONFLICT (section, word) DO UPDATE SET use_count = search_words.use_count + excluded.use_count`,
-		sections, words, terms, useCounts, spellingKeys)
+	newWords, err := database.QueryRows(ctx, tx, pgx.RowToStructByPos[sectionWord], `
+		WITH used AS (SELECT * FROM unnest($1::text[], $2::text[], $3::integer[]) AS used (section, word, use_count)),
+		updated AS (
+			UPDATE search_words SET use_count = search_words.use_count + used.use_count FROM used
+			WHERE (search_words.section, search_words.word) = (used.section, used.word) RETURNING used.section, used.word)
+		SELECT section, word FROM used EXCEPT SELECT section, word FROM updated`, sections, words, useCounts)
+	if err != nil {
+		return err
+	}
+	columns := []string{"section", "word", "term_id", "use_count", "spelling_keys"}
+	_, err = tx.CopyFrom(ctx, pgx.Identifier{"search_words"}, columns, pgx.CopyFromSlice(len(newWords), func(index int) ([]any, error) {
+		key := newWords[index]
+		return []any{key.Section, key.Word, stemWord(key.Word, true).hashTerms(key.Section)[0], countsByWord[key], listSpellingKeys(key.Word)}, nil
+	}))
+	return err
 }
