@@ -17,6 +17,9 @@ import (
 // defaultMaxConnections exceeds pgx's default of one per CPU so that many commits can share one disk flush.
 const defaultMaxConnections = 16
 
+// typicalRowCount is what a query for a page of the default size returns.
+const typicalRowCount = 21
+
 // Querier is a pool or a transaction.
 type Querier interface {
 	Exec(ctx context.Context, sql string, arguments ...any) (pgconn.CommandTag, error)
@@ -42,6 +45,7 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 			Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 		})
 		connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
+		connection.TypeMap().RegisterType(&pgtype.Type{Name: "text", OID: pgtype.TextOID, Codec: textCodec{}})
 		return nil
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
@@ -61,7 +65,7 @@ func QueryRows[T any](ctx context.Context, db Querier, scanRow pgx.RowToFunc[T],
 	if err != nil {
 		return nil, err
 	}
-	return pgx.CollectRows(rows, scanRow)
+	return pgx.AppendRows(make([]T, 0, typicalRowCount), rows, scanRow)
 }
 
 // HasErrorCode reports whether err is a PostgreSQL error with the given SQLSTATE code.

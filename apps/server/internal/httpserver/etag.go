@@ -19,7 +19,8 @@ func withETag(handle http.HandlerFunc, access auth.Access) http.HandlerFunc {
 		cacheControl = "no-store"
 	}
 	return func(w http.ResponseWriter, r *http.Request) {
-		buffer := &jsonBuffer{ResponseWriter: w}
+		buffer := &jsonBuffer{ResponseWriter: w, body: acquireBuffer()}
+		defer releaseBuffer(buffer.body)
 		handle(buffer, r)
 		if !buffer.isActive {
 			return
@@ -49,7 +50,7 @@ func matchesIfNoneMatch(r *http.Request, opaqueTag string) bool {
 type jsonBuffer struct {
 	http.ResponseWriter
 	isActive bool
-	body     bytes.Buffer
+	body     *bytes.Buffer
 }
 
 func (b *jsonBuffer) WriteHeader(status int) {

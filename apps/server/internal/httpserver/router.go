@@ -11,8 +11,6 @@ import (
 	"time"
 
 	"github.com/getkin/kin-openapi/routers"
-	"github.com/klauspost/compress/gzhttp"
-	"github.com/klauspost/compress/gzip"
 
 	"rambla"
 	"rambla/internal/api"
@@ -54,7 +52,7 @@ func mountAPI(mux *http.ServeMux, handlers api.StrictServerInterface, sessions *
 	if err != nil {
 		return err
 	}
-	withCompression, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed))
+	withCompression, err := newCompressionMiddleware()
 	if err != nil {
 		return err
 	}

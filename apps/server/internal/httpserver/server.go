@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"runtime"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -29,6 +30,7 @@ const (
 	idleTimeout       = 2 * time.Minute
 	shutdownTimeout   = 20 * time.Second
 	maxHeaderBytes    = 16 << 10
+	heapBallastBytes  = 32 << 20
 )
 
 // Options holds what differs between the entry points.
@@ -48,6 +50,11 @@ type Options struct {
 
 // ListenAndServe connects to the database, applies pending migrations, inserts the starter guides and calls Serve.
 func ListenAndServe(ctx context.Context, options Options) error {
+	// A collection starts when the heap has doubled, which for a few MB is many times a second. The
+	// ballast adds a fixed margin, where a higher GOGC would also multiply the memory of uploads and sockets.
+	heapBallast := make([]byte, heapBallastBytes)
+	defer runtime.KeepAlive(heapBallast)
+
 	pool, err := database.Connect(ctx, options.Config.DatabaseURL)
 	if err != nil {
 		return err

@@ -67,6 +67,9 @@ func validateParameters(r *http.Request, route *routers.Route) error {
 	for _, parameters := range []openapi3.Parameters{route.PathItem.Parameters, route.Operation.Parameters} {
 		for _, parameter := range parameters {
 			name := parameter.Value.Name
+			if parameter.Value.In == openapi3.ParameterInQuery && !parameter.Value.Required && !query.Has(name) {
+				continue
+			}
 			if parameter.Value.In == openapi3.ParameterInPath {
 				input.PathParams[name] = r.PathValue(name)
 			}
