@@ -2,7 +2,6 @@ package auth
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -12,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"rambla/internal/batch"
 	"rambla/internal/database"
 )
 
@@ -24,6 +24,8 @@ var tokenParser = jwt.NewParser(jwt.WithValidMethods([]string{"HS256"}), jwt.Wit
 type Sessions struct {
 	Pool   *pgxpool.Pool
 	Secret []byte
+
+	lookups batch.Collector[uuid.UUID, Viewer]
 }
 
 // IssueToken starts a session for userID.
@@ -51,20 +53,33 @@ func (s *Sessions) Authenticate(ctx context.Context, token string) (Viewer, erro
 	if err != nil {
 		return Viewer{}, ErrUnauthenticated
 	}
-	viewer := Viewer{SessionID: sessionID}
-	err = s.Pool.QueryRow(ctx, `
-		SELECT users.id, coalesce(display_name, ''), is_resident, role = 'moderator' AND NOT banned, banned,
-			ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = users.id)
-		FROM sessions JOIN users ON users.id = sessions.user_id
-		WHERE sessions.id = $1`, sessionID,
-	).Scan(&viewer.ID, &viewer.DisplayName, &viewer.IsResident, &viewer.IsModerator, &viewer.IsBanned, &viewer.BlockedIDs)
-	if errors.Is(err, pgx.ErrNoRows) {
+	viewer, err := s.lookups.Submit(ctx, sessionID, s.loadViewers)
+	if err == nil && !viewer.IsSignedIn() {
 		return Viewer{}, ErrUnauthenticated
 	}
+	return viewer, err
+}
+
+// loadViewers returns the viewer of each session, or a visitor if the session does not exist.
+func (s *Sessions) loadViewers(ctx context.Context, sessionIDs []uuid.UUID) ([]Viewer, error) {
+	// The subquery and the LIMIT make PostgreSQL keep one plan, of index lookups, for any number of IDs.
+	rows, _ := s.Pool.Query(ctx, `
+		SELECT ordinal, viewer.* FROM unnest((SELECT $1::uuid[])) WITH ORDINALITY AS requested (id, ordinal), LATERAL (
+			SELECT sessions.id, users.id, coalesce(display_name, ''), is_resident, role = 'moderator' AND NOT banned, banned,
+				ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = users.id)
+			FROM sessions JOIN users ON users.id = sessions.user_id
+			WHERE sessions.id = requested.id LIMIT 1) AS viewer`, sessionIDs)
+	viewers := make([]Viewer, len(sessionIDs))
+	var ordinal int
+	var v Viewer
+	_, err := pgx.ForEachRow(rows, []any{&ordinal, &v.SessionID, &v.ID, &v.DisplayName, &v.IsResident, &v.IsModerator, &v.IsBanned, &v.BlockedIDs}, func() error {
+		viewers[ordinal-1], v = v, Viewer{}
+		return nil
+	})
 	if err != nil {
-		return Viewer{}, fmt.Errorf("load session: %w", err)
+		return nil, fmt.Errorf("load %d sessions: %w", len(sessionIDs), err)
 	}
-	return viewer, nil
+	return viewers, nil
 }
 
 // ConvertDeletedAccountError returns ErrUnauthenticated if err is the foreign key violation of a

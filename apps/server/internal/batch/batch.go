@@ -1,0 +1,82 @@
+// Package batch lets concurrent requests share database statements.
+package batch
+
+import (
+	"context"
+	"sync"
+	"time"
+)
+
+const (
+	// maxDelay is how long a batch waits for the one before it, so a slow batch does not delay the rest.
+	maxDelay = 2 * time.Millisecond
+	// runTimeout matches the timeout of an HTTP request.
+	runTimeout = 15 * time.Second
+)
+
+// RunFunc handles a batch, and returns one result per request in the same order.
+type RunFunc[Request, Result any] func(ctx context.Context, requests []Request) ([]Result, error)
+
+// Collector gathers the requests that arrive while one batch runs, and runs them as the next batch.
+// On an idle server a request runs alone and at once. A request never joins a batch that has
+// started, so its result is never older than itself. The zero value is ready to use.
+type Collector[Request, Result any] struct {
+	mutex sync.Mutex
+	// open is the batch that requests can still join, or nil.
+	open *batch[Request, Result]
+	// lastDone is the done channel of the newest batch, or nil.
+	lastDone chan struct{}
+}
+
+type batch[Request, Result any] struct {
+	requests []Request
+	// previousDone is the done channel of the batch before this one, or nil.
+	previousDone chan struct{}
+	// done is closed once results and err are set.
+	done    chan struct{}
+	results []Result
+	err     error
+}
+
+// Submit adds request to a batch and returns its result. Every caller must pass an equivalent
+// runBatch, since only that of a batch's first request is called.
+func (c *Collector[Request, Result]) Submit(ctx context.Context, request Request, runBatch RunFunc[Request, Result]) (result Result, err error) {
+	joined, index := c.joinBatch(request)
+	if index == 0 {
+		// The other requests need their results even if this one is cancelled.
+		c.startBatch(context.WithoutCancel(ctx), joined, runBatch)
+	}
+	<-joined.done
+	if joined.err != nil {
+		return result, joined.err
+	}
+	return joined.results[index], nil
+}
+
+func (c *Collector[Request, Result]) joinBatch(request Request) (joined *batch[Request, Result], index int) {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	if c.open == nil {
+		c.open = &batch[Request, Result]{previousDone: c.lastDone, done: make(chan struct{})}
+		c.lastDone = c.open.done
+	}
+	c.open.requests = append(c.open.requests, request)
+	return c.open, len(c.open.requests) - 1
+}
+
+func (c *Collector[Request, Result]) startBatch(ctx context.Context, current *batch[Request, Result], runBatch RunFunc[Request, Result]) {
+	defer close(current.done)
+	if current.previousDone != nil {
+		select {
+		case <-current.previousDone:
+		case <-time.After(maxDelay):
+		}
+	}
+	c.mutex.Lock()
+	c.open = nil
+	c.mutex.Unlock()
+
+	ctx, cancel := context.WithTimeout(ctx, runTimeout)
+	defer cancel()
+	current.results, current.err = runBatch(ctx, current.requests)
+}
