@@ -57,7 +57,7 @@ func List(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, params ap
 	if after := page.After; after != nil {
 		query.IndexCondition += " AND (events.start_at, events.id) > (" + filter.Bind(after.Time) + ", " + filter.Bind(after.ID) + ")"
 	}
-	events, err := geo.QuerySorted(ctx, pool, area, filter, query, scanEvent)
+	events, err := geo.QuerySorted(ctx, database.WithPlanner(pool, database.GenericPlan), area, filter, query, scanEvent)
 	if err != nil {
 		return api.EventPage{}, fmt.Errorf("list events: %w", err)
 	}

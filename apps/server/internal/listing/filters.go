@@ -88,6 +88,12 @@ func parseSelection(ctx context.Context, params any) (selection, error) {
 	return result, err
 }
 
+// hasOnlyBasicFilters reports whether s has no condition but the city, the deal type and the bounds.
+func (s selection) hasOnlyBasicFilters() bool {
+	basicFilters := api.ListingFilters{City: s.filters.City, DealType: s.filters.DealType, Bounds: s.filters.Bounds}
+	return s.filters == basicFilters && s.area.RadiusKm == nil && s.textQuery == nil
+}
+
 // applyFields adds every condition but visibility and the search text.
 func (s selection) applyFields(filter *database.Filter) error {
 	geo.Area{Origin: s.area.Origin, RadiusKm: s.area.RadiusKm}.Apply(filter, "listings")

@@ -24,6 +24,9 @@ func selectQuerier(ctx context.Context, pool *pgxpool.Pool, selected selection, 
 		if filters.MinPrice != nil && filters.MaxPrice != nil {
 			return database.WithPlanner(pool, database.CustomPlan), nil
 		}
+		if selected.hasOnlyBasicFilters() {
+			return database.WithPlanner(pool, database.GenericPlan), nil
+		}
 		return pool, nil
 	}
 	if sort == api.ListingSortNewest && (filters.MinPrice != nil || filters.MaxPrice != nil) {

@@ -81,12 +81,10 @@ func buildTotalsFilter(ctx context.Context, pool *pgxpool.Pool, selected selecti
 
 // buildCellFilter returns a filter for listing_cells, unless selected depends on anything that the cells lack.
 func buildCellFilter(selected selection) (filter database.Filter, ok bool) {
-	filters := selected.filters
-	hasOtherFilters := filters != api.ListingFilters{City: filters.City, DealType: filters.DealType, Bounds: filters.Bounds}
-	if hasOtherFilters || selected.area.RadiusKm != nil || selected.textQuery != nil || len(selected.viewer.BlockedIDs) > 0 {
+	if !selected.hasOnlyBasicFilters() || len(selected.viewer.BlockedIDs) > 0 {
 		return filter, false
 	}
-	database.AddIfSet(&filter, "listings.city =", filters.City)
-	database.AddIfSet(&filter, "listings.deal_type =", filters.DealType)
+	database.AddIfSet(&filter, "listings.city =", selected.filters.City)
+	database.AddIfSet(&filter, "listings.deal_type =", selected.filters.DealType)
 	return filter, true
 }

@@ -55,7 +55,7 @@ func List(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, params ap
 		items, nextCursor, err := textsearch.ListPage(ctx, pool, query, filter, params.Cursor, params.Limit, selectItemsSQL, scanItem)
 		return api.NewsPage{Items: items, NextCursor: nextCursor}, err
 	}
-	items, nextCursor, err := listQuery.ListPage(ctx, pool, filter, params.Cursor, params.Limit)
+	items, nextCursor, err := listQuery.ListPage(ctx, database.WithPlanner(pool, database.GenericPlan), filter, params.Cursor, params.Limit)
 	return api.NewsPage{Items: items, NextCursor: nextCursor}, err
 }
 

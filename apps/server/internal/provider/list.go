@@ -93,13 +93,14 @@ func (h *Handler) listInOrder(ctx context.Context, filter *database.Filter, area
 	if err := h.requireTextMatch(ctx, filter, params.Q); err != nil {
 		return api.ProviderPage{}, err
 	}
+	db := database.WithPlanner(h.Pool, database.GenericPlan)
 	if params.Sort != nil && *params.Sort == api.ProviderSortDistance {
-		return h.listByDistance(ctx, filter, area, params)
+		return listByDistance(ctx, db, filter, area, params)
 	}
-	return h.listByRating(ctx, filter, area, params)
+	return listByRating(ctx, db, filter, area, params)
 }
 
-func (h *Handler) listByRating(ctx context.Context, filter *database.Filter, area geo.Area, params api.ListProvidersParams) (api.ProviderPage, error) {
+func listByRating(ctx context.Context, db database.Querier, filter *database.Filter, area geo.Area, params api.ListProvidersParams) (api.ProviderPage, error) {
 	page, err := pagination.Parse[ratingKey](params.Cursor, params.Limit)
 	if err != nil {
 		return api.ProviderPage{}, err
@@ -112,20 +113,20 @@ func (h *Handler) listByRating(ctx context.Context, filter *database.Filter, are
 		query.IndexCondition = fmt.Sprintf("(rating_order, rating_count, providers.id) < (coalesce(%s::float8, 0), %s, %s)",
 			filter.Bind(after.Average), filter.Bind(after.Count), filter.Bind(after.ID))
 	}
-	providers, err := geo.QuerySorted(ctx, h.Pool, area, filter, query, scanProvider)
+	providers, err := geo.QuerySorted(ctx, db, area, filter, query, scanProvider)
 	items, nextCursor := pagination.Trim(page, providers, func(provider api.Provider) ratingKey {
 		return ratingKey{Average: provider.RatingAvg, Count: int32(provider.RatingCount), ID: provider.ID}
 	})
 	return api.ProviderPage{Items: items, NextCursor: nextCursor}, err
 }
 
-func (h *Handler) listByDistance(ctx context.Context, filter *database.Filter, area geo.Area, params api.ListProvidersParams) (api.ProviderPage, error) {
+func listByDistance(ctx context.Context, db database.Querier, filter *database.Filter, area geo.Area, params api.ListProvidersParams) (api.ProviderPage, error) {
 	query := geo.NearestQuery[api.Provider]{
 		Table: "providers", SelectSQL: selectProvidersSQL, IndexCondition: "true", ScanRow: scanProvider,
 		GetKey: func(provider api.Provider) geo.DistanceKey {
 			return geo.DistanceKey{Lat: provider.Lat, Lng: provider.Lng, ID: provider.ID}
 		},
 	}
-	items, nextCursor, err := query.ListPage(ctx, h.Pool, area, *filter, params.Cursor, params.Limit)
+	items, nextCursor, err := query.ListPage(ctx, db, area, *filter, params.Cursor, params.Limit)
 	return api.ProviderPage{Items: items, NextCursor: nextCursor}, err
 }

@@ -74,7 +74,8 @@ func loadNewestPage(ctx context.Context, db database.Querier, viewer auth.Viewer
 		// index reads every recent question before the first closed one.
 		sortColumns = "questions.status DESC, " + sortColumns
 	}
-	rows, err := database.QueryRows(ctx, db, scanQuestion, selectQuestionsSQL+filter.BuildWhere()+"ORDER BY "+sortColumns+page.BuildLimit(), filter.Arguments...)
+	rows, err := database.QueryRows(ctx, database.WithPlanner(db, database.GenericPlan), scanQuestion,
+		selectQuestionsSQL+filter.BuildWhere()+"ORDER BY "+sortColumns+page.BuildLimit(), filter.Arguments...)
 	if err != nil {
 		return api.QuestionPage{}, fmt.Errorf("list questions: %w", err)
 	}
