@@ -65,10 +65,7 @@ func (d *Dispatcher) dispatchBatch(ctx context.Context, tx pgx.Tx) (int, error) 
 
 // deliverEvents returns the users whose unread count may have changed.
 func (d *Dispatcher) deliverEvents(ctx context.Context, tx pgx.Tx, kind api.NotificationKind, events []Event) ([]uuid.UUID, error) {
-	postIDs, actorIDs := make([]*uuid.UUID, len(events)), make([]*uuid.UUID, len(events))
-	for index, event := range events {
-		postIDs[index], actorIDs[index] = event.PostID, event.ActorID
-	}
+	postIDs, actorIDs := listEventIDs(events)
 	recipients, err := d.Finders[kind](ctx, tx, postIDs)
 	if err != nil {
 		return nil, err

@@ -21,12 +21,24 @@ type Event struct {
 	ActorID *uuid.UUID
 }
 
-// Enqueue records event if tx commits. Its cost does not depend on the number of recipients.
-func Enqueue(ctx context.Context, tx pgx.Tx, event Event) error {
+// Enqueue records events if tx commits. Its cost does not depend on the number of recipients.
+func Enqueue(ctx context.Context, tx pgx.Tx, events ...Event) error {
+	var kinds []api.NotificationKind
+	for _, event := range events {
+		kinds = append(kinds, event.Kind)
+	}
+	postIDs, actorIDs := listEventIDs(events)
 	var batch pgx.Batch
-	batch.Queue(`INSERT INTO notification_events (kind, post_id, actor_id) VALUES ($1, $2, $3)`, event.Kind, event.PostID, event.ActorID)
+	batch.Queue(`INSERT INTO notification_events (kind, post_id, actor_id) SELECT * FROM unnest($1::text[], $2::uuid[], $3::uuid[])`, kinds, postIDs, actorIDs)
 	if err := database.SendBeforeCommit(ctx, tx, &batch); err != nil {
-		return fmt.Errorf("enqueue %s event: %w", event.Kind, err)
+		return fmt.Errorf("enqueue %d events: %w", len(events), err)
 	}
 	return nil
+}
+
+func listEventIDs(events []Event) (postIDs, actorIDs []*uuid.UUID) {
+	for _, event := range events {
+		postIDs, actorIDs = append(postIDs, event.PostID), append(actorIDs, event.ActorID)
+	}
+	return postIDs, actorIDs
 }

@@ -7,6 +7,8 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"rambla/internal/api"
+	"rambla/internal/batch"
 	"rambla/internal/post"
 	"rambla/internal/realtime"
 	"rambla/internal/textsearch"
@@ -16,6 +18,8 @@ import (
 type Handler struct {
 	Pool  *pgxpool.Pool
 	Posts post.Registry
+
+	answerBatches batch.Collector[answerRequest, *api.Answer]
 }
 
 // recordEdit marks target as edited, indexes its new text and publishes event.
