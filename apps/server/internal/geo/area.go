@@ -1,8 +1,8 @@
 // Package geo filters, sorts and clusters records by location.
 //
-// It works on any table with id, lat and lng columns and these two indexes:
+// It works on any table with id, lat and lng columns and indexes such as these:
 //
-//	CREATE INDEX ON records USING gist (point(lng, lat));
+//	CREATE INDEX ON records USING spgist (point(lng, lat) kd_point_ops) INCLUDE (id, lat, lng);
 //	CREATE INDEX ON records USING gist (to_position(lat, lng));
 package geo
 
@@ -68,9 +68,4 @@ func buildRowPosition(table string) string {
 // bindPosition returns a subquery, which PostgreSQL evaluates once instead of once per row.
 func bindPosition(filter *database.Filter, point Point) string {
 	return "(SELECT to_position(" + filter.Bind(database.FlushToZero(point.Lat)) + ", " + filter.Bind(database.FlushToZero(point.Lng)) + "))"
-}
-
-// selectBoxLookups plans a join to an array of boxes as one index scan per box.
-func selectBoxLookups(db database.Querier) database.Querier {
-	return database.WithPlanner(db, database.GenericPlan, database.IndexJoins, database.NoBitmapScan)
 }

@@ -42,12 +42,12 @@ type MarkerSource struct {
 // With a CellTable, filter may name only the columns of Table that the cells have. Otherwise it must
 // hold the visibility and area conditions, and may refer to the posts table.
 func LoadMarkers(ctx context.Context, db database.Querier, filter database.Filter, bounds *Bounds, source MarkerSource) (api.MapMarkers, error) {
+	planMode := database.CustomPlan
 	if source.CellTable != "" {
-		db = selectBoxLookups(db)
-	} else {
-		// PostgreSQL estimates any box at 0.1% of the table, and would sort the matches of a whole city.
-		db = database.WithPlanner(db, database.CustomPlan, database.NoSort)
+		planMode = database.GenericPlan
 	}
+	// PostgreSQL estimates any box at 0.1% of the table, so without NoSort it would sort the rows of a whole city.
+	db = database.WithPlanner(db, database.NoSort, planMode)
 	if bounds == nil {
 		extent, err := queryExtent(ctx, db, filter.Clone(), source)
 		if err != nil {

@@ -80,7 +80,8 @@ func (q NearestQuery[Item]) queryRows(ctx context.Context, db database.Querier, 
 			ringFilter := filter.Clone()
 			inRing := afterCursor + " AND " + rowDistance + " <= " + ringFilter.Bind(convertToChord(searched.outerAngle))
 			q.requireInRing(&ringFilter, searched, inRing)
-			rows, err := database.QueryRows(ctx, selectBoxLookups(db), q.ScanRow,
+			boxLookups := database.WithPlanner(db, database.GenericPlan, database.IndexJoins, database.NoBitmapScan)
+			rows, err := database.QueryRows(ctx, boxLookups, q.ScanRow,
 				q.SelectSQL+ringFilter.BuildWhere()+"ORDER BY "+rowDistance+", "+q.Table+".id"+page.BuildLimit(), ringFilter.Arguments...)
 			if err != nil || len(rows) > page.Limit {
 				return rows, err

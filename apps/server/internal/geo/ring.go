@@ -32,7 +32,7 @@ func (r ring) isSupported() bool {
 // listBoxes covers the ring with bands of latitude, each with a box to the west and one to the east.
 // More bands cost more index scans and enclose fewer rows outside the ring.
 func (r ring) listBoxes() []Bounds {
-	bandCount := min(1+int(math.Sqrt(float64(r.innerRowCount))/4), maxBandsPerSide)
+	bandCount := min(1+int(math.Sqrt(float64(r.innerRowCount))/3), maxBandsPerSide)
 	minCosine, maxCosine := r.measureCosineRange()
 	lat, lng := r.origin.Lat, r.origin.Lng
 	var boxes []Bounds
