@@ -3,14 +3,10 @@ package httpserver
 import (
 	"bytes"
 	"crypto/sha256"
-	"errors"
-	"io"
 	"net/http"
 
 	lru "github.com/hashicorp/golang-lru/v2"
 	"github.com/klauspost/compress/gzhttp"
-	"github.com/klauspost/compress/gzhttp/writer"
-	"github.com/klauspost/compress/gzhttp/writer/gzkp"
 	"github.com/klauspost/compress/gzip"
 )
 
@@ -19,57 +15,59 @@ const (
 	maxCachedBodyBytes = 64 << 10
 )
 
-// gzipCache maps the SHA-256 hash of a body to its compressed form. Many viewers get the same page
-// of a list, and compressing it costs as much as scanning and encoding it.
-type gzipCache = lru.Cache[[sha256.Size]byte, []byte]
+// compressor compresses responses as the request's Accept-Encoding header allows.
+type compressor struct {
+	wrapHandler func(http.Handler) http.HandlerFunc
+	// cache exists because many viewers get the same page of a list, and compressing it costs as much as building it.
+	cache *lru.Cache[bodyKey, encodedBody]
+}
 
-func newCompressionMiddleware() (func(http.Handler) http.HandlerFunc, error) {
-	cache, err := lru.New[[sha256.Size]byte, []byte](maxCachedBodyCount)
+type bodyKey struct {
+	hash           [sha256.Size]byte
+	acceptEncoding string
+}
+
+type encodedBody struct {
+	content []byte
+	// contentEncoding is empty if content is not compressed.
+	contentEncoding string
+}
+
+func newCompressor() (*compressor, error) {
+	wrapHandler, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed))
 	if err != nil {
 		return nil, err
 	}
-	return gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.Implementation(writer.GzipWriterFactory{
-		Levels: gzkp.Levels,
-		New: func(output io.Writer, level int) writer.GzipWriter {
-			return &cachingGzipWriter{Buffer: acquireBuffer(), output: output, level: level, cache: cache}
-		},
-	}))
+	cache, err := lru.New[bodyKey, encodedBody](maxCachedBodyCount)
+	return &compressor{wrapHandler, cache}, err
 }
 
-// cachingGzipWriter collects a body, and writes its compressed form on Close.
-type cachingGzipWriter struct {
-	*bytes.Buffer
-	output io.Writer
-	level  int
-	cache  *gzipCache
-}
-
-// Flush is unsupported, because no API response is streamed.
-func (w *cachingGzipWriter) Flush() error {
-	return errors.ErrUnsupported
-}
-
-func (w *cachingGzipWriter) Close() error {
-	defer releaseBuffer(w.Buffer)
-	hash := sha256.Sum256(w.Bytes())
-	compressed, ok := w.cache.Get(hash)
-	if !ok {
-		var err error
-		if compressed, err = compressBody(w.Bytes(), w.level); err != nil {
-			return err
-		}
-		if len(compressed) <= maxCachedBodyBytes {
-			w.cache.Add(hash, compressed)
-		}
+// compressJSON returns what wrapHandler would send for body. key.hash must be the hash of body.
+func (c *compressor) compressJSON(body []byte, key bodyKey) encodedBody {
+	if len(body) < gzhttp.DefaultMinSize {
+		return encodedBody{content: body}
 	}
-	_, err := w.output.Write(compressed)
-	return err
+	if encoded, ok := c.cache.Get(key); ok {
+		return encoded
+	}
+	response := &memoryResponse{header: http.Header{"Content-Type": {"application/json"}}}
+	request := &http.Request{Method: http.MethodGet, Header: http.Header{"Accept-Encoding": {key.acceptEncoding}}}
+	c.wrapHandler(http.HandlerFunc(func(w http.ResponseWriter, _ *http.Request) {
+		_, _ = w.Write(body) // A write to memory cannot fail.
+	}))(response, request)
+	encoded := encodedBody{response.Bytes(), response.header.Get("Content-Encoding")}
+	if len(encoded.content) <= maxCachedBodyBytes {
+		c.cache.Add(key, encoded)
+	}
+	return encoded
 }
 
-func compressBody(body []byte, level int) ([]byte, error) {
-	var compressed bytes.Buffer
-	encoder := gzkp.NewWriter(&compressed, level)
-	_, err := encoder.Write(body)
-	err = errors.Join(err, encoder.Close())
-	return compressed.Bytes(), err
+// memoryResponse is an http.ResponseWriter that keeps its header and body.
+type memoryResponse struct {
+	bytes.Buffer
+	header http.Header
 }
+
+func (r *memoryResponse) Header() http.Header { return r.header }
+
+func (r *memoryResponse) WriteHeader(int) {}

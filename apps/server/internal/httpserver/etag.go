@@ -5,22 +5,27 @@ import (
 	"crypto/sha256"
 	"encoding/base64"
 	"net/http"
+	"strconv"
 	"strings"
+	"sync"
 
 	"rambla/internal/auth"
 )
 
-// withETag adds an ETag to a successful JSON response, and replaces the response with a 304 if the
+var jsonBufferPool = sync.Pool{New: func() any { return new(bytes.Buffer) }}
+
+// withETag adds an ETag to a successful JSON response and compresses it, or replaces it with a 304 if the
 // client has that ETag. handle always runs, so a 304 means that this viewer would get the same body now.
-func withETag(handle http.HandlerFunc, access auth.Access) http.HandlerFunc {
+func withETag(handle http.HandlerFunc, access auth.Access, compression *compressor) http.HandlerFunc {
 	cacheControl := "private, no-cache"
 	if access != auth.AccessPublic {
 		// The phone's HTTP cache outlives a sign-out, so it must not hold an account's data.
 		cacheControl = "no-store"
 	}
 	return func(w http.ResponseWriter, r *http.Request) {
-		buffer := &jsonBuffer{ResponseWriter: w, body: acquireBuffer()}
-		defer releaseBuffer(buffer.body)
+		buffer := &jsonBuffer{ResponseWriter: w, body: jsonBufferPool.Get().(*bytes.Buffer)}
+		defer jsonBufferPool.Put(buffer.body)
+		buffer.body.Reset()
 		handle(buffer, r)
 		if !buffer.isActive {
 			return
@@ -31,13 +36,19 @@ func withETag(handle http.HandlerFunc, access auth.Access) http.HandlerFunc {
 		w.Header().Set("ETag", "W/"+opaqueTag)
 		w.Header().Set("Cache-Control", cacheControl)
 		// Every reuse is revalidated with the current token. Listing Authorization would only make caches store it.
+		w.Header().Add("Vary", "Accept-Encoding")
 		w.Header().Add("Vary", "Accept-Language")
 		if matchesIfNoneMatch(r, opaqueTag) {
 			w.WriteHeader(http.StatusNotModified)
 			return
 		}
+		encoded := compression.compressJSON(buffer.body.Bytes(), bodyKey{hash, r.Header.Get("Accept-Encoding")})
+		if encoded.contentEncoding != "" {
+			w.Header().Set("Content-Encoding", encoded.contentEncoding)
+		}
+		w.Header().Set("Content-Length", strconv.Itoa(len(encoded.content)))
 		// A write error means that the client has disconnected.
-		_, _ = buffer.body.WriteTo(w)
+		_, _ = w.Write(encoded.content)
 	}
 }
 

@@ -44,7 +44,7 @@ type apiRouter struct {
 	limiter             *ratelimit.Limiter
 	logger              *slog.Logger
 	trustedProxies      []netip.Prefix
-	withCompression     func(http.Handler) http.HandlerFunc
+	compression         *compressor
 }
 
 func mountAPI(mux *http.ServeMux, handlers api.StrictServerInterface, sessions *auth.Sessions, limiter *ratelimit.Limiter, options Options) error {
@@ -52,7 +52,7 @@ func mountAPI(mux *http.ServeMux, handlers api.StrictServerInterface, sessions *
 	if err != nil {
 		return err
 	}
-	withCompression, err := newCompressionMiddleware()
+	compression, err := newCompressor()
 	if err != nil {
 		return err
 	}
@@ -79,7 +79,7 @@ func mountAPI(mux *http.ServeMux, handlers api.StrictServerInterface, sessions *
 			limiter:             limiter,
 			logger:              options.Logger,
 			trustedProxies:      options.Config.TrustedProxies,
-			withCompression:     withCompression,
+			compression:         compression,
 		},
 		ErrorHandlerFunc: writeInvalidInput,
 	})
@@ -120,9 +120,11 @@ func loadOperations() (map[string]operation, error) {
 func (a *apiRouter) HandleFunc(pattern string, handle func(http.ResponseWriter, *http.Request)) {
 	operation := a.operationsByPattern[pattern]
 	if operation.route.Method == http.MethodGet {
-		handle = withETag(handle, operation.access)
+		handle = withETag(handle, operation.access, a.compression)
+	} else {
+		handle = a.compression.wrapHandler(http.HandlerFunc(handle))
 	}
-	a.Handle(pattern, a.withCompression(http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+	a.ServeMux.HandleFunc(pattern, func(w http.ResponseWriter, r *http.Request) {
 		ctx, cancel := context.WithTimeout(r.Context(), operation.timeout)
 		defer cancel()
 		viewer, err := a.authorizeRequest(ctx, r, operation)
@@ -135,7 +137,7 @@ func (a *apiRouter) HandleFunc(pattern string, handle func(http.ResponseWriter, 
 			return
 		}
 		handle(w, r.WithContext(auth.WithViewer(ctx, viewer)))
-	})))
+	})
 }
 
 // authorizeRequest authenticates the caller, then enforces the operation's access level and rate limit.
