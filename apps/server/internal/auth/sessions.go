@@ -7,6 +7,7 @@ import (
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
+	lru "github.com/hashicorp/golang-lru/v2"
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -15,17 +16,27 @@ import (
 	"rambla/internal/database"
 )
 
-const sessionLifetime = 180 * 24 * time.Hour
+const (
+	sessionLifetime     = 180 * 24 * time.Hour
+	maxCachedTokenCount = 10_000
+)
 
 var tokenParser = jwt.NewParser(jwt.WithValidMethods([]string{"HS256"}), jwt.WithExpirationRequired())
 
 // Sessions issues and verifies session tokens. A token names a row in the sessions table,
 // so deleting the row revokes it.
 type Sessions struct {
-	Pool   *pgxpool.Pool
-	Secret []byte
-
+	pool    *pgxpool.Pool
+	secret  []byte
 	lookups batch.Collector[uuid.UUID, Viewer]
+	// verifiedTokens saves parsing a token again. Its session is still read on every request.
+	verifiedTokens *lru.Cache[string, jwt.RegisteredClaims]
+}
+
+// NewSessions returns a Sessions that signs tokens with secret.
+func NewSessions(pool *pgxpool.Pool, secret string) *Sessions {
+	verifiedTokens, _ := lru.New[string, jwt.RegisteredClaims](maxCachedTokenCount) // It fails only for a size below 1.
+	return &Sessions{pool: pool, secret: []byte(secret), verifiedTokens: verifiedTokens}
 }
 
 // IssueToken starts a session for userID.
@@ -40,16 +51,12 @@ func (s *Sessions) IssueToken(ctx context.Context, db database.Querier, userID u
 		return "", fmt.Errorf("insert session of user %s: %w", userID, err)
 	}
 	claims := jwt.RegisteredClaims{ID: sessionID.String(), Subject: userID.String(), ExpiresAt: jwt.NewNumericDate(expiresAt)}
-	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.Secret)
+	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.secret)
 }
 
 // Authenticate returns the viewer that token belongs to, or ErrUnauthenticated.
 func (s *Sessions) Authenticate(ctx context.Context, token string) (Viewer, error) {
-	var claims jwt.RegisteredClaims
-	if _, err := tokenParser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.Secret, nil }); err != nil {
-		return Viewer{}, ErrUnauthenticated
-	}
-	sessionID, err := uuid.Parse(claims.ID)
+	sessionID, err := s.verifyToken(token)
 	if err != nil {
 		return Viewer{}, ErrUnauthenticated
 	}
@@ -60,10 +67,25 @@ func (s *Sessions) Authenticate(ctx context.Context, token string) (Viewer, erro
 	return viewer, err
 }
 
+// verifyToken checks the signature and the expiry of token, and returns its session ID.
+func (s *Sessions) verifyToken(token string) (uuid.UUID, error) {
+	claims, ok := s.verifiedTokens.Get(token)
+	if !ok {
+		if _, err := tokenParser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.secret, nil }); err != nil {
+			return uuid.Nil, err
+		}
+		s.verifiedTokens.Add(token, claims)
+	}
+	if !time.Now().Before(claims.ExpiresAt.Time) {
+		return uuid.Nil, jwt.ErrTokenExpired
+	}
+	return uuid.Parse(claims.ID)
+}
+
 // loadViewers returns the viewer of each session, or a visitor if the session does not exist.
 func (s *Sessions) loadViewers(ctx context.Context, sessionIDs []uuid.UUID) ([]Viewer, error) {
 	// The subquery and the LIMIT make PostgreSQL keep one plan, of index lookups, for any number of IDs.
-	rows, _ := s.Pool.Query(ctx, `
+	rows, _ := s.pool.Query(ctx, `
 		SELECT ordinal, viewer.* FROM unnest((SELECT $1::uuid[])) WITH ORDINALITY AS requested (id, ordinal), LATERAL (
 			SELECT sessions.id, users.id, coalesce(display_name, ''), is_resident, role = 'moderator' AND NOT banned, banned,
 				ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = users.id)
@@ -89,7 +111,7 @@ func (s *Sessions) ConvertDeletedAccountError(ctx context.Context, err error) er
 	if !viewer.IsSignedIn() || !database.HasErrorCode(err, pgerrcode.ForeignKeyViolation) {
 		return err
 	}
-	if _, loadError := LoadUser(ctx, s.Pool, viewer.ID); loadError != nil {
+	if _, loadError := LoadUser(ctx, s.pool, viewer.ID); loadError != nil {
 		return loadError
 	}
 	return err
@@ -97,7 +119,7 @@ func (s *Sessions) ConvertDeletedAccountError(ctx context.Context, err error) er
 
 // DeleteExpired removes the sessions whose tokens have expired.
 func (s *Sessions) DeleteExpired(ctx context.Context) error {
-	_, err := s.Pool.Exec(ctx, `DELETE FROM sessions WHERE expires_at < now()`)
+	_, err := s.pool.Exec(ctx, `DELETE FROM sessions WHERE expires_at < now()`)
 	return err
 }
 

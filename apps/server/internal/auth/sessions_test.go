@@ -2,12 +2,14 @@ package auth_test
 
 import (
 	"net/http"
+	"sync"
 	"testing"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/stretchr/testify/require"
 
+	"rambla/internal/api"
 	"rambla/internal/auth"
 	"rambla/internal/servertest"
 )
@@ -48,11 +50,52 @@ func TestTokenNeedsTheServersSignatureAndAFutureExpiry(t *testing.T) {
 	}
 }
 
+func TestTokenThatWasAcceptedIsRefusedOnceItExpires(t *testing.T) {
+	member := servertest.Start(t).CreateMember("Ana")
+	var claims jwt.RegisteredClaims
+	_, _, err := jwt.NewParser().ParseUnverified(member.Token, &claims)
+	require.NoError(t, err)
+	servertest.WaitUntil(t, "a short-lived token is accepted", func() bool {
+		claims.ExpiresAt = jwt.NewNumericDate(time.Now().Add(2 * time.Second))
+		member.Token, err = jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString([]byte(servertest.JWTSecret))
+		require.NoError(t, err)
+		return member.Get("/me").Status == http.StatusOK
+	})
+
+	time.Sleep(time.Until(claims.ExpiresAt.Time))
+
+	member.Get("/me").RequireStatus(http.StatusUnauthorized)
+}
+
+func TestSimultaneousRequestsEachGetTheirOwnViewer(t *testing.T) {
+	server := servertest.Start(t)
+	members, responses := make([]*servertest.Client, 30), make([]*servertest.Response, 30)
+	for index := range members {
+		if members[index] = server.CreateMember("Ana"); index%3 == 0 {
+			server.Exec(`DELETE FROM sessions WHERE user_id = $1`, members[index].UserID)
+		}
+	}
+
+	var group sync.WaitGroup
+	for index, member := range members {
+		group.Go(func() { responses[index] = member.Get("/me") })
+	}
+	group.Wait()
+
+	for index, response := range responses {
+		if index%3 == 0 {
+			response.RequireStatus(http.StatusUnauthorized)
+		} else {
+			require.Equal(t, members[index].UserID, servertest.Decode[api.User](response, http.StatusOK).ID)
+		}
+	}
+}
+
 func TestDeleteExpiredKeepsCurrentSessions(t *testing.T) {
 	server := servertest.Start(t)
 	expired, current := server.CreateMember("Ana"), server.CreateMember("Tom")
 	server.Exec(`UPDATE sessions SET expires_at = now() - interval '1 day' WHERE user_id = $1`, expired.UserID)
-	require.NoError(t, (&auth.Sessions{Pool: server.Pool}).DeleteExpired(t.Context()))
+	require.NoError(t, auth.NewSessions(server.Pool, servertest.JWTSecret).DeleteExpired(t.Context()))
 	requireRevoked(expired)
 	current.Get("/me").RequireStatus(http.StatusOK)
 }

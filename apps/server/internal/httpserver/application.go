@@ -94,9 +94,9 @@ type application struct {
 }
 
 // assembleApplication is the one function that knows every feature.
-func assembleApplication(_ context.Context, pool *pgxpool.Pool, limiter *ratelimit.Limiter, options Options) (application, error) {
-	sessions := &auth.Sessions{Pool: pool, Secret: []byte(options.Config.JWTSecret)}
-	codes := &auth.Codes{Pool: pool, Limiter: limiter, Secret: sessions.Secret, IsMailConfigured: options.MailSender != nil}
+func assembleApplication(pool *pgxpool.Pool, limiter *ratelimit.Limiter, options Options) (application, error) {
+	sessions := auth.NewSessions(pool, options.Config.JWTSecret)
+	codes := &auth.Codes{Pool: pool, Limiter: limiter, Secret: []byte(options.Config.JWTSecret), IsMailConfigured: options.MailSender != nil}
 	mailWorker := &mail.Worker{Pool: pool, Sender: options.MailSender, Logger: options.Logger}
 	updateSearchIndex := func(ctx context.Context) error {
 		return errors.Join(textsearch.UpdateVocabulary(ctx, pool), textsearch.FlushPendingEntries(ctx, pool))

@@ -30,7 +30,7 @@ const (
 	idleTimeout       = 2 * time.Minute
 	shutdownTimeout   = 20 * time.Second
 	maxHeaderBytes    = 16 << 10
-	heapBallastBytes  = 32 << 20
+	heapBallastBytes  = 48 << 20
 )
 
 // Options holds what differs between the entry points.
@@ -83,7 +83,7 @@ func Serve(ctx context.Context, listener net.Listener, pool *pgxpool.Pool, optio
 		return err
 	}
 	defer limiter.Close()
-	app, err := assembleApplication(ctx, pool, limiter, options)
+	app, err := assembleApplication(pool, limiter, options)
 	if err != nil {
 		return err
 	}

@@ -44,7 +44,7 @@ func startHub(t *testing.T) *fixture {
 
 func startHubWithHeartbeat(t *testing.T, heartbeatInterval time.Duration) *fixture {
 	pool := databasetest.Open(t)
-	f := &fixture{t: t, pool: pool, sessions: &auth.Sessions{Pool: pool, Secret: []byte("test-secret")}, thread: realtime.Channel{QuestionID: uuid.New()}}
+	f := &fixture{t: t, pool: pool, sessions: auth.NewSessions(pool, "test-secret"), thread: realtime.Channel{QuestionID: uuid.New()}}
 	hub := realtime.NewHub(realtime.Options{
 		Pool: pool, Sessions: f.sessions, Logger: slog.New(slog.NewTextHandler(t.Output(), nil)), HeartbeatInterval: heartbeatInterval,
 		Loaders: map[string]realtime.Loader{

@@ -95,7 +95,7 @@ func (s *Server) CreateMember(displayName string) *Client {
 	err := s.Pool.QueryRow(s.t.Context(), `INSERT INTO users (email, display_name) VALUES ($1, $2) RETURNING id`,
 		client.Email, displayName).Scan(&client.UserID)
 	require.NoError(s.t, err)
-	sessions := auth.Sessions{Pool: s.Pool, Secret: []byte(JWTSecret)}
+	sessions := auth.NewSessions(s.Pool, JWTSecret)
 	client.Token, err = sessions.IssueToken(s.t.Context(), s.Pool, client.UserID)
 	require.NoError(s.t, err)
 	return client
