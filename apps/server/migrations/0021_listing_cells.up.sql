@@ -1,3 +1,6 @@
+-- In the order in which requests write, so that the migration cannot deadlock with one.
+LOCK TABLE posts, listings IN SHARE ROW EXCLUSIVE MODE;
+
 -- Totals of the public, active listings in each square of several grids, for the map. The triggers
 -- below recount a cell in the transaction that changes one of its listings.
 CREATE TABLE listing_cells (

@@ -3,8 +3,11 @@ package migrations_test
 import (
 	"io/fs"
 	"net/http"
+	"slices"
+	"strings"
 	"testing"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
 
@@ -21,31 +24,52 @@ const firstReleaseVersion = 20
 
 func TestMain(m *testing.M) { databasetest.Main(m) }
 
-// openAtVersion returns an empty database that has had only the migrations up to version.
-func openAtVersion(t *testing.T, version int) *pgxpool.Pool {
+// readMigrations returns the content of each file that matches pattern, in version order.
+func readMigrations(t *testing.T, pattern string) (contents []string) {
 	t.Helper()
-	names, err := fs.Glob(migrations.Files, "*.up.sql")
+	names, err := fs.Glob(migrations.Files, pattern)
 	require.NoError(t, err)
-	sql := `DROP SCHEMA public CASCADE; CREATE SCHEMA public; CREATE TABLE schema_migrations (version bigint PRIMARY KEY, dirty boolean NOT NULL);`
-	for _, name := range names[:version] {
+	for _, name := range names {
 		content, err := fs.ReadFile(migrations.Files, name)
 		require.NoError(t, err)
-		sql += string(content)
+		contents = append(contents, string(content))
 	}
-	pool := databasetest.OpenScratch(t)
-	_, err = pool.Exec(t.Context(), sql)
+	return contents
+}
+
+// openFirstRelease returns an empty database that has had only the migrations of the first release.
+func openFirstRelease(t *testing.T) *servertest.Server {
+	t.Helper()
+	server := servertest.Attach(t, "", databasetest.OpenScratch(t))
+	server.Exec(`DROP SCHEMA public CASCADE; CREATE SCHEMA public; CREATE TABLE schema_migrations (version bigint PRIMARY KEY, dirty boolean NOT NULL)`)
+	server.Exec(strings.Join(readMigrations(t, "*.up.sql")[:firstReleaseVersion], "\n"))
+	server.Exec(`INSERT INTO schema_migrations VALUES ($1, false)`, firstReleaseVersion)
+	return server
+}
+
+func listIndexDefinitions(t *testing.T, pool *pgxpool.Pool) []string {
+	t.Helper()
+	definitions, err := database.QueryRows(t.Context(), pool, pgx.RowTo[string], `SELECT indexdef FROM pg_indexes WHERE schemaname = 'public' ORDER BY 1`)
 	require.NoError(t, err)
-	_, err = pool.Exec(t.Context(), `INSERT INTO schema_migrations VALUES ($1, false)`, version)
-	require.NoError(t, err)
-	return pool
+	return definitions
+}
+
+func TestDownMigrationsRestoreTheIndexesOfTheFirstRelease(t *testing.T) {
+	server := servertest.Attach(t, "", databasetest.OpenScratch(t))
+
+	for _, sql := range slices.Backward(readMigrations(t, "*.down.sql")[firstReleaseVersion:]) {
+		server.Exec(sql)
+	}
+
+	require.Equal(t, listIndexDefinitions(t, openFirstRelease(t).Pool), listIndexDefinitions(t, server.Pool))
 }
 
 func TestListingsOfTheFirstReleaseAreOnTheMapAfterAnUpgrade(t *testing.T) {
-	pool := openAtVersion(t, firstReleaseVersion)
-	servertest.Attach(t, "", pool).InsertListings([]geo.Point{{Lat: -34.91, Lng: -56.15}, {Lat: -34.91, Lng: -56.15}, {Lat: -34.96, Lng: -54.94}})
+	released := openFirstRelease(t)
+	released.InsertListings([]geo.Point{{Lat: -34.91, Lng: -56.15}, {Lat: -34.91, Lng: -56.15}, {Lat: -34.96, Lng: -54.94}})
 
-	require.NoError(t, database.Migrate(pool))
+	require.NoError(t, database.Migrate(released.Pool))
 
-	response := servertest.StartOnPool(t, pool).Visitor.Get("/listings/map?bounds=-36,-59,-30,-53")
+	response := servertest.StartOnPool(t, released.Pool).Visitor.Get("/listings/map?bounds=-36,-59,-30,-53")
 	require.Equal(t, 3, servertest.Decode[api.MapMarkers](response, http.StatusOK).Total)
 }
