@@ -14,10 +14,13 @@ type textCodec struct {
 }
 
 func (c textCodec) PlanScan(typeMap *pgtype.Map, oid uint32, format int16, target any) pgtype.ScanPlan {
+	if plan := c.TextCodec.PlanScan(typeMap, oid, format, target); plan != nil {
+		return plan
+	}
 	if targetType := reflect.TypeOf(target); targetType.Kind() == reflect.Pointer && targetType.Elem().Kind() == reflect.String {
 		return namedStringPlan{}
 	}
-	return c.TextCodec.PlanScan(typeMap, oid, format, target)
+	return nil
 }
 
 type namedStringPlan struct{}

@@ -8,8 +8,8 @@ import (
 	"rambla/internal/database"
 )
 
-// cellSizes has the sizes of a cell table, in degrees. Each is a multiple of the next, and a cell
-// of size 0 is one location. They must equal the sizes in apply_listing_cell_changes.
+// cellSizes has the sizes of a cell table, in degrees. A cell of size 0 is one location.
+// They must equal the sizes in apply_listing_cell_changes.
 var cellSizes = []float64{0x1p-3, 0x1p-4, 0x1p-5, 0x1p-6, 0x1p-7, 0x1p-8, 0x1p-9, 0x1p-10, 0}
 
 // cellRange is a rectangle of whole cells of one size.

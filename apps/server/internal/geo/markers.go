@@ -17,8 +17,6 @@ const (
 	maxCellsPerSide = 10
 	// minCellDegrees, about 10 cm, gives bounds of zero size a cell size.
 	minCellDegrees = 1e-6
-	// MaxMarkerCount allows for the partial cells at both ends of each side.
-	MaxMarkerCount = (maxCellsPerSide + 1) * (maxCellsPerSide + 1)
 	// totalsColumns describe a set of matches: its size, the sums and extent of its locations, and any one member.
 	totalsColumns = "match_count, lat_sum, lng_sum, south, west, north, east, sample_id"
 )
@@ -31,7 +29,7 @@ type MarkerSource struct {
 	TitleColumn    string
 	PriceColumn    string
 	CurrencyColumn string
-	// CellTable, if set, holds totals of Table like listing_cells does, and is read in its place.
+	// CellTable, if set, holds totals of Table's public rows, as listing_cells does, and is read instead of it.
 	CellTable string
 }
 

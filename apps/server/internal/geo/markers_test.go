@@ -33,7 +33,7 @@ func TestMarkersCountEveryMatchOnceWithinTheMarkerLimit(t *testing.T) {
 		}
 		require.Len(t, selectPoints(t, db, geo.Area{Bounds: bounds}), markers.Total, name)
 		require.Equal(t, markers.Total, markedCount, name)
-		require.LessOrEqual(t, len(markers.Pins)+len(markers.Clusters), geo.MaxMarkerCount, name)
+		require.LessOrEqual(t, len(markers.Pins)+len(markers.Clusters), 11*11, name)
 	}
 }
 
@@ -71,7 +71,7 @@ func TestOverlappingMarkersMergeAcrossACellEdge(t *testing.T) {
 	require.InDelta(t, -56, markers.Clusters[0].Lng, 1e-9)
 }
 
-func TestCrowdedMapKeepsManyMarkersAtEveryZoom(t *testing.T) {
+func TestDenseMapKeepsManyMarkersAtEveryZoom(t *testing.T) {
 	db := createRecords(t, generatePoints(600)...)
 	for span := 0.02; span < 0.04; span += 0.001 {
 		markers := loadMarkers(t, db, &geo.Bounds{

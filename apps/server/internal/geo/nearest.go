@@ -26,6 +26,10 @@ type DistanceKey struct {
 	ID  uuid.UUID `json:"i"`
 }
 
+func (k DistanceKey) getPoint() Point {
+	return Point{Lat: k.Lat, Lng: k.Lng}
+}
+
 type distanceCursor struct {
 	DistanceKey
 	// Offset is the number of items on the earlier pages. It affects speed and never the result.
@@ -67,33 +71,47 @@ func (q NearestQuery[Item]) ListPage(ctx context.Context, db database.Querier, a
 // queryRows returns up to page.Limit+1 rows. A nearest-first index scan always starts at the
 // origin, so a deep page is first sought in a ring that starts at the cursor's distance.
 func (q NearestQuery[Item]) queryRows(ctx context.Context, db database.Querier, origin Point, filter database.Filter, page pagination.Page[distanceCursor]) ([]Item, error) {
-	distanceTo := bindPosition(&filter, origin) + " <-> "
-	rowDistance := distanceTo + buildRowPosition(q.Table)
-	if after := page.After; after != nil {
-		cursorPoint := Point{Lat: after.Lat, Lng: after.Lng}
-		afterCursor := fmt.Sprintf("(%s, %s.id) > (%s, %s)", rowDistance, q.Table, distanceTo+bindPosition(&filter, cursorPoint), filter.Bind(after.ID))
+	if page.After != nil && page.After.Offset >= minRingOffset {
 		for _, pageCount := range ringPageCounts {
-			searched := estimateRing(origin, cursorPoint, int(after.Offset), pageCount*(page.Limit+1))
-			if after.Offset < minRingOffset || !searched.isSupported() {
-				break
-			}
-			ringFilter := filter.Clone()
-			inRing := afterCursor + " AND " + rowDistance + " <= " + ringFilter.Bind(convertToChord(searched.outerAngle))
-			q.requireInRing(&ringFilter, searched, inRing)
-			boxLookups := database.WithPlanner(db, database.GenericPlan, database.IndexJoins, database.NoBitmapScan)
-			rows, err := database.QueryRows(ctx, boxLookups, q.ScanRow,
-				q.SelectSQL+ringFilter.BuildWhere()+"ORDER BY "+rowDistance+", "+q.Table+".id"+page.BuildLimit(), ringFilter.Arguments...)
-			if err != nil || len(rows) > page.Limit {
+			searched := estimateRing(origin, page.After.getPoint(), int(page.After.Offset), pageCount*(page.Limit+1))
+			if rows, err := q.queryRing(ctx, db, searched, filter.Clone(), page); err != nil || len(rows) > page.Limit {
 				return rows, err
 			}
 		}
-		filter.Add(afterCursor)
+	}
+	originSQL := bindPosition(&filter, origin)
+	if page.After != nil {
+		filter.Add(q.buildAfterCursor(&filter, originSQL, *page.After))
 	}
 	// PostgreSQL 15 scans the index in distance order only if distance is the sole sort key. WITH TIES
 	// keeps every row as near as the last one, and the outer query orders those by ID.
 	sql := fmt.Sprintf("SELECT * FROM (%s ORDER BY %s FETCH FIRST %d ROWS WITH TIES) AS nearest ORDER BY %s, nearest.id%s",
-		q.SelectSQL+filter.BuildWhere(), rowDistance, page.Limit+1, distanceTo+buildRowPosition("nearest"), page.BuildLimit())
+		q.SelectSQL+filter.BuildWhere(), buildRowDistance(originSQL, q.Table), page.Limit+1, buildRowDistance(originSQL, "nearest"), page.BuildLimit())
 	return database.QueryRows(ctx, db, q.ScanRow, sql, filter.Arguments...)
+}
+
+// queryRing returns the first rows of searched that follow the cursor. Fewer than page.Limit+1 rows
+// are inconclusive, since others may lie outside the ring.
+func (q NearestQuery[Item]) queryRing(ctx context.Context, db database.Querier, searched ring, filter database.Filter, page pagination.Page[distanceCursor]) ([]Item, error) {
+	if !searched.isSupported() {
+		return nil, nil
+	}
+	originSQL := bindPosition(&filter, searched.origin)
+	rowDistance := buildRowDistance(originSQL, q.Table)
+	isWithinOuterEdge := rowDistance + " <= " + filter.Bind(convertToChord(searched.outerAngle))
+	q.requireInRing(&filter, searched, q.buildAfterCursor(&filter, originSQL, *page.After)+" AND "+isWithinOuterEdge)
+	sql := q.SelectSQL + filter.BuildWhere() + "ORDER BY " + rowDistance + ", " + q.Table + ".id" + page.BuildLimit()
+	db = database.WithPlanner(db, database.GenericPlan, database.IndexJoins, database.NoBitmapScan)
+	return database.QueryRows(ctx, db, q.ScanRow, sql, filter.Arguments...)
+}
+
+func (q NearestQuery[Item]) buildAfterCursor(filter *database.Filter, originSQL string, cursor distanceCursor) string {
+	return fmt.Sprintf("(%s, %s.id) > (%s <-> %s, %s)",
+		buildRowDistance(originSQL, q.Table), q.Table, originSQL, bindPosition(filter, cursor.getPoint()), filter.Bind(cursor.ID))
+}
+
+func buildRowDistance(originSQL, table string) string {
+	return originSQL + " <-> " + buildRowPosition(table)
 }
 
 // requireInRing restricts filter to the rows in the boxes of searched that meet exactCondition. It

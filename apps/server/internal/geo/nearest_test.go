@@ -50,7 +50,8 @@ func buildCursor(key geo.DistanceKey, offsetField string) *string {
 	return new(base64.RawURLEncoding.EncodeToString(fmt.Appendf(nil, `{"lat":%v,"lng":%v,"i":%q%s}`, key.Lat, key.Lng, key.ID, offsetField)))
 }
 
-// countReadRows returns the number of rows of records that runQuery reads.
+// countReadRows returns the number of rows of records that runQuery reads. The table is never
+// vacuumed, so an index-only scan also fetches each of its rows.
 func countReadRows(t *testing.T, db database.Querier, runQuery func()) int {
 	t.Helper()
 	const sql = `SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_all_tables WHERE relid = 'records'::regclass`

@@ -43,7 +43,8 @@ func newCompressor() (*compressor, error) {
 }
 
 // compressJSON returns what wrapHandler would send for body. key.hash must be the hash of body.
-func (c *compressor) compressJSON(body []byte, key bodyKey) encodedBody {
+// Only the bodies of public operations are cached.
+func (c *compressor) compressJSON(body []byte, key bodyKey, isPublic bool) encodedBody {
 	if len(body) < gzhttp.DefaultMinSize {
 		return encodedBody{content: body}
 	}
@@ -56,7 +57,7 @@ func (c *compressor) compressJSON(body []byte, key bodyKey) encodedBody {
 		_, _ = w.Write(body) // A write to memory cannot fail.
 	}))(response, request)
 	encoded := encodedBody{response.Bytes(), response.header.Get("Content-Encoding")}
-	if len(encoded.content) <= maxCachedBodyBytes {
+	if isPublic && len(encoded.content) <= maxCachedBodyBytes {
 		c.cache.Add(key, encoded)
 	}
 	return encoded

@@ -12,6 +12,9 @@ import (
 	"rambla/internal/auth"
 )
 
+// maxPooledBufferBytes keeps one large response, such as an export, from holding its memory.
+const maxPooledBufferBytes = 256 << 10
+
 var jsonBufferPool = sync.Pool{New: func() any { return new(bytes.Buffer) }}
 
 // withETag adds an ETag to a successful JSON response and compresses it, or replaces it with a 304 if the
@@ -24,8 +27,7 @@ func withETag(handle http.HandlerFunc, access auth.Access, compression *compress
 	}
 	return func(w http.ResponseWriter, r *http.Request) {
 		buffer := &jsonBuffer{ResponseWriter: w, body: jsonBufferPool.Get().(*bytes.Buffer)}
-		defer jsonBufferPool.Put(buffer.body)
-		buffer.body.Reset()
+		defer releaseBuffer(buffer.body)
 		handle(buffer, r)
 		if !buffer.isActive {
 			return
@@ -42,13 +44,20 @@ func withETag(handle http.HandlerFunc, access auth.Access, compression *compress
 			w.WriteHeader(http.StatusNotModified)
 			return
 		}
-		encoded := compression.compressJSON(buffer.body.Bytes(), bodyKey{hash, r.Header.Get("Accept-Encoding")})
+		encoded := compression.compressJSON(buffer.body.Bytes(), bodyKey{hash, r.Header.Get("Accept-Encoding")}, access == auth.AccessPublic)
 		if encoded.contentEncoding != "" {
 			w.Header().Set("Content-Encoding", encoded.contentEncoding)
 		}
 		w.Header().Set("Content-Length", strconv.Itoa(len(encoded.content)))
 		// A write error means that the client has disconnected.
 		_, _ = w.Write(encoded.content)
+	}
+}
+
+func releaseBuffer(buffer *bytes.Buffer) {
+	if buffer.Cap() <= maxPooledBufferBytes {
+		buffer.Reset()
+		jsonBufferPool.Put(buffer)
 	}
 }
 

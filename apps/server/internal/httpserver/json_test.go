@@ -23,10 +23,12 @@ func TestResponseEncoderMatchesTheStandardLibrary(t *testing.T) {
 		for index := range text {
 			text[index] = characters[random.IntN(1+random.IntN(len(characters)))]
 		}
-		value := api.ListingPage{Items: []api.Listing{{}, {
+		page := api.ListingPage{Items: []api.Listing{{}, {
 			ID: uuid.UUID{byte(random.Int())}, Address: string(text), Author: &api.Author{DisplayName: string(text)}, PhotoKeys: []string{},
 			Price: new(random.NormFloat64() * math.Pow10(random.IntN(40)-15)), CreatedAt: time.UnixMicro(random.Int64N(4e15)).UTC(),
 		}}}
+		guide := api.Guide{Title: string(text), Steps: []api.GuideStep{{Website: new(string(text))}}}
+		value := api.AccountExport{Records: map[string]any{"listings": page, "guides": []api.Guide{guide}, string(text): nil}}
 		var expected, actual bytes.Buffer
 		require.NoError(t, json.NewEncoder(&expected).Encode(value))
 
