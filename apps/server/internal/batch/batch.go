@@ -3,6 +3,7 @@ package batch
 
 import (
 	"context"
+	"errors"
 	"sync"
 	"time"
 )
@@ -13,6 +14,8 @@ const (
 	// runTimeout matches the timeout of an HTTP request.
 	runTimeout = 15 * time.Second
 )
+
+var errPanicked = errors.New("the batch of this request panicked")
 
 // RunFunc handles a batch, and returns one result per request in the same order.
 type RunFunc[Request, Result any] func(ctx context.Context, requests []Request) ([]Result, error)
@@ -41,12 +44,19 @@ type batch[Request, Result any] struct {
 // Submit adds request to a batch and returns its result. Every caller must pass an equivalent
 // runBatch, since only that of a batch's first request is called.
 func (c *Collector[Request, Result]) Submit(ctx context.Context, request Request, runBatch RunFunc[Request, Result]) (result Result, err error) {
+	if ctx.Err() != nil {
+		return result, ctx.Err()
+	}
 	joined, index := c.joinBatch(request)
 	if index == 0 {
 		// The other requests need their results even if this one is cancelled.
-		c.startBatch(context.WithoutCancel(ctx), joined, runBatch)
+		c.executeBatch(context.WithoutCancel(ctx), joined, runBatch)
 	}
-	<-joined.done
+	select {
+	case <-joined.done:
+	case <-ctx.Done():
+		return result, ctx.Err()
+	}
 	if joined.err != nil {
 		return result, joined.err
 	}
@@ -64,7 +74,7 @@ func (c *Collector[Request, Result]) joinBatch(request Request) (joined *batch[R
 	return c.open, len(c.open.requests) - 1
 }
 
-func (c *Collector[Request, Result]) startBatch(ctx context.Context, current *batch[Request, Result], runBatch RunFunc[Request, Result]) {
+func (c *Collector[Request, Result]) executeBatch(ctx context.Context, current *batch[Request, Result], runBatch RunFunc[Request, Result]) {
 	defer close(current.done)
 	if current.previousDone != nil {
 		select {
@@ -78,5 +88,6 @@ func (c *Collector[Request, Result]) startBatch(ctx context.Context, current *ba
 
 	ctx, cancel := context.WithTimeout(ctx, runTimeout)
 	defer cancel()
+	current.err = errPanicked // Replaced unless runBatch panics.
 	current.results, current.err = runBatch(ctx, current.requests)
 }

@@ -21,7 +21,7 @@ type Input struct {
 	Type api.PostType
 	// AuthorID is uuid.Nil for bundled content, which has no author.
 	AuthorID uuid.UUID
-	// ParentID must have been locked with LockPublic.
+	// ParentID must be a public post that the transaction has locked.
 	ParentID    *uuid.UUID
 	IsPublished bool
 	// IdempotencyKey is the request's Idempotency-Key header, if any.
@@ -50,7 +50,7 @@ func Insert(ctx context.Context, tx pgx.Tx, input Input, insertRecord func(id uu
 		return uuid.Nil, err
 	}
 	if ids[0] == uuid.Nil {
-		return FindOriginal(ctx, tx, input)
+		return findOriginal(ctx, tx, input)
 	}
 	return ids[0], insertRecord(ids[0])
 }
@@ -64,7 +64,10 @@ func InsertAll(ctx context.Context, tx pgx.Tx, inputs []Input) ([]uuid.UUID, err
 		if err != nil {
 			return nil, err
 		}
-		rows[index] = insertedRow{uuid.Must(uuid.NewV7()), input.Type, input.AuthorID, input.ParentID, input.IsPublished, input.IdempotencyKey, requestHash}
+		rows[index] = insertedRow{
+			ID: uuid.Must(uuid.NewV7()), Type: input.Type, AuthorID: input.AuthorID, ParentID: input.ParentID,
+			IsPublished: input.IsPublished, IdempotencyKey: input.IdempotencyKey, RequestHash: requestHash,
+		}
 	}
 	insertedIDs, err := database.QueryRows(ctx, tx, pgx.RowTo[uuid.UUID], `
 		INSERT INTO posts (id, type, author_id, parent_id, is_published, idempotency_key, request_hash)
@@ -85,21 +88,16 @@ func InsertAll(ctx context.Context, tx pgx.Tx, inputs []Input) ([]uuid.UUID, err
 	return ids, nil
 }
 
-// FindOriginal returns the post that was created with the IdempotencyKey of input, or uuid.Nil.
-// It returns a 409 if that request differs from input.
-func FindOriginal(ctx context.Context, tx pgx.Tx, input Input) (uuid.UUID, error) {
+// findOriginal returns the post of the earlier request with the same IdempotencyKey, or a 409 if
+// that request differs from input.
+func findOriginal(ctx context.Context, tx pgx.Tx, input Input) (id uuid.UUID, err error) {
 	requestHash, err := hashRequest(input)
 	if err != nil {
 		return uuid.Nil, err
 	}
-	var id uuid.UUID
-	var isSameRequest bool
-	err = tx.QueryRow(ctx, `SELECT id, request_hash = $3 FROM posts WHERE author_id = $1 AND idempotency_key = $2`,
-		input.AuthorID, input.IdempotencyKey, requestHash).Scan(&id, &isSameRequest)
+	err = tx.QueryRow(ctx, `SELECT id FROM posts WHERE author_id = $1 AND idempotency_key = $2 AND request_hash = $3`,
+		input.AuthorID, input.IdempotencyKey, requestHash).Scan(&id)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return uuid.Nil, nil
-	}
-	if err == nil && !isSameRequest {
 		return uuid.Nil, apierror.NewConflict("idempotency_key_reused", "Idempotency-Key %q was used for a different request", *input.IdempotencyKey)
 	}
 	return id, err

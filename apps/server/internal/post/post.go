@@ -5,7 +5,6 @@ package post
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -36,11 +35,6 @@ type Post struct {
 // IsAuthoredBy reports whether userID wrote the post.
 func (p Post) IsAuthoredBy(userID uuid.UUID) bool {
 	return p.AuthorID != nil && *p.AuthorID == userID
-}
-
-// IsPublicTo reports whether LockPublic accepts the post for viewer.
-func (p Post) IsPublicTo(viewer auth.Viewer) bool {
-	return p.IsPublic && (viewer.IsModerator || !slices.ContainsFunc(viewer.BlockedIDs, p.IsAuthoredBy))
 }
 
 // IsEditorial reports whether the post belongs to the moderators instead of its author.

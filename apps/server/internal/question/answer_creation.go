@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 
 	"rambla/internal/api"
@@ -26,63 +25,55 @@ type answerRequest struct {
 	body   string
 }
 
-// CreateAnswer implements POST /questions/{id}/answers. Concurrent calls share a transaction.
+// CreateAnswer implements POST /questions/{id}/answers. Concurrent calls share a transaction, and
+// a call that the shared transaction skips gets one of its own.
 func (h *Handler) CreateAnswer(ctx context.Context, request api.CreateAnswerRequestObject) (api.CreateAnswerResponseObject, error) {
 	viewer := auth.GetViewer(ctx)
-	own := answerRequest{viewer: viewer, body: request.Body.Body, input: post.Input{
+	current := answerRequest{viewer: viewer, body: request.Body.Body, input: post.Input{
 		Type: api.PostTypeAnswer, AuthorID: viewer.ID, ParentID: &request.ID, IsPublished: true,
 		IdempotencyKey: request.Params.IdempotencyKey, RequestBody: request.Body,
 	}}
-	answer, err := h.answerBatches.Submit(ctx, own, h.createAnswers)
-	if database.HasErrorCode(err, pgerrcode.ForeignKeyViolation) {
-		// An account in the batch was deleted meanwhile, which must fail only its own request.
-		var answers []*api.Answer
-		if answers, err = h.createAnswers(ctx, []answerRequest{own}); err == nil {
-			answer = answers[0]
-		}
+	answer, err := h.answerBatches.Submit(ctx, current, h.createAnswerBatch)
+	if err == nil && answer == nil {
+		answer, err = h.createSingleAnswer(ctx, current)
 	}
 	if err != nil {
 		return nil, err
 	}
-	if answer != nil {
-		return api.CreateAnswer201JSONResponse(*answer), nil
-	}
-	original, err := database.QueryTransaction(ctx, h.Pool, func(tx pgx.Tx) (api.Answer, error) { return resolveSkipped(ctx, tx, own) })
-	return api.CreateAnswer201JSONResponse(original), err
+	return api.CreateAnswer201JSONResponse(*answer), nil
 }
 
-// createAnswers returns the new answer of each request, or nil for a request that it skipped:
-// a retry, or one whose question does not accept it.
-func (h *Handler) createAnswers(ctx context.Context, requests []answerRequest) ([]*api.Answer, error) {
-	return database.QueryTransaction(ctx, h.Pool, func(tx pgx.Tx) ([]*api.Answer, error) {
-		openQuestions, err := lockOpenQuestions(ctx, tx, requests)
+// createSingleAnswer waits for the question's lock. It returns the new answer, the first answer of
+// a retried request, or the refusal.
+func (h *Handler) createSingleAnswer(ctx context.Context, request answerRequest) (*api.Answer, error) {
+	questionID := *request.input.ParentID
+	return database.QueryTransaction(ctx, h.Pool, func(tx pgx.Tx) (*api.Answer, error) {
+		if _, err := post.LockPublic(ctx, tx, request.viewer, api.PostTypeQuestion, questionID); err != nil {
+			return nil, err
+		}
+		id, err := post.Insert(ctx, tx, request.input, func(id uuid.UUID) error {
+			if err := requireOpen(ctx, tx, questionID); err != nil {
+				return err
+			}
+			return insertAnswers(ctx, tx, []*api.Answer{request.buildAnswer(id)})
+		})
 		if err != nil {
 			return nil, err
 		}
-		var inputs []post.Input
-		var requestIndexes []int
-		for index, request := range requests {
-			if question, ok := openQuestions[*request.input.ParentID]; ok && question.IsPublicTo(request.viewer) {
-				inputs, requestIndexes = append(inputs, request.input), append(requestIndexes, index)
-			}
-		}
-		ids, err := post.InsertAll(ctx, tx, inputs)
-		if err != nil {
-			return nil, err
-		}
-		results := make([]*api.Answer, len(requests))
-		var answers []*api.Answer
-		for inputIndex, requestIndex := range requestIndexes {
-			if id := ids[inputIndex]; id != uuid.Nil {
-				results[requestIndex] = requests[requestIndex].buildAnswer(id)
-				answers = append(answers, results[requestIndex])
-			}
-		}
-		if err := insertAnswers(ctx, tx, answers); err != nil {
-			return nil, err
-		}
-		return results, announceAnswers(ctx, tx, answers)
+		answer, err := loadAnswer(ctx, tx, request.viewer, id)
+		return &answer, err
 	})
+}
+
+func requireOpen(ctx context.Context, tx pgx.Tx, questionID uuid.UUID) error {
+	var isClosed bool
+	if err := tx.QueryRow(ctx, `SELECT is_closed FROM questions WHERE id = $1 FOR NO KEY UPDATE`, questionID).Scan(&isClosed); err != nil {
+		return fmt.Errorf("load status of question %s: %w", questionID, err)
+	}
+	if isClosed {
+		return apierror.NewConflict("question_closed", "question %s is closed", questionID)
+	}
+	return nil
 }
 
 func (r answerRequest) buildAnswer(id uuid.UUID) *api.Answer {
@@ -92,26 +83,7 @@ func (r answerRequest) buildAnswer(id uuid.UUID) *api.Answer {
 	}
 }
 
-// lockOpenQuestions takes the lock of post.Lock on each question of requests that is not closed.
-func lockOpenQuestions(ctx context.Context, tx pgx.Tx, requests []answerRequest) (map[uuid.UUID]post.Post, error) {
-	ids := make([]uuid.UUID, len(requests))
-	for index, request := range requests {
-		ids[index] = *request.input.ParentID
-	}
-	questions, err := database.QueryRows(ctx, tx, post.Scan, `
-		SELECT `+post.Columns+` FROM posts JOIN questions USING (id)
-		WHERE id = ANY((SELECT $1::uuid[])::uuid[]) AND NOT is_closed ORDER BY id FOR NO KEY UPDATE`, ids)
-	if err != nil {
-		return nil, fmt.Errorf("lock %d questions: %w", len(ids), err)
-	}
-	questionsByID := make(map[uuid.UUID]post.Post, len(questions))
-	for _, question := range questions {
-		questionsByID[question.ID] = question
-	}
-	return questionsByID, nil
-}
-
-// insertAnswers stores answers whose posts rows exist, counts them and sets their CreatedAt.
+// insertAnswers stores answers whose posts rows exist and whose questions are locked, and sets their CreatedAt.
 func insertAnswers(ctx context.Context, tx pgx.Tx, answers []*api.Answer) error {
 	var ids, questionIDs []uuid.UUID
 	var bodies []string
@@ -121,6 +93,7 @@ func insertAnswers(ctx context.Context, tx pgx.Tx, answers []*api.Answer) error 
 		bodies, residentFlags = append(bodies, answer.Body), append(residentFlags, answer.AuthorIsResident)
 	}
 	var createdAt time.Time
+	// The subqueries hide the arrays' length from the planner, which then keeps one plan.
 	err := tx.QueryRow(ctx, `
 		WITH inserted AS (
 			INSERT INTO answers (id, question_id, body, author_is_resident)
@@ -136,11 +109,11 @@ func insertAnswers(ctx context.Context, tx pgx.Tx, answers []*api.Answer) error 
 	for _, answer := range answers {
 		answer.CreatedAt = createdAt
 	}
-	return nil
+	return indexAndPublishAnswers(ctx, tx, answers)
 }
 
-// announceAnswers indexes new answers, enqueues their notifications and publishes their live events.
-func announceAnswers(ctx context.Context, tx pgx.Tx, answers []*api.Answer) error {
+// indexAndPublishAnswers indexes new answers, enqueues their notifications and publishes their live events.
+func indexAndPublishAnswers(ctx context.Context, tx pgx.Tx, answers []*api.Answer) error {
 	var documents []textsearch.Document
 	var notifications []notification.Event
 	var events []realtime.Event
@@ -156,20 +129,4 @@ func announceAnswers(ctx context.Context, tx pgx.Tx, answers []*api.Answer) erro
 		return err
 	}
 	return realtime.Publish(ctx, tx, events...)
-}
-
-// resolveSkipped returns the first answer of a retried request, or the reason for refusing it.
-func resolveSkipped(ctx context.Context, tx pgx.Tx, request answerRequest) (api.Answer, error) {
-	questionID := *request.input.ParentID
-	if _, err := post.LockPublic(ctx, tx, request.viewer, api.PostTypeQuestion, questionID); err != nil {
-		return api.Answer{}, err
-	}
-	originalID, err := post.FindOriginal(ctx, tx, request.input)
-	if err != nil {
-		return api.Answer{}, err
-	}
-	if originalID == uuid.Nil {
-		return api.Answer{}, apierror.NewConflict("question_closed", "question %s is closed", questionID)
-	}
-	return loadAnswer(ctx, tx, request.viewer, originalID)
 }

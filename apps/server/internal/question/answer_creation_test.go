@@ -7,17 +7,19 @@ import (
 	"sync"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"rambla/internal/api"
+	"rambla/internal/question"
 	"rambla/internal/servertest"
 )
 
 // repeatCount makes enough simultaneous requests that several share a transaction.
 const repeatCount = 12
 
-// postAnswersAtOnce posts an answer from each author to the question at the same index. Its body is that index.
-func postAnswersAtOnce(authors []*servertest.Client, questions []api.Question) []*servertest.Response {
+// postAnswersConcurrently posts an answer from each author to the question at the same index. Its body is that index.
+func postAnswersConcurrently(authors []*servertest.Client, questions []api.Question) []*servertest.Response {
 	responses := make([]*servertest.Response, len(authors))
 	var group sync.WaitGroup
 	for index, author := range authors {
@@ -41,7 +43,7 @@ func TestSimultaneousAnswersKeepTheirOwnAuthorQuestionAndBody(t *testing.T) {
 	authors := slices.Repeat([]*servertest.Client{f.asker, f.answerer}, repeatCount)
 	questions := slices.Repeat([]api.Question{f.question, createQuestion(f.asker, nil)}, repeatCount)
 
-	for index, response := range postAnswersAtOnce(authors, questions) {
+	for index, response := range postAnswersConcurrently(authors, questions) {
 		stored := getAnswer(f.Visitor, servertest.Decode[api.Answer](response, http.StatusCreated).ID)
 
 		require.Equal(t, []any{authors[index].UserID, questions[index].ID, strconv.Itoa(index)}, []any{stored.Author.ID, stored.QuestionID, stored.Body})
@@ -55,7 +57,7 @@ func TestSimultaneousAnswersAreRefusedIndependently(t *testing.T) {
 	f.setHidden(hidden.ID, true)
 	f.blockMember(blocker, f.asker)
 
-	responses := postAnswersAtOnce(
+	responses := postAnswersConcurrently(
 		slices.Repeat([]*servertest.Client{f.answerer, f.answerer, blocker, f.answerer}, repeatCount),
 		slices.Repeat([]api.Question{closed, hidden, f.question, f.question}, repeatCount))
 
@@ -69,11 +71,44 @@ func TestAccountDeletedDuringABatchFailsOnlyItsOwnAnswers(t *testing.T) {
 	deletion := servertest.BeginTransaction(t, f.Pool, `DELETE FROM users WHERE id = $1`, deleted.UserID)
 	responses := make(chan []*servertest.Response)
 	go func() {
-		responses <- postAnswersAtOnce(slices.Repeat([]*servertest.Client{deleted, f.answerer}, 5), slices.Repeat([]api.Question{f.question}, 10))
+		responses <- postAnswersConcurrently(slices.Repeat([]*servertest.Client{deleted, f.answerer}, 5), slices.Repeat([]api.Question{f.question}, 10))
 	}()
 	servertest.WaitUntil(t, "an answer waits for the deletion", func() bool { return servertest.CountLockWaiters(t, f.Pool) > 0 })
 
 	require.NoError(t, deletion.Commit(t.Context()))
 
 	require.Equal(t, slices.Repeat([]int{http.StatusUnauthorized, http.StatusCreated}, 5), listStatuses(<-responses))
+}
+
+// requireBatchSkipsOnlyTheFirst runs a batch of answerer's answer to the fixture's question and an unrelated answer.
+func (f fixture) requireBatchSkipsOnlyTheFirst() {
+	handler := question.Handler{Pool: f.Pool}
+	answers, err := handler.RunAnswerBatch(f.t.Context(),
+		[]uuid.UUID{f.answerer.UserID, f.asker.UserID}, []uuid.UUID{f.question.ID, createQuestion(f.asker, nil).ID})
+	require.NoError(f.t, err)
+	require.Nil(f.t, answers[0])
+	require.Equal(f.t, "Yes.", getAnswer(f.Visitor, answers[1].ID).Body)
+}
+
+func TestBatchDoesNotWaitForALockedQuestion(t *testing.T) {
+	f := createFixture(t)
+	servertest.BeginTransaction(t, f.Pool, `SELECT FROM posts WHERE id = $1 FOR NO KEY UPDATE`, f.question.ID)
+
+	f.requireBatchSkipsOnlyTheFirst()
+}
+
+func TestBatchDoesNotWaitForAnAccountBeingDeleted(t *testing.T) {
+	f := createFixture(t)
+	servertest.BeginTransaction(t, f.Pool, `DELETE FROM users WHERE id = $1`, f.answerer.UserID)
+
+	f.requireBatchSkipsOnlyTheFirst()
+}
+
+func TestMemberWhoHasBlockedSomeoneElseCanAnswer(t *testing.T) {
+	f := createFixture(t)
+	f.blockMember(f.answerer, f.CreateMember("Bruno"))
+
+	created := f.createAnswer("Yes.")
+
+	require.Equal(t, []uuid.UUID{created.ID}, f.listAnswerIDs(f.Visitor))
 }
