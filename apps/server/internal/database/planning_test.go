@@ -12,13 +12,15 @@ import (
 
 func TestPlannerSettingsApplyToOneQuery(t *testing.T) {
 	const sql = `SELECT current_setting('enable_sort')`
-	pool := databasetest.Open(t)
+	connection, err := databasetest.Open(t).Acquire(t.Context())
+	require.NoError(t, err)
+	defer connection.Release()
 
-	settings, err := database.QueryRows(t.Context(), database.WithPlanner(pool, database.NoSort), pgx.RowTo[string], sql)
+	settings, err := database.QueryRows(t.Context(), database.WithPlanner(connection, database.NoSort), pgx.RowTo[string], sql)
 
 	require.NoError(t, err)
 	require.Equal(t, []string{"off"}, settings)
-	require.Equal(t, "on", queryValue[string](t, pool, sql))
+	require.Equal(t, "on", queryValue[string](t, connection, sql))
 }
 
 func TestQueryWithPlannerSettingsReleasesItsConnection(t *testing.T) {

@@ -13,15 +13,22 @@ import (
 func TestConcurrentAndRepeatedAttendanceCountsEachMemberOnce(t *testing.T) {
 	server, organizer := startWithOrganizer(t)
 	event := createEvent(organizer)
-
-	var group sync.WaitGroup
+	var clients []*servertest.Client
 	for range 20 {
 		member := server.CreateMember("Tom")
-		group.Go(func() { markGoing(member, event) })
-		group.Go(func() { markGoing(member, event) })
+		clients = append(clients, member, member)
+	}
+
+	responses := make([]*servertest.Response, len(clients))
+	var group sync.WaitGroup
+	for index, client := range clients {
+		group.Go(func() { responses[index] = client.Put(buildPath(event)+"/going", nil) })
 	}
 	group.Wait()
 
+	for _, response := range responses {
+		response.RequireStatus(http.StatusNoContent)
+	}
 	require.Equal(t, 20, reloadEvent(server.Visitor, event).GoingCount)
 }
 

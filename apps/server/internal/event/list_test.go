@@ -51,7 +51,7 @@ func TestNearbyRadiusSeparatesEventsAt24Point9And25Point1Km(t *testing.T) {
 func TestNearbyEventsArePagedInStartOrder(t *testing.T) {
 	server, organizer := startWithOrganizer(t)
 	for index, title := range []string{"First", "Second", "Third"} {
-		createEvent(organizer, buildSchedule(title, time.Duration(index), 9))
+		createEvent(organizer, buildSchedule(title, index, 9))
 	}
 	const query = "lat=-34.9&lng=-56.15&radiusKm=25&limit=1"
 
@@ -73,24 +73,30 @@ func TestNearbyEventIsFoundAfterManyEarlierDistantOnes(t *testing.T) {
 }
 
 func TestListFilters(t *testing.T) {
-	server, organizer := startWithOrganizer(t)
+	_, organizer := startWithOrganizer(t)
 	markGoing(organizer, createEvent(organizer, buildSchedule("Tango lesson", 1, 3)))
 	createEvent(organizer, buildSchedule("Beach cleanup", 10, 14), servertest.Body{"city": "punta_del_este", "lng": -54.95})
-	formatTime := func(hours time.Duration) string { return time.Now().Add(hours * time.Hour).UTC().Format(time.RFC3339) }
+	formatTime := func(offset time.Duration) string { return time.Now().Add(offset).UTC().Format(time.RFC3339) }
 
 	for query, expectedTitle := range map[string]string{
-		"city=punta_del_este":           "Beach cleanup",
-		"bounds=-35,-55,-34,-54":        "Beach cleanup",
-		"endsAfter=" + formatTime(12):   "Beach cleanup",
-		"startsBefore=" + formatTime(2): "Tango lesson",
-		"going=true":                    "Tango lesson",
-		"q=TANGO":                       "Tango lesson",
+		"city=punta_del_este":                     "Beach cleanup",
+		"bounds=-35,-55,-34,-54":                  "Beach cleanup",
+		"endsAfter=" + formatTime(12*time.Hour):   "Beach cleanup",
+		"startsBefore=" + formatTime(2*time.Hour): "Tango lesson",
+		"going=true":                              "Tango lesson",
+		"q=TANGO":                                 "Tango lesson",
 	} {
 		require.Equal(t, []string{expectedTitle}, listTitles(organizer, query), query)
-		markers := servertest.Decode[api.MapMarkers](organizer.Get("/events/map?"+query), http.StatusOK)
+		markers := getMarkers(organizer, query)
 		require.Equal(t, 1, markers.Total, query)
 		require.Equal(t, expectedTitle, *markers.Pins[0].Title, query)
 	}
+}
+
+func TestGoingFilterMatchesNothingForAVisitor(t *testing.T) {
+	server, organizer := startWithOrganizer(t)
+	markGoing(organizer, createEvent(organizer))
+
 	require.Empty(t, listTitles(server.Visitor, "going=true"))
 }
 
@@ -128,6 +134,28 @@ func TestHiddenEventIsVisibleOnlyToItsOrganizer(t *testing.T) {
 	require.Empty(t, listTitles(attendee, "going=true"))
 	attendee.Get(buildPath(picnic)).RequireStatus(http.StatusNotFound)
 	require.Equal(t, api.EventStatusHidden, reloadEvent(organizer, picnic).Status)
+}
+
+func TestMapOmitsHiddenEvents(t *testing.T) {
+	server, organizer := startWithOrganizer(t)
+	picnic := createEvent(organizer)
+
+	server.CreateModerator("Martín").Moderate("hide", picnic.ID)
+
+	require.Zero(t, getMarkers(server.Visitor, "").Total)
+}
+
+func TestMapOmitsBlockedOrganizers(t *testing.T) {
+	server, organizer := startWithOrganizer(t)
+	createEvent(organizer)
+	viewer := server.CreateMember("Tom")
+
+	viewer.BlockMember(organizer.UserID)
+
+	for _, query := range []string{"", "city=montevideo"} {
+		require.Zero(t, getMarkers(viewer, query).Total, query)
+		require.Equal(t, 1, getMarkers(server.Visitor, query).Total, query)
+	}
 }
 
 func TestArchivingAffectsOnlyEndedEvents(t *testing.T) {

@@ -14,9 +14,13 @@ import (
 func TestMain(m *testing.M) { databasetest.Main(m) }
 
 // buildSchedule returns the fields of an event that starts and ends the given numbers of hours from now.
-func buildSchedule(title string, startHours, endHours time.Duration) servertest.Body {
+func buildSchedule(title string, startHours, endHours int) servertest.Body {
 	now := time.Now().Truncate(time.Minute)
-	return servertest.Body{"title": title, "startAt": now.Add(startHours * time.Hour), "endAt": now.Add(endHours * time.Hour)}
+	return servertest.Body{
+		"title":   title,
+		"startAt": now.Add(time.Duration(startHours) * time.Hour),
+		"endAt":   now.Add(time.Duration(endHours) * time.Hour),
+	}
 }
 
 func buildInput(overrides ...servertest.Body) servertest.Body {
@@ -58,6 +62,10 @@ func listTitles(client *servertest.Client, query string) []string {
 		titles = append(titles, event.Title)
 	}
 	return titles
+}
+
+func getMarkers(client *servertest.Client, query string) api.MapMarkers {
+	return servertest.Decode[api.MapMarkers](client.Get("/events/map?"+query), http.StatusOK)
 }
 
 func startWithOrganizer(t *testing.T) (*servertest.Server, *servertest.Client) {

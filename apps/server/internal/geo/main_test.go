@@ -19,7 +19,7 @@ func TestMain(m *testing.M) { databasetest.Main(m) }
 
 var montevideo = geo.Point{Lat: -34.906, Lng: -56.191}
 
-// createRecords returns a transaction with a table named records that has one post at each point.
+// createRecords returns a transaction with a table named records that has one row at each point.
 func createRecords(t *testing.T, points ...geo.Point) pgx.Tx {
 	t.Helper()
 	tx, err := databasetest.Open(t).Begin(t.Context())
@@ -27,8 +27,7 @@ func createRecords(t *testing.T, points ...geo.Point) pgx.Tx {
 	t.Cleanup(func() { require.NoError(t, tx.Rollback(context.Background())) })
 	var batch pgx.Batch
 	for _, point := range points {
-		batch.Queue(`WITH post AS (INSERT INTO posts (id, type) VALUES ($1, 'event'))
-			INSERT INTO records VALUES ($1, $2, $3, 'Feria')`, uuid.New(), point.Lat, point.Lng)
+		batch.Queue(`INSERT INTO records VALUES ($1, $2, $3, 'Feria')`, uuid.New(), point.Lat, point.Lng)
 	}
 	_, err = tx.Exec(t.Context(), `
 		CREATE TEMPORARY TABLE records (id uuid PRIMARY KEY, lat double precision, lng double precision, name text);

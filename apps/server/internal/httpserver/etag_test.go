@@ -9,8 +9,8 @@ import (
 	"rambla/internal/servertest"
 )
 
-// loadETag returns a copy of client that sends the current ETag of path in If-None-Match.
-func loadETag(t *testing.T, client *servertest.Client, path string) *servertest.Client {
+// buildConditionalClient returns a copy of client that sends the current ETag of path in If-None-Match.
+func buildConditionalClient(t *testing.T, client *servertest.Client, path string) *servertest.Client {
 	etag := client.Get(path).Header.Get("ETag")
 	require.NotEmpty(t, etag)
 	return client.WithHeader("If-None-Match", etag)
@@ -31,7 +31,7 @@ func TestUnchangedReadReturns304WithItsCacheHeaders(t *testing.T) {
 
 func TestChangedReadReturns200(t *testing.T) {
 	server := servertest.Start(t)
-	visitor := loadETag(t, server.Visitor, "/classifieds")
+	visitor := buildConditionalClient(t, server.Visitor, "/classifieds")
 
 	server.CreateMember("Ana").CreateClassified(nil)
 
@@ -41,7 +41,7 @@ func TestChangedReadReturns200(t *testing.T) {
 func TestETagDoesNotRevalidateHiddenPost(t *testing.T) {
 	server := servertest.Start(t)
 	path := "/classifieds/" + server.CreateMember("Ana").CreateClassified(nil).ID.String()
-	visitor := loadETag(t, server.Visitor, path)
+	visitor := buildConditionalClient(t, server.Visitor, path)
 
 	server.Exec(`UPDATE posts SET hidden_at = now(), hidden_reason = 'spam'`)
 
@@ -50,7 +50,7 @@ func TestETagDoesNotRevalidateHiddenPost(t *testing.T) {
 
 func TestETagDoesNotRevalidateRevokedSession(t *testing.T) {
 	server := servertest.Start(t)
-	member := loadETag(t, server.CreateMember("Ana"), "/me")
+	member := buildConditionalClient(t, server.CreateMember("Ana"), "/me")
 
 	server.Exec(`DELETE FROM sessions`)
 
@@ -59,7 +59,7 @@ func TestETagDoesNotRevalidateRevokedSession(t *testing.T) {
 
 func TestETagDoesNotRevalidateAnotherViewersBody(t *testing.T) {
 	server := servertest.Start(t)
-	member := loadETag(t, server.CreateMember("Ana"), "/me")
+	member := buildConditionalClient(t, server.CreateMember("Ana"), "/me")
 
 	member.WithToken(server.CreateMember("Bruno").Token).Get("/me").RequireStatus(http.StatusOK)
 }

@@ -5,14 +5,11 @@ import (
 	"testing"
 	"time"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"rambla/internal/api"
 	"rambla/internal/auth"
-	"rambla/internal/database"
 	"rambla/internal/listing"
-	"rambla/internal/post"
 	"rambla/internal/servertest"
 )
 
@@ -139,10 +136,15 @@ func TestSaleHasNoLeaseFields(t *testing.T) {
 	require.Empty(t, sale.AcceptedGuarantees)
 }
 
-func TestRentedListingLeavesResultsAndStaysReadable(t *testing.T) {
+func TestRentedListingIsExcludedFromResults(t *testing.T) {
+	server, owner := startServer(t)
+	updateListing(owner, createListing(owner, nil), body{"status": "rented_sold"})
+	requireMatches(t, server.Visitor, "")
+}
+
+func TestRentedListingStaysReadable(t *testing.T) {
 	server, owner := startServer(t)
 	rented := updateListing(owner, createListing(owner, nil), body{"status": "rented_sold"})
-	requireMatches(t, server.Visitor, "")
 	require.Equal(t, api.ListingStatusRentedSold, getListing(server.Visitor, rented).Status)
 }
 
@@ -161,9 +163,7 @@ func TestOnlyAContentChangeCountsAsAnEdit(t *testing.T) {
 	server, owner := startServer(t)
 	for expectedIsEdited, patch := range map[bool]body{false: {"status": "rented_sold", "price": 900}, true: {"price": 800}} {
 		edited := updateListing(owner, createListing(owner, nil), patch)
-		var isEdited bool
-		require.NoError(t, server.Pool.QueryRow(t.Context(), `SELECT edited_at IS NOT NULL FROM posts WHERE id = $1`, edited.ID).Scan(&isEdited))
-		require.Equal(t, expectedIsEdited, isEdited, patch)
+		require.Equal(t, expectedIsEdited, server.IsPostEdited(edited.ID), patch)
 	}
 }
 
@@ -187,7 +187,7 @@ func TestBannedOwnerCanDelete(t *testing.T) {
 func TestHiddenListingStaysHiddenAfterAnEdit(t *testing.T) {
 	server, owner := startServer(t)
 	created := createListing(owner, nil)
-	hideListing(t, server, created)
+	server.CreateModerator("Martín").Moderate("hide", created.ID)
 	require.Equal(t, api.ListingStatusHidden, updateListing(owner, created, body{"status": "active", "price": 800}).Status)
 	server.Visitor.Get(buildPath(created)).RequireStatus(http.StatusNotFound)
 	requireMatches(t, server.Visitor, "")
@@ -195,12 +195,11 @@ func TestHiddenListingStaysHiddenAfterAnEdit(t *testing.T) {
 
 func TestRestoredListingKeepsItsStatus(t *testing.T) {
 	server, owner := startServer(t)
+	moderator := server.CreateModerator("Martín")
 	rented := updateListing(owner, createListing(owner, nil), body{"status": "rented_sold"})
-	hideListing(t, server, rented)
+	moderator.Moderate("hide", rented.ID)
 	updateListing(owner, rented, body{"price": 800})
-	require.NoError(t, database.RunTransaction(t.Context(), server.Pool, func(tx pgx.Tx) error {
-		return registry.Restore(t.Context(), tx, post.Post{ID: rented.ID, Type: api.PostTypeListing})
-	}))
+	moderator.Moderate("restore", rented.ID)
 	require.Equal(t, api.ListingStatusRentedSold, getListing(server.Visitor, rented).Status)
 }
 

@@ -13,14 +13,11 @@ import (
 
 const distanceSortQuery = "sort=distance&lat=-34.9&lng=-56.152"
 
-// collectRemainingIDs returns the IDs of page and of every page after it.
-func collectRemainingIDs(client *servertest.Client, query string, page api.ListingPage) []uuid.UUID {
-	ids := collectIDs(page.Items...)
-	for page.NextCursor != nil {
-		page = getPage(client, query+"&cursor="+*page.NextCursor)
-		ids = append(ids, collectIDs(page.Items...)...)
-	}
-	return ids
+var sortQueries = []string{"sort=newest", "sort=price&currency=USD", "sort=price_desc&currency=USD", distanceSortQuery}
+
+// listAllIDs returns the IDs of the page that query selects and of every page after it.
+func listAllIDs(client *servertest.Client, query string) []uuid.UUID {
+	return collectIDs(servertest.ListAllItems[api.Listing](client, "/listings?"+query)...)
 }
 
 func TestEachFilterSelectsItsListing(t *testing.T) {
@@ -47,6 +44,19 @@ func TestEachFilterSelectsItsListing(t *testing.T) {
 	}
 }
 
+func TestResultsOmitBlockedAuthors(t *testing.T) {
+	server, owner := startServer(t)
+	createListing(owner, nil)
+	expected := createListing(server.CreateMember("Bruno"), nil)
+	viewer := server.CreateMember("Tom")
+
+	viewer.BlockMember(owner.UserID)
+
+	for _, query := range []string{"", "kind=apartment", countryBounds} {
+		requireMatches(t, viewer, query, expected)
+	}
+}
+
 func TestPriceRangeIsInclusiveAndWithinOneCurrency(t *testing.T) {
 	server, owner := startServer(t)
 	lowest, highest := createListing(owner, body{"price": 500}), createListing(owner, body{"price": 1000})
@@ -69,7 +79,7 @@ func TestPriceRangeWithManyListingsIsPagedNewestFirst(t *testing.T) {
 		FROM unnest($1::uuid[]) WITH ORDINALITY AS added (id, n)`, ids)
 	const query = "currency=USD&minPrice=11&maxPrice=290&limit=100"
 
-	require.Equal(t, ids[10:290], collectRemainingIDs(server.Visitor, query, getPage(server.Visitor, query)))
+	require.Equal(t, ids[10:290], listAllIDs(server.Visitor, query))
 }
 
 func TestNoLocalGuarantorMeansNoneOrDeposit(t *testing.T) {
@@ -112,26 +122,37 @@ func TestSortOrdersHoldAcrossPages(t *testing.T) {
 		distanceSortQuery:              collectIDs(first, third, second),
 	} {
 		for _, pageQuery := range []string{query + "&limit=1", query + "&limit=1&dealType=rent&bounds=-35,-57,-34,-56"} {
-			require.Equal(t, expected, collectRemainingIDs(server.Visitor, pageQuery, getPage(server.Visitor, pageQuery)), pageQuery)
+			require.Equal(t, expected, listAllIDs(server.Visitor, pageQuery), pageQuery)
 		}
 	}
 }
 
-func TestTiedListingsAppearOnceAfterADeletionBetweenPages(t *testing.T) {
+func TestTiedListingsAppearOnceAcrossPages(t *testing.T) {
 	server, owner := startServer(t)
-	for range 44 {
-		createListing(owner, body{"price": 900})
+	expected := make([]uuid.UUID, 45)
+	for index := range expected {
+		expected[index] = createListing(owner, body{"price": 900}).ID
 	}
-	for _, query := range []string{"sort=newest", "sort=price&currency=USD", "sort=price_desc&currency=USD", distanceSortQuery} {
-		createListing(owner, body{"price": 900})
-		server.Exec(`UPDATE listings SET published_at = now()`)
-		expected := collectIDs(getPage(server.Visitor, "limit=100").Items...)
-		require.Len(t, expected, 45)
+	server.Exec(`UPDATE listings SET published_at = now()`)
+	for _, query := range sortQueries {
+		require.ElementsMatch(t, expected, listAllIDs(server.Visitor, query), query)
+	}
+}
 
-		firstPage := getPage(server.Visitor, query)
-		owner.Delete(buildPath(firstPage.Items[19])).RequireStatus(http.StatusNoContent)
+func TestCursorStaysValidAfterItsListingIsDeleted(t *testing.T) {
+	for _, query := range sortQueries {
+		t.Run(query, func(t *testing.T) {
+			server, owner := startServer(t)
+			for range 3 {
+				createListing(owner, nil)
+			}
+			allIDs := listAllIDs(server.Visitor, query)
+			firstPage := getPage(server.Visitor, query+"&limit=1")
 
-		require.ElementsMatch(t, expected, collectRemainingIDs(server.Visitor, query, firstPage), query)
+			owner.Delete(buildPath(firstPage.Items[0])).RequireStatus(http.StatusNoContent)
+
+			require.Equal(t, allIDs[1:], listAllIDs(server.Visitor, query+"&cursor="+*firstPage.NextCursor))
+		})
 	}
 }
 

@@ -6,11 +6,9 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"rambla/internal/api"
-	"rambla/internal/database"
 	"rambla/internal/database/databasetest"
 	"rambla/internal/listing"
 	"rambla/internal/post"
@@ -82,11 +80,4 @@ func requireMatches(t *testing.T, client *servertest.Client, query string, expec
 	require.ElementsMatch(t, collectIDs(expected...), collectIDs(getPage(client, query).Items...), "list?%s", query)
 	require.Len(t, expected, getCount(client, query).Count, "count?%s", query)
 	require.Len(t, expected, getMarkers(client, query).Total, "map?%s", query)
-}
-
-func hideListing(t *testing.T, server *servertest.Server, target api.Listing) {
-	t.Helper()
-	require.NoError(t, database.RunTransaction(t.Context(), server.Pool, func(tx pgx.Tx) error {
-		return registry.Hide(t.Context(), tx, post.Post{ID: target.ID, Type: api.PostTypeListing}, "scam")
-	}))
 }

@@ -116,8 +116,9 @@ func TestMapCountsARestoredListing(t *testing.T) {
 func TestClusterBoundsDoNotRevealAHiddenListing(t *testing.T) {
 	server, owner := startServer(t)
 	server.InsertListings([]geo.Point{{Lat: -34.92, Lng: -56.17}, {Lat: -34.91, Lng: -56.16}})
+	hidden := createListing(owner, body{"lat": -34.9, "lng": -56.15})
 
-	hideListing(t, server, createListing(owner, body{"lat": -34.9, "lng": -56.15}))
+	server.CreateModerator("Martín").Moderate("hide", hidden.ID)
 
 	require.Equal(t, "-34.92,-56.17,-34.91,-56.16", getMarkers(server.Visitor, countryBounds).Clusters[0].Bounds)
 }

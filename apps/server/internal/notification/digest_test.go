@@ -49,7 +49,7 @@ func TestMailNeedsAConfirmedAddress(t *testing.T) {
 
 func TestDigestLinksToTheThread(t *testing.T) {
 	f := createSubscribedFixture(t)
-	require.Contains(t, f.receiveDigest(t).Body, "Nueva respuesta\nCuenta en el BROU\n"+f.URL+"/questions/"+f.questionID)
+	require.Contains(t, f.receiveDigest(t).Body, "Nueva respuesta\nCuenta en el BROU\n"+f.URL+"/questions/"+f.questionID.String())
 }
 
 func TestDigestBatchesInTheMembersLanguage(t *testing.T) {

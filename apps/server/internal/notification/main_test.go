@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
+
 	"rambla/internal/api"
 	"rambla/internal/database/databasetest"
 	"rambla/internal/servertest"
@@ -17,7 +19,7 @@ type body = servertest.Body
 type fixture struct {
 	*servertest.Server
 	asker, answerer, moderator *servertest.Client
-	questionID                 string
+	questionID                 uuid.UUID
 }
 
 func createFixture(t *testing.T) fixture {
@@ -28,20 +30,12 @@ func createFixture(t *testing.T) fixture {
 	return f
 }
 
-func createPost(client *servertest.Client, path string, input body) string {
-	return servertest.Decode[struct{ ID string }](client.Post(path, input), http.StatusCreated).ID
+func (f fixture) createQuestion(topic, city string) uuid.UUID {
+	return f.asker.CreateRecord("/questions", body{"title": "Cuenta en el BROU", "topic": topic, "city": city})
 }
 
-func (f fixture) createQuestion(topic, city string) string {
-	return createPost(f.asker, "/questions", body{"title": "Cuenta en el BROU", "topic": topic, "city": city})
-}
-
-func (f fixture) createAnswer(author *servertest.Client) string {
-	return createPost(author, "/questions/"+f.questionID+"/answers", body{"body": "Con la cédula."})
-}
-
-func (f fixture) applyAction(action, targetID string) {
-	f.moderator.Post("/moderation/actions", body{"action": action, "targetId": targetID}).RequireStatus(http.StatusOK)
+func (f fixture) createAnswer(author *servertest.Client) uuid.UUID {
+	return author.CreateRecord("/questions/"+f.questionID.String()+"/answers", body{"body": "Con la cédula."})
 }
 
 func updateSettings(client *servertest.Client, patch body) {

@@ -3,9 +3,11 @@ package notification_test
 import (
 	"net/http"
 	"testing"
-	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+
+	"rambla/internal/servertest"
 )
 
 func TestAnswerNotifiesTheAsker(t *testing.T) {
@@ -17,14 +19,14 @@ func TestAnswerNotifiesTheAsker(t *testing.T) {
 func TestAnswerNotifiesAMemberWhoSavedTheQuestion(t *testing.T) {
 	f := createFixture(t)
 	follower := f.CreateMember("Tom")
-	follower.Put("/me/saved/"+f.questionID, nil)
+	follower.Put("/me/saved/"+f.questionID.String(), nil)
 	f.createAnswer(f.answerer)
 	require.Equal(t, []string{"answer_created"}, listKinds(follower))
 }
 
 func TestAskerWhoSavedTheQuestionIsNotifiedOnce(t *testing.T) {
 	f := createFixture(t)
-	f.asker.Put("/me/saved/"+f.questionID, nil)
+	f.asker.Put("/me/saved/"+f.questionID.String(), nil)
 	f.createAnswer(f.answerer)
 	require.Len(t, listKinds(f.asker), 1)
 }
@@ -37,7 +39,7 @@ func TestOwnActionDoesNotNotify(t *testing.T) {
 
 func TestBlockedMemberDoesNotNotify(t *testing.T) {
 	f := createFixture(t)
-	f.asker.Put("/me/blocks/"+f.answerer.UserID.String(), nil)
+	f.asker.BlockMember(f.answerer.UserID)
 	f.createAnswer(f.answerer)
 	require.Zero(t, f.countUnread(f.asker))
 }
@@ -51,7 +53,7 @@ func TestDisabledKindDoesNotNotify(t *testing.T) {
 
 func TestAcceptanceNotifiesTheAnswerer(t *testing.T) {
 	f := createFixture(t)
-	f.asker.Put("/questions/"+f.questionID+"/accepted-answer", body{"answerId": f.createAnswer(f.answerer)})
+	f.asker.Put("/questions/"+f.questionID.String()+"/accepted-answer", body{"answerId": f.createAnswer(f.answerer)})
 	require.Equal(t, []string{"answer_accepted"}, listKinds(f.answerer))
 }
 
@@ -77,20 +79,18 @@ func TestQuestionNotifiesResidentsWhoOptedIn(t *testing.T) {
 }
 
 func TestEventUpdateNotifiesAttendees(t *testing.T) {
+	input := servertest.BuildEventBody()
 	for name, testCase := range map[string]struct {
 		patch         body
 		expectedKinds []string
 	}{
 		"new venue":    {body{"venue": "Parque Rodó"}, []string{"event_changed"}},
 		"cancellation": {body{"status": "cancelled"}, []string{"event_cancelled"}},
-		"no change":    {body{"venue": "Playa Pocitos"}, nil},
+		"no change":    {body{"venue": input["venue"]}, nil},
 	} {
 		t.Run(name, func(t *testing.T) {
 			f := createFixture(t)
-			path := "/events/" + createPost(f.answerer, "/events", body{
-				"title": "Mate en la rambla", "venue": "Playa Pocitos", "city": "montevideo", "lat": -34.9, "lng": -56.1,
-				"startAt": time.Now().Add(time.Hour), "endAt": time.Now().Add(2 * time.Hour),
-			})
+			path := "/events/" + f.answerer.CreateRecord("/events", input).String()
 			f.asker.Put(path+"/going", nil)
 			f.answerer.Patch(path, testCase.patch).RequireStatus(http.StatusOK)
 			require.Equal(t, testCase.expectedKinds, listKinds(f.asker))
@@ -100,14 +100,14 @@ func TestEventUpdateNotifiesAttendees(t *testing.T) {
 
 func TestHidingAndRestoringNotifyTheAuthor(t *testing.T) {
 	f := createFixture(t)
-	f.applyAction("hide", f.questionID)
-	f.applyAction("restore", f.questionID)
+	f.moderator.Moderate("hide", f.questionID)
+	f.moderator.Moderate("restore", f.questionID)
 	require.Equal(t, []string{"post_restored", "post_hidden"}, listKinds(f.asker))
 }
 
-func (f fixture) addReports(targetType, targetID string, reportCount int) {
+func (f fixture) addReports(targetType string, targetID uuid.UUID, reportCount int) {
 	for range reportCount {
-		createPost(f.CreateMember("Reporter"), "/reports", body{"targetType": targetType, "targetId": targetID, "reason": "spam"})
+		f.CreateMember("Reporter").CreateRecord("/reports", body{"targetType": targetType, "targetId": targetID, "reason": "spam"})
 	}
 }
 
@@ -120,12 +120,12 @@ func TestAutoHidingNotifiesTheAuthor(t *testing.T) {
 func TestEachReportedItemNotifiesModeratorsOnce(t *testing.T) {
 	f := createFixture(t)
 	f.addReports("question", f.questionID, 2)
-	f.addReports("user", f.asker.UserID.String(), 2)
+	f.addReports("user", f.asker.UserID, 2)
 	require.Equal(t, []string{"queue_item_added", "queue_item_added"}, listKinds(f.moderator))
 }
 
-func (f fixture) createProvider() string {
-	return createPost(f.asker, "/providers", body{"name": "Estudio Ceibo", "category": "lawyer", "city": "montevideo", "address": "Sarandí 500", "lat": -34.9, "lng": -56.2})
+func (f fixture) createProvider() uuid.UUID {
+	return f.asker.CreateRecord("/providers", servertest.BuildProviderBody())
 }
 
 func TestSubmittedProviderNotifiesModerators(t *testing.T) {
@@ -136,6 +136,6 @@ func TestSubmittedProviderNotifiesModerators(t *testing.T) {
 
 func TestApprovalNotifiesTheSubmitter(t *testing.T) {
 	f := createFixture(t)
-	f.applyAction("approve", f.createProvider())
+	f.moderator.Moderate("approve", f.createProvider())
 	require.Equal(t, []string{"provider_approved"}, listKinds(f.asker))
 }

@@ -1,12 +1,10 @@
 package provider_test
 
 import (
-	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
-	"rambla/internal/api"
 	"rambla/internal/servertest"
 )
 
@@ -49,7 +47,28 @@ func TestListAndMapApplyEachFilter(t *testing.T) {
 	} {
 		require.Equal(t, []string{"Ombú"}, f.listNames(query), query)
 		require.Equal(t, []string{"Ombú"}, f.listNames(query+"&sort=rating"), query)
-		markers := servertest.Decode[api.MapMarkers](f.Visitor.Get("/providers/map?"+query), http.StatusOK)
-		require.Equal(t, 1, markers.Total, query)
+		require.Equal(t, 1, getMarkers(f.Visitor, query).Total, query)
 	}
+}
+
+func TestMapOmitsBlockedSubmitters(t *testing.T) {
+	f := startFixture(t)
+	f.createProvider("approve", nil)
+	viewer := f.CreateMember("Tom")
+
+	viewer.BlockMember(f.submitter.UserID)
+
+	for _, query := range []string{"", "category=lawyer"} {
+		require.Zero(t, getMarkers(viewer, query).Total, query)
+		require.Equal(t, 1, getMarkers(f.Visitor, query).Total, query)
+	}
+}
+
+func TestMapOmitsHiddenProviders(t *testing.T) {
+	f := startFixture(t)
+	provider := f.createProvider("approve", nil)
+
+	f.moderator.Moderate("hide", provider.ID)
+
+	require.Zero(t, getMarkers(f.Visitor, "").Total)
 }

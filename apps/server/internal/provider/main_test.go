@@ -63,16 +63,14 @@ func (f fixture) createRatedProvider(name string, starValues ...int) api.Provide
 // listNames reads every page, one provider at a time.
 func (f fixture) listNames(query string) []string {
 	var names []string
-	for cursor := ""; ; {
-		page := servertest.Decode[api.ProviderPage](f.Visitor.Get("/providers?limit=1&cursor="+cursor+"&"+query), http.StatusOK)
-		for _, provider := range page.Items {
-			names = append(names, provider.Name)
-		}
-		if page.NextCursor == nil {
-			return names
-		}
-		cursor = *page.NextCursor
+	for _, provider := range servertest.ListAllItems[api.Provider](f.Visitor, "/providers?limit=1&"+query) {
+		names = append(names, provider.Name)
 	}
+	return names
+}
+
+func getMarkers(client *servertest.Client, query string) api.MapMarkers {
+	return servertest.Decode[api.MapMarkers](client.Get("/providers/map?"+query), http.StatusOK)
 }
 
 func buildPath(provider api.Provider) string {

@@ -68,7 +68,7 @@ func TestDeletingTheOnlyReviewLeavesANullAverage(t *testing.T) {
 	require.Nil(t, reloadProvider(f.Visitor, provider).RatingAvg)
 }
 
-func TestHiddenReviewLeavesTheRatingUntilRestored(t *testing.T) {
+func TestHiddenReviewIsExcludedFromTheRatingUntilRestored(t *testing.T) {
 	f := startFixture(t)
 	provider := f.createRatedProvider("Ceibo", 5, 5)
 	review, _ := f.addReview(provider, 2)

@@ -29,7 +29,7 @@ func TestPendingProviderIsInvisibleToOthers(t *testing.T) {
 	f.Visitor.Get(path + "/reviews").RequireStatus(http.StatusNotFound)
 	require.Empty(t, f.listNames(""))
 	require.Empty(t, f.listNames("q=ceibo"))
-	require.Zero(t, servertest.Decode[api.MapMarkers](f.Visitor.Get("/providers/map"), http.StatusOK).Total)
+	require.Zero(t, getMarkers(f.Visitor, "").Total)
 }
 
 func TestApprovedProviderIsActiveButNotTrusted(t *testing.T) {

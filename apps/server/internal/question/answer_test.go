@@ -1,6 +1,7 @@
 package question_test
 
 import (
+	"context"
 	"net/http"
 	"sync"
 	"testing"
@@ -38,26 +39,30 @@ func TestAnswerKeepsTheResidentFlagThatItWasPostedWith(t *testing.T) {
 	require.True(t, getAnswer(f.Visitor, answer.ID).AuthorIsResident)
 }
 
-func TestConcurrentAnswersAreAllCounted(t *testing.T) {
-	f := createFixture(t)
+// repeatAnswerConcurrently sends the same answer from f.answerer in requestCount concurrent requests.
+func (f fixture) repeatAnswerConcurrently(requestCount int) []*servertest.Response {
+	responses := make([]*servertest.Response, requestCount)
 	var group sync.WaitGroup
-	for range 10 {
-		group.Go(func() { f.createAnswer("Yes.") })
+	for index := range responses {
+		group.Go(func() { responses[index] = f.postAnswer(f.answerer, "Yes.") })
 	}
 	group.Wait()
+	return responses
+}
+
+func TestConcurrentAnswersAreAllCounted(t *testing.T) {
+	f := createFixture(t)
+	for _, response := range f.repeatAnswerConcurrently(10) {
+		response.RequireStatus(http.StatusCreated)
+	}
 	require.Equal(t, 10, f.getQuestion().AnswerCount)
 }
 
 func TestConcurrentRetriesCreateOneAnswer(t *testing.T) {
 	f := createFixture(t)
 	f.answerer = f.answerer.WithHeader("Idempotency-Key", "key-1")
-	returnedIDs := make([]uuid.UUID, 5)
-	var group sync.WaitGroup
-	for index := range returnedIDs {
-		group.Go(func() { returnedIDs[index] = f.createAnswer("Yes.").ID })
-	}
-	group.Wait()
-	for _, id := range returnedIDs {
+	for _, response := range f.repeatAnswerConcurrently(5) {
+		id := servertest.Decode[api.Answer](response, http.StatusCreated).ID
 		require.Equal(t, []uuid.UUID{id}, f.listAnswerIDs(f.Visitor))
 	}
 	require.Equal(t, 1, f.getQuestion().AnswerCount)
@@ -128,13 +133,11 @@ func TestAnswerThatWaitsForTheLockIsRefusedIfTheQuestionWasHiddenMeanwhile(t *te
 	f := createFixture(t)
 	tx, err := f.Pool.Begin(t.Context())
 	require.NoError(t, err)
+	t.Cleanup(func() { _ = tx.Rollback(context.Background()) })
 	require.NoError(t, registry.Hide(t.Context(), tx, post.Post{ID: f.question.ID, Type: api.PostTypeQuestion}, "spam"))
 	responses := make(chan *servertest.Response, 1)
 	go func() { responses <- f.postAnswer(f.answerer, "Yes.") }()
-	for isWaiting := false; !isWaiting && len(responses) == 0; {
-		require.NoError(t, f.Pool.QueryRow(t.Context(),
-			`SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')`).Scan(&isWaiting))
-	}
+	servertest.WaitUntil(t, "the answer waits for the lock", func() bool { return servertest.CountLockWaiters(t, f.Pool) > 0 })
 	require.NoError(t, tx.Commit(t.Context()))
 	(<-responses).RequireStatus(http.StatusNotFound)
 }

@@ -13,12 +13,20 @@ import (
 	"rambla/internal/database"
 )
 
+func TestQuestionSummaryHasItsTitleAndBody(t *testing.T) {
+	f := createFixture(t)
+	summaries, err := registry.LoadSummaries(t.Context(), f.Pool, auth.Viewer{}, []uuid.UUID{f.question.ID})
+	require.NoError(t, err)
+	require.Equal(t, f.question.Title, summaries[0].Title)
+	require.Equal(t, f.question.Body, summaries[0].Excerpt)
+}
+
 func TestAnswerSummaryHasTheTitleOfItsQuestion(t *testing.T) {
 	f := createFixture(t)
-	summaries, err := registry.LoadSummaries(t.Context(), f.Pool, auth.Viewer{}, []uuid.UUID{f.createAnswer("Yes.").ID, f.question.ID})
+	summaries, err := registry.LoadSummaries(t.Context(), f.Pool, auth.Viewer{}, []uuid.UUID{f.createAnswer("Yes.").ID})
 	require.NoError(t, err)
-	require.Equal(t, []string{f.question.Title, "Yes."}, []string{summaries[0].Title, summaries[0].Excerpt})
-	require.Equal(t, []string{f.question.Title, f.question.Body}, []string{summaries[1].Title, summaries[1].Excerpt})
+	require.Equal(t, f.question.Title, summaries[0].Title)
+	require.Equal(t, "Yes.", summaries[0].Excerpt)
 }
 
 func TestQuestionExportHasOnlyTheViewersQuestions(t *testing.T) {

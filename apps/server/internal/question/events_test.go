@@ -83,15 +83,24 @@ func TestDeletedAnswerIsPublishedWithoutText(t *testing.T) {
 	require.Equal(t, servertest.Body{"type": "answer.updated", "answer": expectedAnswer}, servertest.ReadMessage[servertest.Body](socket))
 }
 
-func TestHiddenQuestionSendsOneRemovalEventAndNothingAfterAnEdit(t *testing.T) {
+func TestHiddenQuestionSendsOneRemovalEvent(t *testing.T) {
+	f := createFixture(t)
+	f.createAnswer("Yes.")
+	socket := f.subscribeToThread(f.Visitor)
+	f.setHidden(f.question.ID, true)
+	expectedQuestion := servertest.Body{"id": f.question.ID.String(), "status": "hidden"}
+	require.Equal(t, servertest.Body{"type": "question.updated", "question": expectedQuestion}, servertest.ReadMessage[servertest.Body](socket))
+	f.requireNoPendingEvent(socket)
+}
+
+func TestEditsInAHiddenThreadAreNotPublished(t *testing.T) {
 	f := createFixture(t)
 	answerID := f.createAnswer("Yes.").ID
 	socket := f.subscribeToThread(f.Visitor)
 	f.setHidden(f.question.ID, true)
+	servertest.ReadMessage[api.QuestionRemovalEvent](socket)
 	f.asker.Patch(f.questionPath, servertest.Body{"body": "Edited"}).RequireStatus(http.StatusOK)
 	f.answerer.Patch(buildAnswerPath(answerID), servertest.Body{"body": "Edited"}).RequireStatus(http.StatusOK)
-	expectedQuestion := servertest.Body{"id": f.question.ID.String(), "status": "hidden"}
-	require.Equal(t, servertest.Body{"type": "question.updated", "question": expectedQuestion}, servertest.ReadMessage[servertest.Body](socket))
 	f.requireNoPendingEvent(socket)
 }
 

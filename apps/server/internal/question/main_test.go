@@ -6,12 +6,8 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
-	"github.com/stretchr/testify/require"
 
 	"rambla/internal/api"
-	"rambla/internal/auth"
-	"rambla/internal/database"
 	"rambla/internal/database/databasetest"
 	"rambla/internal/post"
 	"rambla/internal/question"
@@ -58,19 +54,11 @@ func getAnswer(viewer *servertest.Client, id uuid.UUID) api.Answer {
 	return servertest.Decode[api.Answer](viewer.Get(buildAnswerPath(id)), http.StatusOK)
 }
 
-// listIDs follows the cursors of a list to its end. path must have a query string, even an empty one.
+// listIDs returns the IDs on every page of the list at path.
 func listIDs(viewer *servertest.Client, path string) []uuid.UUID {
-	type idPage struct {
-		Items      []struct{ ID uuid.UUID }
-		NextCursor *string
-	}
 	var ids []uuid.UUID
-	for cursor := new(""); cursor != nil; {
-		page := servertest.Decode[idPage](viewer.Get(path+"&cursor="+*cursor), http.StatusOK)
-		for _, item := range page.Items {
-			ids = append(ids, item.ID)
-		}
-		cursor = page.NextCursor
+	for _, item := range servertest.ListAllItems[struct{ ID uuid.UUID }](viewer, path) {
+		ids = append(ids, item.ID)
 	}
 	return ids
 }
@@ -88,7 +76,7 @@ func (f fixture) createAnswer(body string) api.Answer {
 }
 
 func (f fixture) listAnswerIDs(viewer *servertest.Client) []uuid.UUID {
-	return listIDs(viewer, f.questionPath+"/answers?")
+	return listIDs(viewer, f.questionPath+"/answers")
 }
 
 func (f fixture) putAcceptedAnswer(member *servertest.Client, answerID uuid.UUID) *servertest.Response {
@@ -104,13 +92,9 @@ func (f fixture) blockMember(blocker, blocked *servertest.Client) {
 }
 
 func (f fixture) setHidden(id uuid.UUID, isHidden bool) {
-	ctx := f.t.Context()
-	require.NoError(f.t, database.RunTransaction(ctx, f.Pool, func(tx pgx.Tx) error {
-		target, err := post.Lock(ctx, tx, auth.Viewer{ID: uuid.New(), IsModerator: true}, post.AnyType, id)
-		require.NoError(f.t, err)
-		if isHidden {
-			return registry.Hide(ctx, tx, target, "spam")
-		}
-		return registry.Restore(ctx, tx, target)
-	}))
+	action := "restore"
+	if isHidden {
+		action = "hide"
+	}
+	f.CreateModerator("Martín").Moderate(action, id)
 }

@@ -90,7 +90,8 @@ func TestHiddenQuestionIsNotFoundForOthers(t *testing.T) {
 func TestAuthorReadsHiddenQuestionWithItsAnswers(t *testing.T) {
 	f := createFixture(t)
 	f.createAnswer("Yes.")
-	f.setHidden(f.question.ID, true)
+	action := servertest.Body{"action": "hide", "targetId": f.question.ID, "reason": "spam"}
+	f.CreateModerator("Martín").Post("/moderation/actions", action).RequireStatus(http.StatusOK)
 	require.Equal(t, api.QuestionStatusHidden, f.getQuestion().Status)
 	require.Equal(t, new("spam"), f.getQuestion().HiddenReason)
 	require.Len(t, f.listAnswerIDs(f.asker), 1)

@@ -49,10 +49,14 @@ func TestConcurrentUpvotesAreAllCounted(t *testing.T) {
 	for index := range voters {
 		voters[index] = f.CreateMember("Voter")
 	}
+	responses := make([]*servertest.Response, len(voters))
 	var group sync.WaitGroup
-	for _, voter := range voters {
-		group.Go(func() { addUpvote(voter, answerID) })
+	for index, voter := range voters {
+		group.Go(func() { responses[index] = voter.Put(buildAnswerPath(answerID)+"/upvote", nil) })
 	}
 	group.Wait()
+	for _, response := range responses {
+		response.RequireStatus(http.StatusOK)
+	}
 	require.Equal(t, 20, getAnswer(f.Visitor, answerID).Upvotes)
 }

@@ -76,7 +76,8 @@ func TestClientThatNeverReadsIsDisconnectedWhileOthersReceiveEveryEvent(t *testi
 		_, _, err := socket.Connection.Read(t.Context())
 		require.NoError(t, err)
 	}
-	stalledSocket.ReadCloseStatus()
+	// The status is -1 if the server's write of the close frame timed out before this read began.
+	require.Contains(t, []websocket.StatusCode{websocket.StatusTryAgainLater, -1}, stalledSocket.ReadCloseStatus())
 }
 
 func TestShutdownClosesEverySocket(t *testing.T) {

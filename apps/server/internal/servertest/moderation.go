@@ -11,3 +11,9 @@ func (c *Client) Moderate(action string, targetID uuid.UUID) {
 	c.server.t.Helper()
 	c.Post("/moderation/actions", Body{"action": action, "targetId": targetID, "reason": "other"}).RequireStatus(http.StatusOK)
 }
+
+// BlockMember blocks the member with userID and requires it to succeed.
+func (c *Client) BlockMember(userID uuid.UUID) {
+	c.server.t.Helper()
+	c.Put("/me/blocks/"+userID.String(), nil).RequireStatus(http.StatusNoContent)
+}
