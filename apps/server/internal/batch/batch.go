@@ -9,7 +9,7 @@ import (
 )
 
 const (
-	// maxDelay is how long a batch waits for the one before it, so a slow batch does not delay the rest.
+	// maxDelay is how long a batch waits for an earlier one, so a slow batch does not delay the rest.
 	maxDelay = 2 * time.Millisecond
 	// runTimeout matches the timeout of an HTTP request.
 	runTimeout = 15 * time.Second
@@ -20,21 +20,22 @@ var errPanicked = errors.New("the batch of this request panicked")
 // RunFunc handles a batch, and returns one result per request in the same order.
 type RunFunc[Request, Result any] func(ctx context.Context, requests []Request) ([]Result, error)
 
-// Collector gathers the requests that arrive while one batch runs, and runs them as the next batch.
+// Collector gathers the requests that arrive while earlier batches run, and runs them as the next batch.
 // On an idle server a request runs alone and at once. A request never joins a batch that has
 // started, so its result is never older than itself. The zero value is ready to use.
 type Collector[Request, Result any] struct {
+	// Concurrency is the number of batches that run without a delay. The default is 1.
+	Concurrency int
+
 	mutex sync.Mutex
 	// open is the batch that requests can still join, or nil.
 	open *batch[Request, Result]
-	// lastDone is the done channel of the newest batch, or nil.
-	lastDone chan struct{}
+	// semaphore has one element per running batch, except those that started after maxDelay.
+	semaphore chan struct{}
 }
 
 type batch[Request, Result any] struct {
 	requests []Request
-	// previousDone is the done channel of the batch before this one, or nil.
-	previousDone chan struct{}
 	// done is closed once results and err are set.
 	done    chan struct{}
 	results []Result
@@ -66,9 +67,11 @@ func (c *Collector[Request, Result]) Submit(ctx context.Context, request Request
 func (c *Collector[Request, Result]) joinBatch(request Request) (joined *batch[Request, Result], index int) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
+	if c.semaphore == nil {
+		c.semaphore = make(chan struct{}, max(c.Concurrency, 1))
+	}
 	if c.open == nil {
-		c.open = &batch[Request, Result]{previousDone: c.lastDone, done: make(chan struct{})}
-		c.lastDone = c.open.done
+		c.open = &batch[Request, Result]{done: make(chan struct{})}
 	}
 	c.open.requests = append(c.open.requests, request)
 	return c.open, len(c.open.requests) - 1
@@ -76,11 +79,10 @@ func (c *Collector[Request, Result]) joinBatch(request Request) (joined *batch[R
 
 func (c *Collector[Request, Result]) executeBatch(ctx context.Context, current *batch[Request, Result], runBatch RunFunc[Request, Result]) {
 	defer close(current.done)
-	if current.previousDone != nil {
-		select {
-		case <-current.previousDone:
-		case <-time.After(maxDelay):
-		}
+	select {
+	case c.semaphore <- struct{}{}:
+		defer func() { <-c.semaphore }()
+	case <-time.After(maxDelay):
 	}
 	c.mutex.Lock()
 	c.open = nil

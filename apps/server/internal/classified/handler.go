@@ -18,12 +18,13 @@ import (
 // Handler implements the classified operations.
 type Handler struct {
 	Pool  *pgxpool.Pool
+	Reads *database.ReadPipeline
 	Posts post.Registry
 }
 
 // GetClassified implements GET /classifieds/{id}.
 func (h *Handler) GetClassified(ctx context.Context, request api.GetClassifiedRequestObject) (api.GetClassifiedResponseObject, error) {
-	ad, err := loadClassified(ctx, h.Pool, auth.GetViewer(ctx), request.ID)
+	ad, err := loadClassified(ctx, h.Reads, auth.GetViewer(ctx), request.ID)
 	return api.GetClassified200JSONResponse(ad), err
 }
 

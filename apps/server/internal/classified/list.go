@@ -36,12 +36,12 @@ func (h *Handler) ListClassifieds(ctx context.Context, request api.ListClassifie
 		items, nextCursor, err := textsearch.ListPage(ctx, h.Pool, query, filter, params.Cursor, params.Limit, selectListItemsSQL, scanClassified)
 		return api.ListClassifieds200JSONResponse{Items: items, NextCursor: nextCursor}, err
 	}
-	planMode := database.GenericPlan
+	var db database.Querier = h.Reads
 	if params.Currency != nil {
 		// A wide price range is best read in date order and a narrow one by price.
-		planMode = database.CustomPlan
+		db = database.WithPlanner(h.Pool, database.CustomPlan)
 	}
-	items, nextCursor, err := listQuery.ListPage(ctx, database.WithPlanner(h.Pool, planMode), filter, params.Cursor, params.Limit)
+	items, nextCursor, err := listQuery.ListPage(ctx, db, filter, params.Cursor, params.Limit)
 	return api.ListClassifieds200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 

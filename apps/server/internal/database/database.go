@@ -61,11 +61,22 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 
 // QueryRows runs a query and scans every row. The result is never nil on success.
 func QueryRows[T any](ctx context.Context, db Querier, scanRow pgx.RowToFunc[T], sql string, arguments ...any) ([]T, error) {
-	rows, err := db.Query(ctx, sql, arguments...)
-	if err != nil {
-		return nil, err
+	var items []T
+	readRows := func(rows pgx.Rows) (err error) {
+		items, err = pgx.AppendRows(make([]T, 0, typicalRowCount), rows, scanRow)
+		return err
 	}
-	return pgx.AppendRows(make([]T, 0, typicalRowCount), rows, scanRow)
+	if pipeline, ok := db.(*ReadPipeline); ok {
+		switch isDone, err := pipeline.tryRead(ctx, read{sql, arguments, readRows}); {
+		case err != nil:
+			return nil, err
+		case isDone:
+			return items, nil
+		}
+	}
+	rows, _ := db.Query(ctx, sql, arguments...)
+	err := readRows(rows)
+	return items, err
 }
 
 // HasErrorCode reports whether err is a PostgreSQL error with the given SQLSTATE code.

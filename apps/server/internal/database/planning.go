@@ -26,12 +26,16 @@ const (
 // place of any that db has. A cached plan keeps the settings that it was made under, so one SQL
 // text must always be sent with the same ones.
 func WithPlanner(db Querier, settings ...string) Querier {
-	return plannerQuerier{db, "SELECT " + strings.Join(settings, ", ")}
+	return newPlannerQuerier(db, settings)
 }
 
 type plannerQuerier struct {
 	Querier
 	settingsSQL string
+}
+
+func newPlannerQuerier(db Querier, settings []string) plannerQuerier {
+	return plannerQuerier{db, "SELECT " + strings.Join(settings, ", ")}
 }
 
 func (q plannerQuerier) Query(ctx context.Context, sql string, arguments ...any) (pgx.Rows, error) {

@@ -19,12 +19,13 @@ import (
 // Handler implements the operations tagged event.
 type Handler struct {
 	Pool  *pgxpool.Pool
+	Reads *database.ReadPipeline
 	Posts post.Registry
 }
 
 // GetEvent implements GET /events/{id}.
 func (h *Handler) GetEvent(ctx context.Context, request api.GetEventRequestObject) (api.GetEventResponseObject, error) {
-	event, err := loadEvent(ctx, h.Pool, auth.GetViewer(ctx), request.ID)
+	event, err := loadEvent(ctx, h.Reads, auth.GetViewer(ctx), request.ID)
 	return api.GetEvent200JSONResponse(event), err
 }
 

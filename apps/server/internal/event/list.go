@@ -28,19 +28,19 @@ func RequireListed(filter *database.Filter) {
 
 // ListEvents implements GET /events.
 func (h *Handler) ListEvents(ctx context.Context, request api.ListEventsRequestObject) (api.ListEventsResponseObject, error) {
-	page, err := List(ctx, h.Pool, auth.GetViewer(ctx), request.Params)
+	page, err := List(ctx, h.Reads, auth.GetViewer(ctx), request.Params)
 	return api.ListEvents200JSONResponse(page), err
 }
 
 // List returns a page of the events that have not ended, by start time.
-func List(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, params api.ListEventsParams) (api.EventPage, error) {
+func List(ctx context.Context, reads *database.ReadPipeline, viewer auth.Viewer, params api.ListEventsParams) (api.EventPage, error) {
 	page, err := pagination.Parse[pagination.TimeKey](params.Cursor, params.Limit)
 	if err != nil {
 		return api.EventPage{}, err
 	}
 	filter := &database.Filter{}
 	post.RequirePublic(filter, viewer)
-	area, err := applyFilters(ctx, pool, filter, viewer, api.GetEventMapParams{
+	area, err := applyFilters(ctx, reads.Pool, filter, viewer, api.GetEventMapParams{
 		Q: params.Q, City: params.City, Going: params.Going, EndsAfter: params.EndsAfter, StartsBefore: params.StartsBefore,
 		Lat: params.Lat, Lng: params.Lng, RadiusKm: params.RadiusKm, Bounds: params.Bounds,
 	})
@@ -57,7 +57,7 @@ func List(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, params ap
 	if after := page.After; after != nil {
 		query.IndexCondition += " AND (events.start_at, events.id) > (" + filter.Bind(after.Time) + ", " + filter.Bind(after.ID) + ")"
 	}
-	events, err := geo.QuerySorted(ctx, database.WithPlanner(pool, database.GenericPlan), area, filter, query, scanEvent)
+	events, err := geo.QuerySorted(ctx, reads, area, filter, query, scanEvent)
 	if err != nil {
 		return api.EventPage{}, fmt.Errorf("list events: %w", err)
 	}

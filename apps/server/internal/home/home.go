@@ -4,10 +4,9 @@ package home
 import (
 	"context"
 
-	"github.com/jackc/pgx/v5/pgxpool"
-
 	"rambla/internal/api"
 	"rambla/internal/auth"
+	"rambla/internal/database"
 	"rambla/internal/event"
 	"rambla/internal/news"
 	"rambla/internal/question"
@@ -21,7 +20,7 @@ const (
 
 // Handler implements GET /home.
 type Handler struct {
-	Pool *pgxpool.Pool
+	Reads *database.ReadPipeline
 }
 
 // GetHome implements GET /home.
@@ -31,11 +30,11 @@ func (h *Handler) GetHome(ctx context.Context, request api.GetHomeRequestObject)
 	if err != nil {
 		return nil, err
 	}
-	newsPage, err := news.List(ctx, h.Pool, viewer, api.ListNewsParams{City: city, Limit: new(newsLimit)})
+	newsPage, err := news.List(ctx, h.Reads, viewer, api.ListNewsParams{City: city, Limit: new(newsLimit)})
 	if err != nil {
 		return nil, err
 	}
-	questions, err := question.ListOpen(ctx, h.Pool, viewer, city, questionLimit)
+	questions, err := question.ListOpen(ctx, h.Reads, viewer, city, questionLimit)
 	if err != nil {
 		return nil, err
 	}
@@ -50,14 +49,14 @@ func (h *Handler) GetHome(ctx context.Context, request api.GetHomeRequestObject)
 // listEvents falls back to the city's events, because many viewers are still abroad.
 func (h *Handler) listEvents(ctx context.Context, viewer auth.Viewer, params api.GetHomeParams) (events []api.Event, areNearby bool, err error) {
 	if params.Lat != nil || params.Lng != nil {
-		page, err := event.List(ctx, h.Pool, viewer, api.ListEventsParams{
+		page, err := event.List(ctx, h.Reads, viewer, api.ListEventsParams{
 			Lat: params.Lat, Lng: params.Lng, RadiusKm: new(event.NearbyRadiusKm), Limit: new(eventLimit),
 		})
 		if err != nil || len(page.Items) > 0 {
 			return page.Items, true, err
 		}
 	}
-	page, err := event.List(ctx, h.Pool, viewer, api.ListEventsParams{City: params.City, Limit: new(eventLimit)})
+	page, err := event.List(ctx, h.Reads, viewer, api.ListEventsParams{City: params.City, Limit: new(eventLimit)})
 	return page.Items, false, err
 }
 

@@ -13,6 +13,7 @@ import (
 	"rambla/internal/api"
 	"rambla/internal/auth"
 	"rambla/internal/classified"
+	"rambla/internal/database"
 	"rambla/internal/event"
 	"rambla/internal/geocoding"
 	"rambla/internal/guide"
@@ -116,8 +117,9 @@ func assembleApplication(pool *pgxpool.Pool, limiter *ratelimit.Limiter, options
 		api.PostTypeNews:       news.ContentType{},
 		api.PostTypeGuide:      guide.ContentType{},
 	}
-	events := &event.Handler{Pool: pool, Posts: posts}
-	questions := &question.Handler{Pool: pool, Posts: posts}
+	// Each feature has its own ReadPipeline, so that its slowest list delays no other feature.
+	events := &event.Handler{Pool: pool, Reads: database.NewReadPipeline(pool), Posts: posts}
+	questions := &question.Handler{Pool: pool, Reads: database.NewReadPipeline(pool), Posts: posts}
 	notifications := &notification.Handler{Pool: pool, Posts: posts}
 	digests := &notification.DigestSender{Pool: pool, Posts: posts, PublicURL: options.Config.PublicURL}
 	dispatcher := &notification.Dispatcher{Pool: pool, Finders: notification.BuildRecipientFinders(), BatchSize: 200}
@@ -147,18 +149,18 @@ func assembleApplication(pool *pgxpool.Pool, limiter *ratelimit.Limiter, options
 		eventHandler:        events,
 		geocodingHandler:    &geocoding.Handler{Pool: pool},
 		guideHandler:        &guide.Handler{Pool: pool, Posts: posts},
-		homeHandler:         &home.Handler{Pool: pool},
-		newsHandler:         &news.Handler{Pool: pool, Posts: posts},
-		listingHandler:      &listing.Handler{Pool: pool, Posts: posts},
+		homeHandler:         &home.Handler{Reads: database.NewReadPipeline(pool)},
+		newsHandler:         &news.Handler{Pool: pool, Reads: database.NewReadPipeline(pool), Posts: posts},
+		listingHandler:      &listing.Handler{Pool: pool, Reads: database.NewReadPipeline(pool, database.NoSort), Posts: posts},
 		photoHandler:        &photo.Handler{Store: photos, Logger: options.Logger},
-		providerHandler:     &provider.Handler{Pool: pool, Posts: posts},
+		providerHandler:     &provider.Handler{Pool: pool, Reads: database.NewReadPipeline(pool), Posts: posts},
 		questionHandler:     questions,
 		moderationHandler:   &moderation.Handler{Pool: pool, Posts: posts},
 		alertHandler:        &alert.Handler{Pool: pool},
 		notificationHandler: notifications,
 		savedHandler:        &saved.Handler{Pool: pool, Posts: posts},
 		searchHandler:       &search.Handler{Pool: pool, Posts: posts},
-		classifiedHandler:   &classified.Handler{Pool: pool, Posts: posts},
+		classifiedHandler:   &classified.Handler{Pool: pool, Reads: database.NewReadPipeline(pool), Posts: posts},
 	}
 
 	mux := http.NewServeMux()

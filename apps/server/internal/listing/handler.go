@@ -20,13 +20,15 @@ import (
 
 // Handler serves the listing routes.
 type Handler struct {
-	Pool  *pgxpool.Pool
+	Pool *pgxpool.Pool
+	// Reads must have the NoSort setting.
+	Reads *database.ReadPipeline
 	Posts post.Registry
 }
 
 // GetListing implements GET /listings/{id}.
 func (h *Handler) GetListing(ctx context.Context, request api.GetListingRequestObject) (api.GetListingResponseObject, error) {
-	listing, err := loadListing(ctx, h.Pool, auth.GetViewer(ctx), request.ID)
+	listing, err := loadListing(ctx, h.Reads, auth.GetViewer(ctx), request.ID)
 	return api.GetListing200JSONResponse(listing), err
 }
 

@@ -18,24 +18,24 @@ func (h *Handler) ListListings(ctx context.Context, request api.ListListingsRequ
 	if err != nil {
 		return nil, err
 	}
-	page, err := loadPage(ctx, h.Pool, selected, request.Params)
+	page, err := h.loadPage(ctx, selected, request.Params)
 	for index, item := range page.Items {
 		page.Items[index].DistanceKm = selected.area.MeasureDistanceKm(*item.Lat, *item.Lng)
 	}
 	return api.ListListings200JSONResponse(page), err
 }
 
-func loadPage(ctx context.Context, pool *pgxpool.Pool, selected selection, params api.ListListingsParams) (api.ListingPage, error) {
+func (h *Handler) loadPage(ctx context.Context, selected selection, params api.ListListingsParams) (api.ListingPage, error) {
 	var filter database.Filter
 	post.RequirePublic(&filter, selected.viewer)
 	if selected.textQuery != nil && params.Sort == nil {
-		return listByRelevance(ctx, pool, filter, selected, params)
+		return listByRelevance(ctx, h.Pool, filter, selected, params)
 	}
-	if err := selected.applyAll(ctx, pool, &filter); err != nil {
+	if err := selected.applyAll(ctx, h.Pool, &filter); err != nil {
 		return api.ListingPage{}, err
 	}
 	sort := *cmp.Or(params.Sort, new(api.ListingSortNewest))
-	db, err := selectQuerier(ctx, pool, selected, sort)
+	db, err := h.selectQuerier(ctx, selected, sort)
 	if err != nil {
 		return api.ListingPage{}, err
 	}

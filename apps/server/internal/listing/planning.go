@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgxpool"
 
 	"rambla/internal/api"
 	"rambla/internal/database"
@@ -15,40 +14,36 @@ import (
 const maxSparseRangeCount = 200
 
 // selectQuerier chooses how PostgreSQL plans a sorted list.
-func selectQuerier(ctx context.Context, pool *pgxpool.Pool, selected selection, sort api.ListingSort) (database.Querier, error) {
+func (h *Handler) selectQuerier(ctx context.Context, selected selection, sort api.ListingSort) (database.Querier, error) {
 	filters := selected.filters
 	usesSpatialIndex := selected.area.Bounds != nil || selected.area.RadiusKm != nil || sort == api.ListingSortDistance
 	// No index holds one neighborhood in price order.
 	needsSort := selected.textQuery != nil || (filters.Neighborhood != nil && sort != api.ListingSortNewest)
 	if usesSpatialIndex || needsSort {
 		if filters.MinPrice != nil && filters.MaxPrice != nil {
-			return database.WithPlanner(pool, database.CustomPlan), nil
+			return database.WithPlanner(h.Pool, database.CustomPlan), nil
 		}
 		if selected.hasOnlyBasicFilters() {
-			return database.WithPlanner(pool, database.GenericPlan), nil
+			return database.WithPlanner(h.Pool, database.GenericPlan), nil
 		}
-		return pool, nil
+		return h.Pool, nil
 	}
 	if sort == api.ListingSortNewest && (filters.MinPrice != nil || filters.MaxPrice != nil) {
-		if isSparse, err := isPriceRangeSparse(ctx, pool, filters); isSparse || err != nil {
-			return database.WithPlanner(pool, database.CustomPlan), err
+		if isSparse, err := isPriceRangeSparse(ctx, h.Reads, filters); isSparse || err != nil {
+			return database.WithPlanner(h.Pool, database.CustomPlan), err
 		}
 	}
-	return selectIndexOrder(pool), nil
+	return h.Reads, nil
 }
 
-func selectIndexOrder(pool *pgxpool.Pool) database.Querier {
-	return database.WithPlanner(pool, database.GenericPlan, database.NoSort)
-}
-
-func isPriceRangeSparse(ctx context.Context, pool *pgxpool.Pool, filters api.ListingFilters) (bool, error) {
+func isPriceRangeSparse(ctx context.Context, db database.Querier, filters api.ListingFilters) (bool, error) {
 	var filter database.Filter
 	priceFilters := api.ListingFilters{DealType: filters.DealType, Currency: filters.Currency, MinPrice: filters.MinPrice, MaxPrice: filters.MaxPrice}
 	if err := ApplyFilters(&filter, priceFilters); err != nil {
 		return false, err
 	}
 	sql := fmt.Sprintf("SELECT true FROM listings %s ORDER BY price OFFSET %d LIMIT 1", filter.BuildWhere(), maxSparseRangeCount)
-	rows, err := database.QueryRows(ctx, selectIndexOrder(pool), pgx.RowTo[bool], sql, filter.Arguments...)
+	rows, err := database.QueryRows(ctx, db, pgx.RowTo[bool], sql, filter.Arguments...)
 	if err != nil {
 		return false, fmt.Errorf("probe price range: %w", err)
 	}

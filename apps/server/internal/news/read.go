@@ -19,6 +19,7 @@ import (
 // Handler implements the news routes.
 type Handler struct {
 	Pool  *pgxpool.Pool
+	Reads *database.ReadPipeline
 	Posts post.Registry
 }
 
@@ -35,27 +36,27 @@ var listQuery = pagination.TimeQuery[api.NewsItem]{
 
 // ListNews implements GET /news.
 func (h *Handler) ListNews(ctx context.Context, request api.ListNewsRequestObject) (api.ListNewsResponseObject, error) {
-	page, err := List(ctx, h.Pool, auth.GetViewer(ctx), request.Params)
+	page, err := List(ctx, h.Reads, auth.GetViewer(ctx), request.Params)
 	return api.ListNews200JSONResponse(page), err
 }
 
 // GetNewsItem implements GET /news/{id}.
 func (h *Handler) GetNewsItem(ctx context.Context, request api.GetNewsItemRequestObject) (api.GetNewsItemResponseObject, error) {
-	item, err := loadItem(ctx, h.Pool, auth.GetViewer(ctx), request.ID)
+	item, err := loadItem(ctx, h.Reads, auth.GetViewer(ctx), request.ID)
 	return api.GetNewsItem200JSONResponse(item), err
 }
 
 // List returns a page of public news items.
-func List(ctx context.Context, pool *pgxpool.Pool, viewer auth.Viewer, params api.ListNewsParams) (api.NewsPage, error) {
+func List(ctx context.Context, reads *database.ReadPipeline, viewer auth.Viewer, params api.ListNewsParams) (api.NewsPage, error) {
 	var filter database.Filter
 	post.RequirePublic(&filter, viewer)
 	database.AddIfSet(&filter, "news.city IS NULL OR news.city =", params.City)
 	if textsearch.HasText(params.Q) {
 		query := textsearch.Query{Text: *params.Q, Type: api.PostTypeNews, Table: "news", Viewer: viewer}
-		items, nextCursor, err := textsearch.ListPage(ctx, pool, query, filter, params.Cursor, params.Limit, selectItemsSQL, scanItem)
+		items, nextCursor, err := textsearch.ListPage(ctx, reads.Pool, query, filter, params.Cursor, params.Limit, selectItemsSQL, scanItem)
 		return api.NewsPage{Items: items, NextCursor: nextCursor}, err
 	}
-	items, nextCursor, err := listQuery.ListPage(ctx, database.WithPlanner(pool, database.GenericPlan), filter, params.Cursor, params.Limit)
+	items, nextCursor, err := listQuery.ListPage(ctx, reads, filter, params.Cursor, params.Limit)
 	return api.NewsPage{Items: items, NextCursor: nextCursor}, err
 }
 

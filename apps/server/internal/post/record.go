@@ -2,7 +2,6 @@ package post
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -20,13 +19,13 @@ func LoadRecord[T any](ctx context.Context, db database.Querier, viewer auth.Vie
 	var filter database.Filter
 	filter.Add("posts.id = " + filter.Bind(id))
 	RequireVisible(&filter, viewer)
-	rows, _ := db.Query(ctx, selectSQL+filter.BuildWhere(), filter.Arguments...)
-	record, err := pgx.CollectOneRow(rows, scanRow)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return record, apierror.NewNotFound(string(postType), id)
-	}
+	var record T
+	records, err := database.QueryRows(ctx, db, scanRow, selectSQL+filter.BuildWhere(), filter.Arguments...)
 	if err != nil {
 		return record, fmt.Errorf("load %s %s: %w", postType, id, err)
 	}
-	return record, nil
+	if len(records) == 0 {
+		return record, apierror.NewNotFound(string(postType), id)
+	}
+	return records[0], nil
 }

@@ -93,11 +93,10 @@ func (h *Handler) listInOrder(ctx context.Context, filter *database.Filter, area
 	if err := h.requireTextMatch(ctx, filter, params.Q); err != nil {
 		return api.ProviderPage{}, err
 	}
-	db := database.WithPlanner(h.Pool, database.GenericPlan)
 	if params.Sort != nil && *params.Sort == api.ProviderSortDistance {
-		return listByDistance(ctx, db, filter, area, params)
+		return listByDistance(ctx, database.WithPlanner(h.Pool, database.GenericPlan), filter, area, params)
 	}
-	return listByRating(ctx, db, filter, area, params)
+	return listByRating(ctx, h.Reads, filter, area, params)
 }
 
 func listByRating(ctx context.Context, db database.Querier, filter *database.Filter, area geo.Area, params api.ListProvidersParams) (api.ProviderPage, error) {

@@ -29,13 +29,14 @@ var selectProvidersSQL = `
 // Handler implements the operations tagged provider.
 type Handler struct {
 	Pool  *pgxpool.Pool
+	Reads *database.ReadPipeline
 	Posts post.Registry
 }
 
 // GetProvider implements GET /providers/{id}.
 func (h *Handler) GetProvider(ctx context.Context, request api.GetProviderRequestObject) (api.GetProviderResponseObject, error) {
 	viewer := auth.GetViewer(ctx)
-	provider, err := loadProvider(ctx, h.Pool, viewer, request.ID)
+	provider, err := loadProvider(ctx, h.Reads, viewer, request.ID)
 	if err == nil && viewer.IsSignedIn() {
 		provider.OwnReview, err = findReview(ctx, h.Pool, request.ID, viewer.ID)
 	}

@@ -41,7 +41,7 @@ func (h *Handler) ListAnswers(ctx context.Context, request api.ListAnswersReques
 	if err != nil {
 		return nil, err
 	}
-	rows, err := loadThreadRows(ctx, h.Pool, viewer, request.ID, page)
+	rows, err := loadThreadRows(ctx, h.Reads, viewer, request.ID, page)
 	if err != nil {
 		return nil, fmt.Errorf("list answers of question %s: %w", request.ID, err)
 	}

@@ -9,6 +9,7 @@ import (
 
 	"rambla/internal/api"
 	"rambla/internal/batch"
+	"rambla/internal/database"
 	"rambla/internal/post"
 	"rambla/internal/realtime"
 	"rambla/internal/textsearch"
@@ -17,6 +18,7 @@ import (
 // Handler implements the operations with the question tag.
 type Handler struct {
 	Pool  *pgxpool.Pool
+	Reads *database.ReadPipeline
 	Posts post.Registry
 
 	answerBatches batch.Collector[answerRequest, *api.Answer]

@@ -23,7 +23,7 @@ var selectQuestionsSQL = `
 
 // GetQuestion implements GET /questions/{id}.
 func (h *Handler) GetQuestion(ctx context.Context, request api.GetQuestionRequestObject) (api.GetQuestionResponseObject, error) {
-	question, err := loadQuestion(ctx, h.Pool, auth.GetViewer(ctx), request.ID)
+	question, err := loadQuestion(ctx, h.Reads, auth.GetViewer(ctx), request.ID)
 	return api.GetQuestion200JSONResponse(question), err
 }
 
@@ -35,7 +35,7 @@ func (h *Handler) ListQuestions(ctx context.Context, request api.ListQuestionsRe
 		items, nextCursor, err := textsearch.ListPage(ctx, h.Pool, query, buildListFilter(viewer, params), params.Cursor, params.Limit, selectQuestionsSQL, scanQuestion)
 		return api.ListQuestions200JSONResponse{Items: items, NextCursor: nextCursor}, err
 	}
-	page, err := loadNewestPage(ctx, h.Pool, viewer, params)
+	page, err := loadNewestPage(ctx, h.Reads, viewer, params)
 	return api.ListQuestions200JSONResponse(page), err
 }
 
@@ -74,8 +74,7 @@ func loadNewestPage(ctx context.Context, db database.Querier, viewer auth.Viewer
 		// index reads every recent question before the first closed one.
 		sortColumns = "questions.status DESC, " + sortColumns
 	}
-	rows, err := database.QueryRows(ctx, database.WithPlanner(db, database.GenericPlan), scanQuestion,
-		selectQuestionsSQL+filter.BuildWhere()+"ORDER BY "+sortColumns+page.BuildLimit(), filter.Arguments...)
+	rows, err := database.QueryRows(ctx, db, scanQuestion, selectQuestionsSQL+filter.BuildWhere()+"ORDER BY "+sortColumns+page.BuildLimit(), filter.Arguments...)
 	if err != nil {
 		return api.QuestionPage{}, fmt.Errorf("list questions: %w", err)
 	}
