@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { listSavedIds, savePost } from '@/api/generated';
+import { applyModerationAction, listSavedIds, savePost } from '@/api/generated';
 
 import type { Account } from '../dev/server/accounts';
 import { findButton, launchApp, pressControl } from './support/app';
-import { postAd } from './support/posts';
-import { createMember, executeSql } from './support/server';
+import { postAd, postAnswer, postQuestion } from './support/posts';
+import { createMember, createModerator, executeSql } from './support/server';
 
 let seller: Account;
 
@@ -45,4 +45,16 @@ test('a refused save is undone and explained', async () => {
 
   await screen.findByText('This isn’t available anymore.');
   expect(await findButton('Save')).toBeVisible();
+});
+
+test('My posts says that the question of an answer is gone once it is hidden', async () => {
+  const question = await postQuestion(await createMember('Tom'));
+  await postAnswer(seller, question.id, 'Try BROU.');
+  const { client } = await createModerator('Martín');
+  await applyModerationAction({ client, body: { action: 'hide', targetId: question.id } });
+  await launchApp({ path: '/profile/posts', account: seller });
+
+  await pressControl('Answers');
+
+  expect(await findButton(/^This isn’t here anymore, Answer, Try BROU/)).toBeVisible();
 });

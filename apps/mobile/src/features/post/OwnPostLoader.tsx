@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Author } from '@/api/generated';
+import { navigateBack } from '@/components/navigation';
 import { RecordLoader } from '@/components/RecordLoader';
 import { Screen } from '@/components/Screen';
 import { StateMessage } from '@/components/StateMessage';
@@ -29,7 +30,12 @@ export function OwnPostLoader<Post extends { author: Author }>({
           children(post)
         ) : (
           <Screen title={title}>
-            <StateMessage icon="lock-outline" tone="news" title={t('states.authorOnlyTitle')} />
+            <StateMessage
+              icon="lock-outline"
+              tone="news"
+              title={t('states.authorOnlyTitle')}
+              action={{ label: t('actions.back'), variant: 'secondary', onPress: navigateBack }}
+            />
           </Screen>
         )
       }

@@ -9,7 +9,8 @@ import { useLanguage } from '@/i18n/useLanguage';
 /** A listing has no title of its own; it is named after its kind and neighborhood. */
 export function useSummaryTitle({ type, title, category }: PostSummary): string {
   const { t } = useTranslation(['listing', 'common']);
-  if (type !== 'listing') return title;
+  // An answer or a review has no title while its parent is hidden.
+  if (type !== 'listing') return title || t('common:states.notFoundTitle');
   const kinds = new Map(Object.entries(t('kinds', { returnObjects: true })));
   const kind = kinds.get(category ?? '') ?? t('common:postTypes.listing');
   return title ? t('title', { kind, location: title }) : kind;
