@@ -35,6 +35,9 @@ function parseRequest(
   const viewer = findUserByToken(token);
   checkAccess(operation['x-access'], token, viewer);
   const { errors, coerced } = contract.validator.validateRequest(contractRequest, operation);
+  if (errors?.some(({ instancePath }) => instancePath === '/path/id')) {
+    throw new ProblemError(404, 'not_found', 'the path parameter id is malformed');
+  }
   if (errors) throw new ProblemError(400, 'invalid_input', JSON.stringify(errors));
   const { params, query } = contract.router.parseRequest(coerced ?? contractRequest, operation);
   return {

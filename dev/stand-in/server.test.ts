@@ -200,6 +200,10 @@ describe('with one record of each type', () => {
   });
 });
 
+test('a malformed ID in the path is a 404, as on the server', async () => {
+  expect((await http.get(`${server.url}/v1/questions/abc`)).status).toBe(404);
+});
+
 describe('faults', () => {
   async function fetchStatus(path: string) {
     return (await http.get(server.url + path)).status;
