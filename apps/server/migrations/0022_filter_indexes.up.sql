@@ -11,3 +11,7 @@ CREATE INDEX listings_by_longitude ON listings
     INCLUDE (id, accepted_guarantees) WHERE status = 'active';
 
 CREATE INDEX questions_unanswered_by_city ON questions (city, created_at, id) WHERE is_unanswered;
+
+-- A list of events reads the IDs of all that the viewer attends.
+DROP INDEX event_attendees_user_id_idx;
+CREATE INDEX event_attendees_by_user ON event_attendees (user_id, event_id);
