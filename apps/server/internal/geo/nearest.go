@@ -81,7 +81,7 @@ func (q NearestQuery[Item]) queryRows(ctx context.Context, db database.Querier, 
 	}
 	originSQL := bindPosition(&filter, origin)
 	if page.After != nil {
-		filter.Add(q.buildAfterCursor(&filter, originSQL, *page.After))
+		filter.Add("(" + buildRowDistance(originSQL, q.Table) + ", " + q.Table + ".id) > " + bindCursor(&filter, originSQL, *page.After))
 	}
 	// PostgreSQL 15 scans the index in distance order only if distance is the sole sort key. WITH TIES
 	// keeps every row as near as the last one, and the outer query orders those by ID.
@@ -97,31 +97,26 @@ func (q NearestQuery[Item]) queryRing(ctx context.Context, db database.Querier, 
 		return nil, nil
 	}
 	originSQL := bindPosition(&filter, searched.origin)
-	rowDistance := buildRowDistance(originSQL, q.Table)
-	isWithinOuterEdge := rowDistance + " <= " + filter.Bind(convertToChord(searched.outerAngle))
-	q.requireInRing(&filter, searched, q.buildAfterCursor(&filter, originSQL, *page.After)+" AND "+isWithinOuterEdge)
-	sql := q.SelectSQL + filter.BuildWhere() + "ORDER BY " + rowDistance + ", " + q.Table + ".id" + page.BuildLimit()
-	db = database.WithPlanner(db, database.GenericPlan, database.IndexJoins, database.NoBitmapScan)
+	// HAVING discards the result if the boxes hold far more rows than estimated, which bounds the cost of a wrong estimate.
+	sortedIDsSQL := fmt.Sprintf(`
+		SELECT array_agg(id ORDER BY distance, id) FILTER (WHERE (distance, id) > %s AND distance <= %s)
+		FROM (
+			SELECT id, %s AS distance FROM unnest(%s::box[]) AS area JOIN %s ON point(lng, lat) <@ area
+			WHERE %s LIMIT %[7]s) AS candidates
+		HAVING count(*) < %[7]s`,
+		bindCursor(&filter, originSQL, *page.After), filter.Bind(convertToChord(searched.outerAngle)),
+		buildRowDistance(originSQL, q.Table), filter.Bind(searched.listBoxes()), q.Table, q.IndexCondition, filter.Bind(searched.innerRowCount))
+	sql := q.SelectSQL + " JOIN unnest((" + sortedIDsSQL + ")) WITH ORDINALITY AS ring (ring_id, ordinal) ON ring_id = " + q.Table + ".id" +
+		filter.BuildWhere() + "ORDER BY ordinal" + page.BuildLimit()
+	db = database.WithPlanner(db, database.GenericPlan, database.IndexJoins, database.NoBitmapScan, database.NoSort)
 	return database.QueryRows(ctx, db, q.ScanRow, sql, filter.Arguments...)
 }
 
-func (q NearestQuery[Item]) buildAfterCursor(filter *database.Filter, originSQL string, cursor distanceCursor) string {
-	return fmt.Sprintf("(%s, %s.id) > (%s <-> %s, %s)",
-		buildRowDistance(originSQL, q.Table), q.Table, originSQL, bindPosition(filter, cursor.getPoint()), filter.Bind(cursor.ID))
+// bindCursor returns the row value (distance, id) of cursor.
+func bindCursor(filter *database.Filter, originSQL string, cursor distanceCursor) string {
+	return "(" + originSQL + " <-> " + bindPosition(filter, cursor.getPoint()) + ", " + filter.Bind(cursor.ID) + ")"
 }
 
 func buildRowDistance(originSQL, table string) string {
 	return originSQL + " <-> " + buildRowPosition(table)
-}
-
-// requireInRing restricts filter to the rows in the boxes of searched that meet exactCondition. It
-// selects no row if the boxes hold far more than estimated, which bounds the cost of a wrong estimate.
-func (q NearestQuery[Item]) requireInRing(filter *database.Filter, searched ring, exactCondition string) {
-	filter.Add(fmt.Sprintf(`%[1]s.id = ANY((
-		SELECT array_agg(id) FILTER (WHERE %[2]s)
-		FROM (
-			SELECT id, lat, lng FROM unnest(%[3]s::box[]) AS area JOIN %[1]s ON point(lng, lat) <@ area
-			WHERE %[4]s LIMIT %[5]s) AS %[1]s
-		HAVING count(*) < %[5]s)::uuid[])`,
-		q.Table, exactCondition, filter.Bind(searched.listBoxes()), q.IndexCondition, filter.Bind(searched.innerRowCount)))
 }

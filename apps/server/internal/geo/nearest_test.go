@@ -84,10 +84,15 @@ func TestNearestPagesHoldEachTiedRowOnce(t *testing.T) {
 
 func TestDeepNearestPagesEqualAFullSort(t *testing.T) {
 	arctic, pole, dateLine := geo.Point{Lat: 80, Lng: 20}, geo.Point{Lat: 89.97}, geo.Point{Lat: -17, Lng: 179.98}
+	var grid []geo.Point
+	for index := range 31 * 31 {
+		grid = append(grid, offsetPoint(float64(index/31-15), float64(index%31-15)))
+	}
 	for name, layout := range map[string]struct {
 		origin geo.Point
 		points []geo.Point
 	}{
+		"grid":           {montevideo, grid},
 		"one city":       {montevideo, generatePoints(1000)},
 		"two cities":     {montevideo, append(generatePoints(400), generatePointsAround(offsetPoint(0, 110), 600)...)},
 		"distant origin": {geo.Point{Lat: -23.5, Lng: -46.6}, generatePoints(600)},

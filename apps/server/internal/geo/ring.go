@@ -4,7 +4,7 @@ import "math"
 
 const (
 	maxBandsPerSide = 64
-	// marginDegrees, about 10 cm, widens each box by more than any rounding error.
+	// marginDegrees, about 10 cm, widens the ring by more than any rounding error.
 	marginDegrees = 1e-6
 )
 
@@ -29,27 +29,34 @@ func (r ring) isSupported() bool {
 		math.Abs(r.origin.Lng)+r.measureHalfWidth(r.outerAngle, 0, minCosine) < 180
 }
 
-// listBoxes covers the ring with bands of latitude, each with a box to the west and one to the east.
-// More bands cost more index scans and enclose fewer rows outside the ring.
+// listBoxes covers the ring with disjoint boxes: one to the west and one to the east in each band of
+// latitude. More bands cost more index scans and enclose fewer rows outside the ring.
 func (r ring) listBoxes() []Bounds {
-	bandCount := min(1+int(math.Sqrt(float64(r.innerRowCount))/3), maxBandsPerSide)
+	bandCount := min(1+int(math.Sqrt(float64(r.innerRowCount))/5), maxBandsPerSide)
 	minCosine, maxCosine := r.measureCosineRange()
-	lat, lng := r.origin.Lat, r.origin.Lng
+	outerAngle := r.outerAngle + marginDegrees*radiansPerDegree
+	// The bands cut the outer circle into equal arcs.
+	computeEdgeAngle := func(band int) float64 { return outerAngle * math.Sin(math.Pi/2*float64(band)/float64(bandCount)) }
 	var boxes []Bounds
 	for band := range bandCount {
-		// The bands cut the outer circle into equal arcs.
-		startAngle := r.outerAngle * math.Sin(math.Pi/2*float64(band)/float64(bandCount))
-		endAngle := r.outerAngle * math.Sin(math.Pi/2*float64(band+1)/float64(bandCount))
-		nearLat, farLat := startAngle/radiansPerDegree-marginDegrees, endAngle/radiansPerDegree+marginDegrees
-		nearLng := r.measureHalfWidth(r.innerAngle, endAngle, maxCosine) - marginDegrees
-		farLng := r.measureHalfWidth(r.outerAngle, startAngle, minCosine) + marginDegrees
-		boxes = append(boxes,
-			Bounds{South: lat + nearLat, West: lng + nearLng, North: lat + farLat, East: lng + farLng},
-			Bounds{South: lat + nearLat, West: lng - farLng, North: lat + farLat, East: lng - nearLng},
-			Bounds{South: lat - farLat, West: lng + nearLng, North: lat - nearLat, East: lng + farLng},
-			Bounds{South: lat - farLat, West: lng - farLng, North: lat - nearLat, East: lng - nearLng})
+		startAngle, endAngle := computeEdgeAngle(band), computeEdgeAngle(band+1)
+		nearLng := max(r.measureHalfWidth(r.innerAngle, endAngle, maxCosine)-marginDegrees, 0)
+		farLng := r.measureHalfWidth(outerAngle, startAngle, minCosine)
+		for _, lats := range mirrorInterval(r.origin.Lat, startAngle/radiansPerDegree, endAngle/radiansPerDegree) {
+			for _, lngs := range mirrorInterval(r.origin.Lng, nearLng, farLng) {
+				boxes = append(boxes, Bounds{South: lats.low, West: lngs.low, North: lats.high, East: lngs.high})
+			}
+		}
 	}
 	return boxes
+}
+
+type interval struct{ low, high float64 }
+
+// mirrorInterval returns the values from near to far on each side of center. Each interval stops
+// just short of its upper end, where the next one starts.
+func mirrorInterval(center, near, far float64) [2]interval {
+	return [2]interval{{center - far, getPreviousFloat(center - near)}, {center + near, getPreviousFloat(center + far)}}
 }
 
 // measureHalfWidth solves the haversine formula for the difference in longitude, in degrees, of a
