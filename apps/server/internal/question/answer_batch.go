@@ -13,7 +13,7 @@ import (
 )
 
 // createAnswerBatch stores the answers of requests in one transaction. The result has nil for each
-// request that lockAcceptable skips, and for each retry.
+// request that lockAcceptable skips, and for each retry. No viewer may have BlockedIDs.
 func (h *Handler) createAnswerBatch(ctx context.Context, requests []answerRequest) ([]*api.Answer, error) {
 	return database.QueryTransaction(ctx, h.Pool, func(tx pgx.Tx) ([]*api.Answer, error) {
 		results := make([]*api.Answer, len(requests))
@@ -44,21 +44,17 @@ func (h *Handler) createAnswerBatch(ctx context.Context, requests []answerReques
 // their questions and authors. It skips a request whose rows are locked, so that a slow
 // transaction on one thread or account does not delay the others.
 func lockAcceptable(ctx context.Context, tx pgx.Tx, requests []answerRequest) ([]int, error) {
-	var indexes []int
 	var questionIDs, authorIDs []uuid.UUID
-	for index, request := range requests {
-		if len(request.viewer.BlockedIDs) == 0 {
-			indexes = append(indexes, index)
-			questionIDs, authorIDs = append(questionIDs, *request.input.ParentID), append(authorIDs, request.viewer.ID)
-		}
+	for _, request := range requests {
+		questionIDs, authorIDs = append(questionIDs, *request.input.ParentID), append(authorIDs, request.viewer.ID)
 	}
 	// The first subquery hides the arrays' length from the planner, which then keeps one plan.
 	lockedIndexes, err := database.QueryRows(ctx, tx, pgx.RowTo[int], `
-		SELECT request_index FROM unnest((SELECT $1::integer[]), $2::uuid[], $3::uuid[]) AS request (request_index, question_id, user_id),
+		SELECT ordinal - 1 FROM unnest((SELECT $1::uuid[]), $2::uuid[]) WITH ORDINALITY AS request (question_id, user_id, ordinal),
 		LATERAL (SELECT FROM users WHERE id = user_id FOR KEY SHARE SKIP LOCKED) AS author,
 		LATERAL (
 			SELECT FROM posts JOIN questions USING (id) WHERE id = question_id AND is_public AND NOT is_closed
-			FOR NO KEY UPDATE SKIP LOCKED) AS question`, indexes, questionIDs, authorIDs)
+			FOR NO KEY UPDATE SKIP LOCKED) AS question`, questionIDs, authorIDs)
 	if err != nil {
 		return nil, fmt.Errorf("lock %d questions: %w", len(questionIDs), err)
 	}

@@ -25,22 +25,29 @@ type answerRequest struct {
 	body   string
 }
 
-// CreateAnswer implements POST /questions/{id}/answers. Concurrent calls share a transaction, and
-// a call that the shared transaction skips gets one of its own.
+// CreateAnswer implements POST /questions/{id}/answers.
 func (h *Handler) CreateAnswer(ctx context.Context, request api.CreateAnswerRequestObject) (api.CreateAnswerResponseObject, error) {
 	viewer := auth.GetViewer(ctx)
 	current := answerRequest{viewer: viewer, body: request.Body.Body, input: post.Input{
 		Type: api.PostTypeAnswer, AuthorID: viewer.ID, ParentID: &request.ID, IsPublished: true,
 		IdempotencyKey: request.Params.IdempotencyKey, RequestBody: request.Body,
 	}}
-	answer, err := h.answerBatches.Submit(ctx, current, h.createAnswerBatch)
-	if err == nil && answer == nil {
-		answer, err = h.createSingleAnswer(ctx, current)
-	}
+	answer, err := h.submitAnswer(ctx, current)
 	if err != nil {
 		return nil, err
 	}
 	return api.CreateAnswer201JSONResponse(*answer), nil
+}
+
+// submitAnswer adds request to a shared transaction, and gives it one of its own if that skips it.
+func (h *Handler) submitAnswer(ctx context.Context, request answerRequest) (*api.Answer, error) {
+	// A batch does not check whether the viewer has blocked the asker.
+	if len(request.viewer.BlockedIDs) == 0 {
+		if answer, err := h.answerBatches.Submit(ctx, request, h.createAnswerBatch); answer != nil || err != nil {
+			return answer, err
+		}
+	}
+	return h.createSingleAnswer(ctx, request)
 }
 
 // createSingleAnswer waits for the question's lock. It returns the new answer, the first answer of
