@@ -23,8 +23,8 @@ const (
 )
 
 // WithPlanner returns a Querier whose Query method runs under the given planner settings, in
-// place of any that db has. A cached plan keeps the settings that it was made under, so one SQL
-// text must always be sent with the same ones.
+// place of any that db has. A cached plan keeps the settings that it was made under, so a query
+// whose plan depends on them must always be sent with the same ones.
 func WithPlanner(db Querier, settings ...string) Querier {
 	return newPlannerQuerier(db, settings)
 }

@@ -85,12 +85,12 @@ func queryGroups(ctx context.Context, db database.Querier, filter database.Filte
 // buildTotalsSQL returns a FROM item with totalsColumns. Each match in bounds is in one of its
 // rows, and no row spans two cells of the grid over bounds.
 func (s MarkerSource) buildTotalsSQL(filter *database.Filter, bounds Bounds) string {
-	// PostgreSQL drops the join unless filter refers to posts.
-	sql := "SELECT 1, lat, lng, lat, lng, lat, lng, id FROM " + s.Table + " LEFT JOIN posts USING (id)" + filter.BuildWhere()
+	const alias = " AS totals (" + totalsColumns + ")"
 	if s.CellTable != "" {
-		sql = buildCellTotalsSQL(filter, s, bounds, chooseCellDegrees(bounds))
+		return "(" + buildCellTotalsSQL(filter, s, bounds, chooseCellDegrees(bounds)) + ")" + alias
 	}
-	return "(" + sql + ") AS totals (" + totalsColumns + ")"
+	// PostgreSQL drops the join unless filter refers to posts.
+	return "(SELECT 1, lat, lng, lat, lng, lat, lng, id FROM " + s.Table + " LEFT JOIN posts USING (id)" + filter.BuildWhere() + ")" + alias
 }
 
 // buildLabelSQL reads column for a group with one match.
